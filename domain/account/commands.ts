@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { defineCommands } from '@/domain/core/commands';
+import {
+  latitudeSchema,
+  longitudeSchema,
+  nameSchema,
+  skillRatingSchema,
+} from '@/domain/core/fieldSchemas';
+
+import { usernameSchema } from './username';
+
+export const accountCommands = defineCommands('account', {
+  createProfile: {
+    input: z.object({
+      displayName: nameSchema,
+      username: usernameSchema,
+      skillRating: skillRatingSchema,
+      home: z
+        .object({ name: z.string().max(100), lat: latitudeSchema, lng: longitudeSchema })
+        .nullable(),
+    }),
+    output: z.void(),
+  },
+});

@@ -1,0 +1,50 @@
+export type AdminTab = 'overview' | 'roster' | 'schedule' | 'bracket' | 'disputes' | 'payouts';
+
+export type CompetitionTab = 'standings' | 'matches' | 'teams' | 'news' | 'bracket' | 'courts';
+
+// Paths of the app's parameterized screens. Navigation and notification payloads share them.
+
+export function getEventPath(eventId: string): string {
+  return `/event/${eventId}`;
+}
+
+export function getEventEditPath(eventId: string): string {
+  return `/event/${eventId}/edit`;
+}
+
+/** Without `competitionId`, the screen opens the current season or the viewer's division. */
+export function getCompetitionPath(
+  eventId: string,
+  tab: CompetitionTab,
+  competitionId?: string,
+): string {
+  return appendCompetitionId(`/event/${eventId}/${tab}`, competitionId);
+}
+
+export function getAdminPath(eventId: string, tab: AdminTab, competitionId?: string): string {
+  return appendCompetitionId(`/event/${eventId}/admin/${tab}`, competitionId);
+}
+
+export function getTeamPickerPath(eventId: string, competitionId: string): string {
+  return appendCompetitionId(`/event/${eventId}/team`, competitionId);
+}
+
+export function getPaymentPath(registrationId: string): string {
+  return `/pay/${registrationId}`;
+}
+
+export function getMatchPath(matchId: string): string {
+  return `/match/${matchId}`;
+}
+
+export function getScoreboardPath(matchId: string): string {
+  return `/match/${matchId}/score`;
+}
+
+export function getInvitePath(inviteCode: string): string {
+  return `/invite/${inviteCode}`;
+}
+
+function appendCompetitionId(path: string, competitionId: string | undefined): string {
+  return competitionId ? `${path}?competitionId=${competitionId}` : path;
+}

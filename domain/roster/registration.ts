@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { defineCollection } from '@/domain/core/collections';
+import { idSchema, timestampSchema } from '@/domain/core/fieldSchemas';
+
+export const paymentStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'refunded']);
+export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
+
+/** One player's entry in one competition. */
+export const registrationSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  teamId: idSchema.nullable(),
+  eventId: idSchema,
+  competitionId: idSchema,
+  divisionId: idSchema.nullable(),
+  status: z.enum(['pending', 'confirmed', 'waitlist', 'withdrawn']),
+  paymentStatus: paymentStatusSchema,
+  /** False once withdrawn, or once the competition is archived, cancelled or long finished. */
+  isActive: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type Registration = z.infer<typeof registrationSchema>;
+
+export const registrationCollection = defineCollection('registrations', registrationSchema);
+
+export function getRegistrationId(competitionId: string, userId: string): string {
+  return `${competitionId}_${userId}`;
+}
