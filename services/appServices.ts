@@ -1,0 +1,9 @@
+import type { PushReceiver } from '@/domain/notifications/PushService';
+import type { FirebaseClient } from '@/lib/firebase/firebaseClient';
+
+/** The app's dependencies, injected by an entry point or a test. */
+export interface AppServices {
+  firebase: FirebaseClient;
+  /** Null limits notifications to the in-app list. */
+  pushReceiver: PushReceiver | null;
+}
