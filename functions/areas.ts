@@ -1,4 +1,5 @@
 import { accountArea } from './account/area';
 import type { ServerArea } from './core/serverArea';
+import { invitesArea } from './invites/area';
 
-export const SERVER_AREAS: ServerArea[] = [accountArea];
+export const SERVER_AREAS: ServerArea[] = [accountArea, invitesArea];
