@@ -1,0 +1,51 @@
+import { DateTime } from 'luxon';
+
+// Formats epoch milliseconds as the wall clock of an IANA time zone.
+
+const NAMES_BY_DAY_OFFSET: Record<number, string> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
+
+/** "6:30 PM". */
+export function formatTime(timestamp: number, timeZone: string): string {
+  return toDateTime(timestamp, timeZone).toFormat('h:mm a');
+}
+
+/** "Mar 9". */
+export function formatDate(timestamp: number, timeZone: string): string {
+  return toDateTime(timestamp, timeZone).toFormat('MMM d');
+}
+
+/** "Tue, Mar 9". */
+export function formatDay(timestamp: number, timeZone: string): string {
+  return toDateTime(timestamp, timeZone).toFormat('EEE, MMM d');
+}
+
+/** "Tue, Mar 9, 6:30 PM". */
+export function formatDateTime(timestamp: number, timeZone: string): string {
+  return `${formatDay(timestamp, timeZone)}, ${formatTime(timestamp, timeZone)}`;
+}
+
+/** "Yesterday", "Today", "Tomorrow", or "Tue, Mar 9". */
+export function formatRelativeDay(timestamp: number, timeZone: string, now: number): string {
+  return getRelativeDayName(timestamp, timeZone, now) ?? formatDay(timestamp, timeZone);
+}
+
+/** "Today 7:00 PM", or "Tue, Mar 9, 6:30 PM". */
+export function formatRelativeDateTime(timestamp: number, timeZone: string, now: number): string {
+  const dayName = getRelativeDayName(timestamp, timeZone, now);
+  if (!dayName) return formatDateTime(timestamp, timeZone);
+  return `${dayName} ${formatTime(timestamp, timeZone)}`;
+}
+
+function getRelativeDayName(timestamp: number, timeZone: string, now: number): string | undefined {
+  const day = toDateTime(timestamp, timeZone).startOf('day');
+  const today = toDateTime(now, timeZone).startOf('day');
+  return NAMES_BY_DAY_OFFSET[Math.round(day.diff(today).as('days'))];
+}
+
+function toDateTime(timestamp: number, timeZone: string): DateTime {
+  return DateTime.fromMillis(timestamp, { zone: timeZone, locale: 'en-US' });
+}

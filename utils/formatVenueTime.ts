@@ -1,0 +1,29 @@
+import { DateTime } from 'luxon';
+
+import { formatTimeRange } from '@/domain/format/calendar';
+import { formatRelativeDateTime, formatTime } from '@/domain/format/instant';
+
+// Each formats the venue's wall clock, and names the zone when the device's clock differs from it.
+
+export function formatVenueTime(timestamp: number, timeZone: string): string {
+  return formatTime(timestamp, timeZone) + getZoneSuffix(timestamp, timeZone);
+}
+
+export function formatVenueDateTime(timestamp: number, timeZone: string, now: number): string {
+  return formatRelativeDateTime(timestamp, timeZone, now) + getZoneSuffix(timestamp, timeZone);
+}
+
+export function formatVenueTimeRange(
+  startTime: string,
+  endTime: string | null,
+  timeZone: string,
+  now: number,
+): string {
+  return formatTimeRange(startTime, endTime) + getZoneSuffix(now, timeZone);
+}
+
+function getZoneSuffix(timestamp: number, timeZone: string): string {
+  const deviceTime = DateTime.fromMillis(timestamp, { locale: 'en-US' });
+  const venueTime = deviceTime.setZone(timeZone);
+  return venueTime.offset === deviceTime.offset ? '' : ` ${venueTime.offsetNameShort}`;
+}
