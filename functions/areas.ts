@@ -1,5 +1,6 @@
 import { accountArea } from './account/area';
 import type { ServerArea } from './core/serverArea';
+import { eventsArea } from './events/area';
 import { invitesArea } from './invites/area';
 
-export const SERVER_AREAS: ServerArea[] = [accountArea, invitesArea];
+export const SERVER_AREAS: ServerArea[] = [accountArea, eventsArea, invitesArea];

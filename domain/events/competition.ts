@@ -19,6 +19,9 @@ import { scoringRulesSchema } from '@/domain/scoring/scoringRules';
 export const teamFormatSchema = z.enum(['singles', 'doubles', 'shuffle']);
 export type TeamFormat = z.infer<typeof teamFormatSchema>;
 
+/** The currency stored with a competition that has never had a fee. */
+export const DEFAULT_CURRENCY = 'USD';
+
 export const capacitySchema = z
   .int('Enter how many can join.')
   .min(2, 'Allow at least 2.')
@@ -88,4 +91,12 @@ export function getCompetitionKey(competitionId: string): DocumentKey<Competitio
 
 export function isCompetitionReadOnly(competition: Pick<Competition, 'status'>): boolean {
   return competition.status === 'archived' || competition.status === 'cancelled';
+}
+
+/** Drops divisions that were cancelled singly. A wholly cancelled tournament keeps them all. */
+export function omitRemovedDivisions<C extends Competition>(competitions: C[]): C[] {
+  const remaining = competitions.filter(
+    ({ type, status }) => type === 'season' || status !== 'cancelled',
+  );
+  return remaining.length > 0 ? remaining : competitions;
 }

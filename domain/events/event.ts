@@ -27,7 +27,7 @@ export const leagueFormatSchema = z.enum([
 ]);
 export type LeagueFormat = z.infer<typeof leagueFormatSchema>;
 
-const competitionSummarySchema = competitionBaseSchema.pick({
+export const competitionSummarySchema = competitionBaseSchema.pick({
   id: true,
   name: true,
   teamFormat: true,
@@ -51,6 +51,7 @@ const eventSummarySchema = z.object({
   competitions: z.array(competitionSummarySchema),
 });
 export type EventSummary = z.infer<typeof eventSummarySchema>;
+export type EventPhase = EventSummary['phase'];
 
 export const eventBaseSchema = z.object({
   id: idSchema,
@@ -77,6 +78,8 @@ export const eventBaseSchema = z.object({
     .min(1, 'You need at least 1 court.')
     .max(LIMITS.courtsPerEvent, `The most courts an event can use is ${LIMITS.courtsPerEvent}.`),
   summary: eventSummarySchema,
+  /** When the clock next changes `summary.phase`. Null if it never will. */
+  phaseChangesAt: timestampSchema.nullable(),
   /** Teams holding a spot, by competition id. A missing key is 0. */
   spotsTaken: z.record(idSchema, z.int()),
   createdAt: timestampSchema,

@@ -1,0 +1,35 @@
+import { DateTime } from 'luxon';
+
+/** Converts a wall-clock date (YYYY-MM-DD) and time (HH:mm) in `timeZone` to an instant. */
+export function getVenueInstant(date: string, time: string, timeZone: string): number {
+  return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis();
+}
+
+/** Returns the last millisecond of `date` in `timeZone`. */
+export function getVenueDayEnd(date: string, timeZone: string): number {
+  return DateTime.fromISO(date, { zone: timeZone }).endOf('day').toMillis();
+}
+
+/** Returns the calendar date (YYYY-MM-DD) of `instant` in `timeZone`. */
+export function getVenueDate(instant: number, timeZone: string): string {
+  return formatIsoDate(DateTime.fromMillis(instant, { zone: timeZone }));
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return formatIsoDate(DateTime.fromISO(date, { zone: 'utc' }).plus({ days: dayCount }));
+}
+
+/** Returns the ISO weekday of `date`: 1 is Monday, 7 is Sunday. */
+export function getWeekday(date: string): number {
+  return DateTime.fromISO(date, { zone: 'utc' }).weekday;
+}
+
+export function getMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+function formatIsoDate(dateTime: DateTime): string {
+  const date = dateTime.toISODate();
+  if (date === null) throw new RangeError(`Invalid date: ${dateTime.invalidExplanation}`);
+  return date;
+}

@@ -1,0 +1,4 @@
+import type { CompetitionObserver } from './competitionChange';
+
+/** Run in order, in the unit of work that saves the competition. */
+export const COMPETITION_OBSERVERS: CompetitionObserver[] = [];
