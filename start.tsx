@@ -1,5 +1,3 @@
-import '@expo/metro-runtime';
-
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { Provider as StoreProvider } from 'react-redux';

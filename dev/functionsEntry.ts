@@ -1,0 +1,20 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createFunctions } from '@/functions/createFunctions';
+
+import { createStandInAdapters } from './serverStandIns';
+import { getRunningStack } from './stack/stackEnvironment';
+
+// The emulator sets K_SERVICE, which makes Google's auth library probe the cloud metadata server.
+delete process.env.K_SERVICE;
+
+const app = initializeApp();
+
+module.exports = createFunctions({
+  firestore: getFirestore(app),
+  auth: getAuth(app),
+  getNow: Date.now,
+  ...createStandInAdapters(getRunningStack()),
+});

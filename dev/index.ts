@@ -1,0 +1,20 @@
+import '@expo/metro-runtime';
+
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import { createFirebaseClient } from '@/lib/firebase/firebaseClient';
+import { start } from '@/start';
+
+import { getAppStack } from './appStack';
+import { getServiceUrl } from './stackAddress';
+
+const stack = getAppStack();
+
+const firebase = createFirebaseClient({ projectId: stack.projectId, apiKey: 'emulator' });
+connectAuthEmulator(firebase.auth, getServiceUrl(stack, 'auth'), { disableWarnings: true });
+connectFirestoreEmulator(firebase.firestore, stack.host, stack.ports.firestore);
+connectFunctionsEmulator(firebase.functions, stack.host, stack.ports.functions);
+
+start({ firebase, pushReceiver: null });

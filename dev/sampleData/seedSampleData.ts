@@ -1,0 +1,16 @@
+import type { LocalServer } from '@/dev/LocalServer';
+
+import { createSampleTown, type SampleTown } from './sampleTown';
+
+/** A seeder may set the server's clock to the past to create history. */
+const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [];
+
+/** Fills an empty project through the real commands, with dates relative to today. */
+export async function seedSampleData(server: LocalServer): Promise<SampleTown> {
+  const town = await createSampleTown(server);
+  for (const seed of SEEDERS) {
+    await seed(town);
+    server.setNow(null);
+  }
+  return town;
+}

@@ -1,0 +1,3 @@
+import { bundleFunctions } from './functionsBundle';
+
+void bundleFunctions('functions/index.ts', 'dist/functions');

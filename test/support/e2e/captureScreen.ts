@@ -1,0 +1,48 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const SMALL_VIEWPORT = { width: 320, height: 640 };
+
+/** Covers the sheet and theme transitions, which run in JavaScript and cannot be disabled. */
+const TRANSITION_MS = 450;
+
+async function takeScreenshot(page: Page, colorScheme, viewport) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(TRANSITION_MS);
+  return page.screenshot();
+}
+
+async function checkAccessibility(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0].html.slice(0, 200)}`);
+  expect.soft(seriousViolations, `accessibility violations in ${name}`).toEqual([]);
+}
+
+async function saveSideBySide(page: Page, images: Buffer[], outputPath: string) {
+  const sheet = await page.context().browser().newPage();
+  const tags = images.map(
+    (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
+  );
+  await sheet.setContent(
+    `<main style="display:inline-flex;align-items:start;gap:12px;padding:12px;background:gray">${tags.join('')}</main>`,
+  );
+  await sheet.locator('main').screenshot({ path: outputPath });
+  await sheet.close();
+}
+
+/** Saves the screen in light, in dark and at 320 px as one image, and checks its accessibility. */
+export async function captureScreen(page: Page, name: string) {
+  const viewport = page.viewportSize();
+  const smallImage = await takeScreenshot(page, 'light', SMALL_VIEWPORT);
+  const darkImage = await takeScreenshot(page, 'dark', viewport);
+  const lightImage = await takeScreenshot(page, 'light', viewport);
+  await checkAccessibility(page, name);
+  const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
+  await saveSideBySide(page, [lightImage, darkImage, smallImage], outputPath);
+}

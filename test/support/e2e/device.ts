@@ -1,0 +1,32 @@
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+
+import { LOCAL_PASSWORD } from '@/dev/LocalServer';
+import { getRunningStack } from '@/dev/stack/stackEnvironment';
+import { getServiceUrl } from '@/dev/stackAddress';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+/** Opens a blank phone-sized page with its own storage and network state. */
+export async function createDevice(browser: Browser, options: BrowserContextOptions = {}) {
+  const stack = getRunningStack();
+  const context = await browser.newContext({
+    baseURL: getServiceUrl(stack, 'app'),
+    viewport: PHONE_VIEWPORT,
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    ...options,
+  });
+  await context.addInitScript(`globalThis.dinkwellTestStack = ${JSON.stringify(stack)};`);
+  return context.newPage();
+}
+
+/** Opens `path` and signs in through the sign-in screen, which then returns to `path`. */
+export async function signIn(page: Page, user: { email: string }, path = '/') {
+  await page.goto(path);
+  await page.getByLabel('E-mail', { exact: true }).fill(user.email);
+  await page.getByLabel('Password', { exact: true }).fill(LOCAL_PASSWORD);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.waitForURL((url) => url.pathname !== '/sign-in');
+}

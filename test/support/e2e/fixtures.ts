@@ -1,0 +1,50 @@
+import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+
+import type { LocalServer } from '@/dev/LocalServer';
+
+import { createDevice, signIn } from './device';
+import { createStackServer } from './stackServer';
+
+/** Opens `path` on a new device, signed in as `user`, or signed out if it is null. */
+type OpenDevice = (
+  user: { email: string } | null,
+  path?: string,
+  options?: BrowserContextOptions & { initScript?: string },
+) => Promise<Page>;
+
+// Logged by Chromium and Firestore for refused commands and while a device is offline.
+const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore|net::ERR_/;
+
+function collectErrors(page: Page, errorMessages: string[]) {
+  page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text())) {
+      errorMessages.push(message.text());
+    }
+  });
+}
+
+export const test = baseTest.extend<{ server: LocalServer; openDevice: OpenDevice }>({
+  async server({}, provide) {
+    const server = createStackServer();
+    await provide(server);
+    await server.close();
+  },
+
+  async openDevice({ browser }, provide) {
+    const pages: Page[] = [];
+    const errorMessages: string[] = [];
+    await provide(async (user, path = '/', { initScript, ...contextOptions } = {}) => {
+      const page = await createDevice(browser, contextOptions);
+      pages.push(page);
+      collectErrors(page, errorMessages);
+      if (initScript) await page.context().addInitScript(initScript);
+      await (user ? signIn(page, user, path) : page.goto(path));
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(errorMessages, 'browser console errors').toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,1 @@
+export { startDatabaseStack as default } from './testStack';

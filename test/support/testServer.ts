@@ -1,0 +1,31 @@
+import { afterAll } from 'vitest';
+
+import { LocalServer } from '@/dev/LocalServer';
+import { RecordingPushSender } from '@/dev/push/RecordingPushSender';
+import { generateId } from '@/functions/core/ids';
+
+import { recordIndexUsage } from './indexUsage';
+
+/** Monday 1 March 2027, 9 AM in Chicago. */
+export const TEST_NOW = Date.parse('2027-03-01T09:00:00-06:00');
+
+const openServers: LocalServer[] = [];
+
+afterAll(async () => {
+  for (const server of openServers.splice(0)) {
+    await server.close();
+    await recordIndexUsage(server.projectId);
+  }
+});
+
+/** Creates an in-process server on an empty project of its own, with the clock at `TEST_NOW`. */
+export function createTestServer(adapterOverrides = {}) {
+  const server = new LocalServer(`demo-${generateId()}`, {
+    paymentProvider: null,
+    pushSender: new RecordingPushSender(),
+    ...adapterOverrides,
+  });
+  server.setNow(TEST_NOW);
+  openServers.push(server);
+  return server;
+}
