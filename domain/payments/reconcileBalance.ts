@@ -1,0 +1,37 @@
+import min from 'lodash/min';
+
+import { getOwedCents, listRefunds, type Balance } from './balance';
+import { expireReservations } from './checkout';
+import { getPayoutAt } from './payout';
+import { refundOverpayment } from './refunds';
+import { fundRefunds } from './transfers';
+
+/** Restores the invariants and derived fields of a balance. It runs after every change. */
+export function reconcileBalance(changedBalance: Balance, now: number): Balance {
+  const fundedBalance = fundRefunds(refundOverpayment(changedBalance, now), now);
+  const owedCents = getOwedCents(fundedBalance);
+  const balance = expireReservations(
+    fundedBalance,
+    ({ payerId, amountCents }) =>
+      amountCents > owedCents || !fundedBalance.memberIds.includes(payerId),
+    now,
+  );
+
+  const isOwing = owedCents > 0;
+  const holdExpiresAt = isOwing ? balance.holdExpiresAt : null;
+  const nextReminderAt = isOwing ? balance.nextReminderAt : null;
+  const dueAt = min([
+    holdExpiresAt,
+    nextReminderAt,
+    ...balance.payments.map((payment) => payment.nextCheckAt),
+    ...[...listRefunds(balance), ...balance.reversals].map((transfer) => transfer.nextAttemptAt),
+  ]);
+  return {
+    ...balance,
+    isOwing,
+    holdExpiresAt,
+    nextReminderAt,
+    dueAt: dueAt ?? null,
+    payoutAt: getPayoutAt(balance),
+  };
+}

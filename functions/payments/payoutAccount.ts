@@ -1,0 +1,48 @@
+import { getUserAccountKey } from '@/domain/account/user';
+import { CommandError } from '@/domain/core/CommandError';
+import { runAtomically } from '@/functions/core/runAtomically';
+import type { ServerContext } from '@/functions/core/serverContext';
+import type { UnitOfWork } from '@/functions/core/UnitOfWork';
+
+import type { ProviderAccount } from './PaymentProvider';
+import { callProviderOrRefuse, getProviderOrRefuse } from './providerAccess';
+
+/** Refuses unless `ownerId` has an active payout account. Returns the currency of their fees. */
+export async function assertCanChargeFees(unit: UnitOfWork, ownerId: string): Promise<string> {
+  getProviderOrRefuse(unit.server);
+  const account = await unit.get(getUserAccountKey(ownerId));
+  if (account?.payoutAccountStatus !== 'active' || account.payoutCurrency === null) {
+    const message = 'The event’s owner needs to connect a payout account before charging a fee.';
+    throw new CommandError('failed-precondition', message);
+  }
+  return account.payoutCurrency;
+}
+
+/** The account document of `userId` must already be loaded in `unit`. */
+export function savePayoutAccount(
+  unit: UnitOfWork,
+  userId: string,
+  account: ProviderAccount,
+): void {
+  unit.update(getUserAccountKey(userId), {
+    payoutAccountId: account.accountId,
+    payoutAccountStatus: account.status,
+    payoutCurrency: account.currency,
+  });
+}
+
+/** Copies the account's current state from the provider, so webhook order is irrelevant. */
+export function syncPayoutAccount(server: ServerContext, userId: string): Promise<void> {
+  return runAtomically(server, async (unit) => {
+    const accountKey = getUserAccountKey(userId);
+    const accountId = (await unit.get(accountKey))?.payoutAccountId;
+    if (!accountId) return;
+
+    const account = await callProviderOrRefuse(server, (provider) =>
+      provider.getPayoutAccount(accountId),
+    );
+    savePayoutAccount(unit, userId, account);
+    // Without a write, a concurrent sync that fetched an older state could commit after this one.
+    unit.guard(accountKey);
+  });
+}
