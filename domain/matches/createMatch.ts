@@ -3,7 +3,7 @@ import type { SportEvent } from '@/domain/events/event';
 import type { Player, Team } from '@/domain/roster/team';
 import type { ScoringRules } from '@/domain/scoring/scoringRules';
 
-import type { Lineup, Match } from './match';
+import { UNPLAYED_FIELDS, type Lineup, type Match } from './match';
 
 type RequiredField =
   | 'id'
@@ -35,12 +35,10 @@ export function createMatch(event: SportEvent, competition: Competition, plan: M
     bracketSlot: null,
     playerIds: getLineupPlayerIds(plan.lineups),
     lastChange: null,
-    status: 'scheduled',
-    gameScores: [],
-    submissions: [],
-    winnerSide: null,
-    winnerTeamId: null,
-    settledAt: null,
+    resultLog: [],
+    attempt: 1,
+    isCancelled: false,
+    ...UNPLAYED_FIELDS,
     ...competition.scoringRules,
     ...plan,
   };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineCollection } from '@/domain/core/collections';
 import { idSchema, timestampSchema } from '@/domain/core/fieldSchemas';
+import { concessionSchema, matchResultSchema } from '@/domain/results/matchResult';
 import { playerSchema } from '@/domain/roster/team';
 import {
   gameSchema,
@@ -31,14 +32,36 @@ export const lineupSchema = z.object({
 });
 export type Lineup = z.infer<typeof lineupSchema>;
 
-export const scoreSubmissionSchema = z.object({
+export const scoreSubmissionSchema = matchResultSchema.extend({
   id: idSchema,
   submittedBy: idSchema,
   side: sideSchema,
-  games: z.array(gameSchema),
   createdAt: timestampSchema,
+  /** The end of the other side's time to confirm or dispute. */
+  respondBy: timestampSchema,
 });
 export type ScoreSubmission = z.infer<typeof scoreSubmissionSchema>;
+
+const resultLogEntrySchema = z.object({
+  /** Counts from 1, and keeps counting after the oldest entries are dropped. */
+  number: z.int(),
+  action: z.enum([
+    'submitted',
+    'confirmed',
+    'disputed',
+    'auto_confirmed',
+    'organizer_confirmed',
+    'recorded',
+    'corrected',
+    'voided',
+  ]),
+  /** Null when a timed rule acted. */
+  actorId: idSchema.nullable(),
+  result: matchResultSchema.nullable(),
+  note: z.string(),
+  createdAt: timestampSchema,
+});
+export type ResultLogEntry = z.infer<typeof resultLogEntrySchema>;
 
 export const matchSchema = scoringRulesSchema.extend({
   id: idSchema,
@@ -74,16 +97,34 @@ export const matchSchema = scoringRulesSchema.extend({
   status: matchStatusSchema,
   /** The live, submitted or final score. A game's number is its index plus one. */
   gameScores: z.array(gameSchema),
+  /** Belongs to the submitted or final result in `gameScores`. */
+  concession: concessionSchema.nullable(),
+  /** At most one per side, oldest first. */
   submissions: z.array(scoreSubmissionSchema),
+  /** The player who tapped Dispute. Only an organizer can settle the match after that. */
+  disputedBy: idSchema.nullable(),
+  hasSequenceConflict: z.boolean(),
+  /** Set only while the status is `submitted`. */
+  autoConfirmAt: timestampSchema.nullable(),
   winnerSide: sideSchema.nullable(),
   winnerTeamId: idSchema.nullable(),
   settledAt: timestampSchema.nullable(),
+  resultLog: z.array(resultLogEntrySchema),
+  /** Starts at 1 and increments on each void. Point sequences of earlier attempts are obsolete. */
+  attempt: z.int(),
+  /** True if the competition was archived or cancelled before the match was settled. */
+  isCancelled: z.boolean(),
 });
 export type Match = z.infer<typeof matchSchema>;
 
 export const matchCollection = defineCollection('matches', matchSchema);
 
 export const SETTLED_STATUSES: MatchStatus[] = ['final', 'forfeit'];
+
+/** Play has started or finished, but the result is not final. */
+export const STARTED_STATUSES: MatchStatus[] = ['live', 'submitted', 'disputed'];
+
+export const UNSETTLED_STATUSES: MatchStatus[] = ['scheduled', ...STARTED_STATUSES];
 
 export function isSettled(match: Pick<Match, 'status'>): boolean {
   return SETTLED_STATUSES.includes(match.status);
@@ -97,3 +138,29 @@ export function findPlayerSide(match: Pick<Match, 'lineups'>, playerId: string):
 export function getSideTeamId(match: Pick<Match, 'sideA' | 'sideB'>, side: Side): string | null {
   return side === 'A' ? match.sideA : match.sideB;
 }
+
+/** False while a bracket side is undecided. */
+export function hasBothLineups(match: Pick<Match, 'lineups'>): boolean {
+  return SIDES.every((side) => match.lineups[side].players.length > 0);
+}
+
+export function findSubmission(
+  match: Pick<Match, 'submissions'>,
+  side: Side,
+): ScoreSubmission | null {
+  return match.submissions.find((submission) => submission.side === side) ?? null;
+}
+
+/** The result fields of a match that has not started. */
+export const UNPLAYED_FIELDS = {
+  status: 'scheduled',
+  gameScores: [],
+  concession: null,
+  submissions: [],
+  disputedBy: null,
+  hasSequenceConflict: false,
+  autoConfirmAt: null,
+  winnerSide: null,
+  winnerTeamId: null,
+  settledAt: null,
+} satisfies Partial<Match>;

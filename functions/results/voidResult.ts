@@ -1,0 +1,17 @@
+import { resultCommands } from '@/domain/results/commands';
+import { voidMatchResult } from '@/domain/results/matchTransitions';
+import { defineAtomicHandler } from '@/functions/core/commandHandler';
+import { assertEventRole } from '@/functions/events/loadEvent';
+
+import { loadScorableMatch } from './loadMatch';
+import { saveMatchResult } from './saveMatchResult';
+
+export const voidResult = defineAtomicHandler(
+  resultCommands.voidResult,
+  async (unit, { callerId, input }) => {
+    const { event, match } = await loadScorableMatch(unit, callerId, input.matchId);
+    await assertEventRole(unit, 'organizer', callerId, event);
+    const source = { actorId: callerId, now: unit.now, note: input.note };
+    await saveMatchResult(unit, voidMatchResult(match, source), input.agreement);
+  },
+);
