@@ -2,5 +2,6 @@ import { accountArea } from './account/area';
 import type { ServerArea } from './core/serverArea';
 import { eventsArea } from './events/area';
 import { invitesArea } from './invites/area';
+import { resultsArea } from './results/area';
 
-export const SERVER_AREAS: ServerArea[] = [accountArea, eventsArea, invitesArea];
+export const SERVER_AREAS: ServerArea[] = [accountArea, eventsArea, invitesArea, resultsArea];
