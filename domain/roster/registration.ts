@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collections';
 import { idSchema, timestampSchema } from '@/domain/core/fieldSchemas';
 
+import type { TeamStatus } from './team';
+
 export const paymentStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'refunded']);
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
@@ -26,4 +28,13 @@ export const registrationCollection = defineCollection('registrations', registra
 
 export function getRegistrationId(competitionId: string, userId: string): string {
   return `${competitionId}_${userId}`;
+}
+
+/** A team that lacks a partner, approval or payment has `pending` registrations. */
+export function getRegistrationStatus(teamStatus: TeamStatus): Registration['status'] {
+  const isPending =
+    teamStatus === 'forming' ||
+    teamStatus === 'awaiting_approval' ||
+    teamStatus === 'awaiting_payment';
+  return isPending ? 'pending' : teamStatus;
 }

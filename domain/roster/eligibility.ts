@@ -1,0 +1,40 @@
+import { CommandError } from '@/domain/core/CommandError';
+import type { Competition } from '@/domain/events/competition';
+
+import type { RosterContext } from './rosterUpdate';
+import type { Player } from './team';
+
+type SkillRange = Pick<Competition, 'skillMin' | 'skillMax'>;
+
+/** A guest without a rating is never out of range. */
+export function isOutsideSkillRange(
+  { skillRating }: Pick<Player, 'skillRating'>,
+  { skillMin, skillMax }: SkillRange,
+): boolean {
+  return skillRating !== null && (skillRating < skillMin || skillRating > skillMax);
+}
+
+export function requiresApproval(
+  player: Pick<Player, 'skillRating'>,
+  { event, competition }: Omit<RosterContext, 'now'>,
+): boolean {
+  return event.requiresApproval || isOutsideSkillRange(player, competition);
+}
+
+/** False once a division is drawn, or a competition has ended: no further team gets a spot. */
+export function canFillSpots({ status }: Pick<Competition, 'status'>): boolean {
+  return status === 'draft' || status === 'open' || status === 'active';
+}
+
+export function isRegistrationOpen(competition: Competition, now: number): boolean {
+  const isPublished = competition.status !== 'draft';
+  return isPublished && canFillSpots(competition) && now < competition.registrationClosesAt;
+}
+
+export function assertRegistrationOpen({ competition, now }: RosterContext): void {
+  if (isRegistrationOpen(competition, now)) return;
+  throw new CommandError(
+    'failed-precondition',
+    competition.status === 'draft' ? 'Registration hasn’t opened yet.' : 'Registration has closed.',
+  );
+}

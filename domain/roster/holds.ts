@@ -1,0 +1,33 @@
+import { CommandError } from '@/domain/core/CommandError';
+import { HOUR_MS } from '@/domain/core/durations';
+
+import { findTeam, getTeamOrRefuse, updateTeam, type Roster } from './roster';
+import type { RosterContext } from './rosterUpdate';
+
+const PAYMENT_HOLD_MS = 48 * HOUR_MS;
+
+/** Returns the end of a hold that begins now. One that begins before the start ends there. */
+export function getHoldDeadline({ competition, now }: RosterContext): number {
+  const deadline = now + PAYMENT_HOLD_MS;
+  return now < competition.startsAt ? Math.min(deadline, competition.startsAt) : deadline;
+}
+
+/** Confirms a team that is awaiting payment. Any other team is left unchanged. */
+export function markTeamPaid(roster: Roster, teamId: string): Roster {
+  if (findTeam(roster, teamId)?.status !== 'awaiting_payment') return roster;
+  return updateTeam(roster, teamId, { status: 'confirmed', holdExpiresAt: null });
+}
+
+/** Starts a new hold for a confirmed team that owes money again. */
+export function markTeamUnpaid(roster: Roster, context: RosterContext, teamId: string): Roster {
+  if (findTeam(roster, teamId)?.status !== 'confirmed') return roster;
+  const holdExpiresAt = getHoldDeadline(context);
+  return updateTeam(roster, teamId, { status: 'awaiting_payment', holdExpiresAt });
+}
+
+export function extendHold(roster: Roster, teamId: string, holdExpiresAt: number): Roster {
+  if (getTeamOrRefuse(roster, teamId).status !== 'awaiting_payment') {
+    throw new CommandError('failed-precondition', 'That team isn’t waiting to pay.');
+  }
+  return updateTeam(roster, teamId, { holdExpiresAt });
+}
