@@ -2,7 +2,8 @@ import { where } from 'firebase/firestore';
 
 import { registrationCollection } from '@/domain/roster/registration';
 import { rosterCollection } from '@/domain/roster/roster';
-import { observeDocument, observeQuery } from '@/lib/firebase/liveSource';
+import { teamCollection } from '@/domain/roster/team';
+import { mapSource, observeDocument, observeQuery } from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery } from './defineLiveQuery';
 
@@ -20,4 +21,27 @@ export const useMyRegistrations = defineLiveQuery(
       where('isActive', '==', true),
     ),
   'essential',
+);
+
+/** The teams that have invited the viewer, in any event. */
+export const useMyTeamInvites = defineLiveQuery(
+  'getMyTeamInvites',
+  ({ firestore, userId }) =>
+    mapSource(
+      observeQuery(firestore, teamCollection, where('inviteeIds', 'array-contains', userId)),
+      (teams) => teams.filter(({ applicantIds }) => !applicantIds.includes(userId)),
+    ),
+  'essential',
+);
+
+/** Withdrawn teams are absent from their roster, but payment records still refer to them. */
+export const useWithdrawnTeams = defineLiveQuery(
+  'getWithdrawnTeams',
+  ({ firestore }, eventId: string) =>
+    observeQuery(
+      firestore,
+      teamCollection,
+      where('eventId', '==', eventId),
+      where('status', '==', 'withdrawn'),
+    ),
 );

@@ -6,13 +6,13 @@ import { getTeamOrRefuse, needsApproval, updateTeam, type Roster } from './roste
 import { getApplicants, isPlaced, setInvitees, type Team } from './team';
 
 /** Approves a waiting team, or the applicants of a placed team. */
-export function approveTeam(roster: Roster, teamId: string): Roster {
+export function approveEntry(roster: Roster, teamId: string): Roster {
   const team = getWaitingTeam(roster, teamId);
   return addMembers(updateTeam(roster, teamId, { isApproved: true }), teamId, getApplicants(team));
 }
 
 /** Withdraws a waiting team. A placed team only loses its applicants. */
-export function declineTeam(roster: Roster, teamId: string): Roster {
+export function declineEntry(roster: Roster, teamId: string): Roster {
   const team = getWaitingTeam(roster, teamId);
   if (!isPlaced(team)) return withdrawTeam(roster, teamId);
 

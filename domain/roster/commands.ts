@@ -44,7 +44,7 @@ export const rosterCommands = defineCommands('roster', {
   approveTeam: { input: teamInput, output: z.void() },
   declineTeam: { input: teamInput, output: z.void() },
   removeTeam: { input: teamInput, output: z.void() },
-  removePlayer: { input: competitionInput.extend({ playerId: idSchema }), output: z.void() },
+  removeMember: { input: competitionInput.extend({ playerId: idSchema }), output: z.void() },
   pairPlayers: { input: teamInput.extend({ otherTeamId: idSchema }), output: z.void() },
   moveTeam: { input: teamInput.extend({ targetCompetitionId: idSchema }), output: z.void() },
 });

@@ -53,7 +53,7 @@ export function removeInvite(roster: Roster, teamId: string, inviteeId: string):
   return updateTeam(roster, teamId, omitInvitee(team, inviteeId));
 }
 
-export function acceptInvite(
+export function joinInvitingTeam(
   roster: Roster,
   context: RosterContext,
   teamId: string,

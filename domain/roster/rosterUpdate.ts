@@ -4,7 +4,7 @@ import type { Competition } from '@/domain/events/competition';
 import type { SportEvent } from '@/domain/events/event';
 
 import type { Roster } from './roster';
-import { setInvitees, type Team } from './team';
+import { clearPendingActions, type Team } from './team';
 
 /** The inputs of a pure roster change, apart from the roster. */
 export interface RosterContext {
@@ -65,11 +65,5 @@ export function diffRosters(before: Roster, after: Roster): TeamChange[] {
 }
 
 function toWithdrawnTeam(team: Team): Team {
-  return {
-    ...setInvitees(team, []),
-    status: 'withdrawn',
-    queueNumber: null,
-    holdExpiresAt: null,
-    partnerDueAt: null,
-  };
+  return { ...clearPendingActions(team), status: 'withdrawn', queueNumber: null };
 }

@@ -1,15 +1,26 @@
 import { HOUR_MS } from '@/domain/core/durations';
+import { isCompetitionReadOnly } from '@/domain/events/competition';
 
 import { canFillSpots, requiresApproval } from './eligibility';
 import { getHoldDeadline } from './holds';
 import { countSpotsTaken, getWaitlist, type Roster } from './roster';
 import type { RosterContext } from './rosterUpdate';
-import { getMaxMemberCount, isComplete, isPlaced, setInvitees, type Team } from './team';
+import {
+  clearPendingActions,
+  getMaxMemberCount,
+  isComplete,
+  isPlaced,
+  setInvitees,
+  type Team,
+} from './team';
 
 const PARTNER_SEARCH_MS = 48 * HOUR_MS;
 
 /** Derives statuses, deadlines, valid invites and promotions after a change. It is idempotent. */
 export function settleRoster(roster: Roster, context: RosterContext): Roster {
+  if (isCompetitionReadOnly(context.competition)) {
+    return { ...roster, teams: roster.teams.map(clearPendingActions) };
+  }
   return fillSpots(admitTeams(dropStaleInvites(roster, context), context), context);
 }
 

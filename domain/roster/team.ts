@@ -11,6 +11,7 @@ import {
 } from '@/domain/core/fieldSchemas';
 import { LIMITS } from '@/domain/core/limits';
 import type { TeamFormat } from '@/domain/events/competition';
+import { getFirstName } from '@/domain/format/text';
 
 /** A copy of a public profile, or a guest: a player without an account, whose username is null. */
 export const playerSchema = z.object({
@@ -106,14 +107,10 @@ export function getApplicants(team: Team): Player[] {
   return team.invitees.filter(({ id }) => team.applicantIds.includes(id));
 }
 
-export function getFirstName({ displayName }: Pick<Player, 'displayName'>): string {
-  return displayName.split(' ')[0] ?? displayName;
-}
-
 /** Returns "Dana Reyes", "Dana & Sam" or "Dana, Sam & Lee". */
 export function generateTeamName(members: Pick<Player, 'displayName'>[]): string {
   if (members.length <= 1) return members[0]?.displayName ?? '';
-  const firstNames = members.map(getFirstName);
+  const firstNames = members.map(({ displayName }) => getFirstName(displayName));
   return `${firstNames.slice(0, -1).join(', ')} & ${firstNames.at(-1)}`;
 }
 
@@ -131,4 +128,9 @@ export function setInvitees(team: Team, invitees: Player[]): Team {
   const inviteeIds = invitees.map(({ id }) => id);
   const applicantIds = team.applicantIds.filter((id) => inviteeIds.includes(id));
   return { ...team, invitees, inviteeIds, applicantIds };
+}
+
+/** Drops the invites and deadlines of a team that can no longer change, so that no sweep finds it. */
+export function clearPendingActions(team: Team): Team {
+  return { ...setInvitees(team, []), holdExpiresAt: null, partnerDueAt: null };
 }

@@ -4,7 +4,7 @@ import unionBy from 'lodash/unionBy';
 import { getCompetitionKey, type Competition } from '@/domain/events/competition';
 import { getEventKey, type SportEvent } from '@/domain/events/event';
 import { summarizeLeague, summarizeTournament } from '@/domain/events/summarizeEvent';
-import { rosterCollection } from '@/domain/roster/roster';
+import { createEmptyRoster, rosterCollection } from '@/domain/roster/roster';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 
 import { COMPETITION_OBSERVERS } from './competitionObservers';
@@ -45,10 +45,10 @@ export async function saveEvent(
 }
 
 async function stageCompetition(unit: UnitOfWork, competition: Competition) {
-  const { id, eventId } = competition;
+  const { id } = competition;
   const previous = await unit.get(getCompetitionKey(id));
   unit.set(getCompetitionKey(id), competition);
-  if (!previous) unit.set(rosterCollection.getKey(id), { id, eventId, teams: [] });
+  if (!previous) unit.set(rosterCollection.getKey(id), createEmptyRoster(competition));
   return { previous, competition };
 }
 

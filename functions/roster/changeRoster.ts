@@ -1,10 +1,12 @@
 import { getEventKey } from '@/domain/events/event';
 import { countSpotsTaken, rosterCollection } from '@/domain/roster/roster';
+import { listRosterNotices } from '@/domain/roster/rosterNotices';
 import { diffRosters, type RosterChange, type RosterUpdate } from '@/domain/roster/rosterUpdate';
 import { settleRoster } from '@/domain/roster/settleRoster';
 import { teamCollection } from '@/domain/roster/team';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import type { CompetitionScope } from '@/functions/events/loadEvent';
+import { notifyUsers } from '@/functions/notifications/notifyUsers';
 
 import { loadRoster } from './loadRoster';
 import { ROSTER_OBSERVERS } from './rosterObservers';
@@ -29,7 +31,7 @@ export async function changeRoster(
   for (const { after: team } of teamChanges) unit.set(teamCollection.getKey(team.id), team);
   syncSpotsTaken(unit, update);
   syncAccessGrants(unit, update);
-  await syncRegistrations(unit, update);
+  await Promise.all([syncRegistrations(unit, update), sendNotices(unit, update)]);
   await runObservers(unit, update);
   return update;
 }
@@ -39,6 +41,15 @@ function syncSpotsTaken(unit: UnitOfWork, { event, before, after }: RosterUpdate
   const spotCount = countSpotsTaken(after);
   if (spotCount === countSpotsTaken(before)) return;
   unit.merge(getEventKey(event.id), { spotsTaken: { [after.id]: spotCount } });
+}
+
+async function sendNotices(unit: UnitOfWork, update: RosterUpdate): Promise<void> {
+  const { id, revision } = update.after;
+  await Promise.all(
+    listRosterNotices(update).map((notice, index) =>
+      notifyUsers(unit, { ...notice, deduplicationKey: `roster:${id}:${revision}:${index}` }),
+    ),
+  );
 }
 
 async function runObservers(unit: UnitOfWork, update: RosterUpdate): Promise<void> {

@@ -1,7 +1,13 @@
 import type { Competition } from '@/domain/events/competition';
 import { createEmptyRoster, rosterCollection, type Roster } from '@/domain/roster/roster';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
-import { loadCompetition, type CompetitionScope } from '@/functions/events/loadEvent';
+import {
+  assertCompetitionWritable,
+  assertEventRole,
+  loadCompetition,
+  type CompetitionScope,
+  type EventRole,
+} from '@/functions/events/loadEvent';
 
 export async function loadRoster(unit: UnitOfWork, competition: Competition): Promise<Roster> {
   const roster = await unit.get(rosterCollection.getKey(competition.id));
@@ -18,4 +24,17 @@ export async function loadRosterScope(
 ): Promise<CompetitionScope> {
   await unit.get(rosterCollection.getKey(competitionId));
   return loadCompetition(unit, competitionId);
+}
+
+/** Loads a competition for a roster change by `callerId`. Refuses an archived or cancelled one. */
+export async function loadRosterScopeAs(
+  unit: UnitOfWork,
+  role: EventRole,
+  callerId: string,
+  competitionId: string,
+): Promise<CompetitionScope> {
+  const scope = await loadRosterScope(unit, competitionId);
+  await assertEventRole(unit, role, callerId, scope.event);
+  assertCompetitionWritable(scope.competition);
+  return scope;
 }

@@ -1,10 +1,23 @@
 import { CommandError } from '@/domain/core/CommandError';
+import type { Competition } from '@/domain/events/competition';
 
 import { getRegistrationTerms, insertTeam } from './addTeam';
 import { getHoldDeadline } from './holds';
 import { countSpotsTaken, type Roster } from './roster';
 import type { RosterContext } from './rosterUpdate';
 import { holdsSpot, type Team } from './team';
+
+/** A team moves between divisions of one format, unless it is already part of a draw. */
+export function canMoveTeam(team: Team, source: Competition, target: Competition): boolean {
+  return (
+    target.type === 'division' &&
+    target.id !== source.id &&
+    target.eventId === source.eventId &&
+    target.teamFormat === source.teamFormat &&
+    target.status === 'open' &&
+    (source.status === 'open' || team.status !== 'confirmed')
+  );
+}
 
 /**
  * Adds a team from another division, under the same id and this division's fee terms. A team that

@@ -1,0 +1,40 @@
+import type { z } from 'zod';
+
+import type { Command, CommandOutput, ParsedCommandInput } from '@/domain/core/commands';
+import {
+  defineAtomicHandler,
+  parseOrRefuse,
+  type CommandCall,
+  type CommandHandler,
+} from '@/functions/core/commandHandler';
+import type { UnitOfWork } from '@/functions/core/UnitOfWork';
+import type { CompetitionScope, EventRole } from '@/functions/events/loadEvent';
+
+import { loadRosterScopeAs } from './loadRoster';
+import { enqueueRosterTask } from './rosterQueue';
+
+type RosterCommand = Command<z.ZodType<{ competitionId: string }>>;
+
+/** Implements an atomic command on one competition's roster, for callers who have `role`. */
+export function defineRosterHandler<C extends RosterCommand>(
+  command: C,
+  role: EventRole,
+  handle: (
+    unit: UnitOfWork,
+    scope: CompetitionScope,
+    call: CommandCall<ParsedCommandInput<C>>,
+  ) => Promise<CommandOutput<C>>,
+): CommandHandler {
+  const atomicHandler = defineAtomicHandler(command, async (unit, call) => {
+    const scope = await loadRosterScopeAs(unit, role, call.callerId, call.input.competitionId);
+    return handle(unit, scope, call);
+  });
+
+  return {
+    command,
+    async execute(server, call) {
+      const { competitionId } = parseOrRefuse(command.input, call.input);
+      return enqueueRosterTask(server, competitionId, () => atomicHandler.execute(server, call));
+    },
+  };
+}
