@@ -3,5 +3,12 @@ import type { ServerArea } from './core/serverArea';
 import { eventsArea } from './events/area';
 import { invitesArea } from './invites/area';
 import { resultsArea } from './results/area';
+import { rosterArea } from './roster/area';
 
-export const SERVER_AREAS: ServerArea[] = [accountArea, eventsArea, invitesArea, resultsArea];
+export const SERVER_AREAS: ServerArea[] = [
+  accountArea,
+  eventsArea,
+  invitesArea,
+  resultsArea,
+  rosterArea,
+];

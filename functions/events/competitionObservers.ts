@@ -1,4 +1,6 @@
+import { resettleRoster } from '@/functions/roster/resettleRoster';
+
 import type { CompetitionObserver } from './competitionChange';
 
 /** Run in order, in the unit of work that saves the competition. */
-export const COMPETITION_OBSERVERS: CompetitionObserver[] = [];
+export const COMPETITION_OBSERVERS: CompetitionObserver[] = [resettleRoster];
