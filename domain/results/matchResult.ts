@@ -42,9 +42,6 @@ export function resolveResult(report: MatchResult, rules: ResultRules): ResultRe
   if (concession && concession.kind !== 'retirement') {
     return { ok: true, result: { games: [], concession } };
   }
-  if (concession && checkResult(report.games, rules).ok) {
-    return { ok: false, reason: 'That score finishes the match. Enter it as played.' };
-  }
 
   const games = concession
     ? awardRemainingGames(report.games, concession.side, rules)
