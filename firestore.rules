@@ -153,6 +153,53 @@ service cloud.firestore {
 
       allow get: if isAbsent();
       allow read: if canViewMatch(resource.data);
+
+      match /sequences/{sequenceId} {
+        function getMatch() {
+          return get(/databases/$(database)/documents/matches/$(matchId)).data;
+        }
+
+        function isSeasonReadOnly(seasonId) {
+          let season = /databases/$(database)/documents/seasons/$(seasonId);
+          return get(season).data.status in ['archived', 'cancelled'];
+        }
+
+        // Archiving a season cancels its unsettled matches, so a live point reads no season.
+        function canScoreMatch(matchData) {
+          return matchData.published == true
+            && matchData.isCancelled == false
+            && (isAmong(matchData.playerIds) || isEventOrganizer(matchData.eventId))
+            && (matchData.settledAt == null
+              || matchData.seasonId == null
+              || !isSeasonReadOnly(matchData.seasonId));
+        }
+
+        function isValidSequence(sequence) {
+          return sequence.keys().hasOnly(['id', 'ownerId', 'attempt', 'entries', 'takenOver'])
+            && sequence.id == sequenceId && sequenceId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,63}')
+            && sequence.attempt is int && sequence.attempt <= getMatch().attempt
+            && sequence.entries is string && sequence.entries.size() <= 2000
+            && sequence.entries.matches('[ABabseuTVFGnpXYw]*')
+            && sequence.takenOver is list && sequence.takenOver.size() <= 100
+            && sequence.takenOver.join(',').matches('([A-Za-z0-9-]{1,64}:[0-9]{1,4},?)*')
+            && sequence.takenOver.join(',').size() <= 7000;
+        }
+
+        function canWriteSequence(sequence) {
+          return isUser(sequence.ownerId) && canScoreMatch(getMatch()) && isValidSequence(sequence);
+        }
+
+        function isAppendOnly() {
+          let storedEntries = resource.data.entries;
+          return changesOnly(['entries'])
+            && (storedEntries == ''
+              || request.resource.data.entries[0:storedEntries.size()] == storedEntries);
+        }
+
+        allow read: if canViewMatch(getMatch());
+        allow create: if canWriteSequence(request.resource.data);
+        allow update: if canWriteSequence(request.resource.data) && isAppendOnly();
+      }
     }
   }
 }

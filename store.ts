@@ -4,30 +4,44 @@ import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 
 import { logError } from '@/lib/logError';
 import type { AppServices } from '@/services/appServices';
-import { reconnectFirestore, subscribeToConnectivity } from '@/services/connectivity';
+import { ConnectionMonitor } from '@/services/ConnectionMonitor';
+import { ScoreSync } from '@/services/scoreSync/ScoreSync';
 import { baseApi } from '@/slices/baseApi';
 import { cachePersistConfig } from '@/slices/cachePersistence';
 import { connectionSlice, selectIsOnline, setOnline } from '@/slices/connectionSlice';
 import { retryFailedQueries } from '@/slices/defineLiveQuery';
+import { outboxSlice, setQueues, setStalled } from '@/slices/outboxSlice';
+import { retryQueues } from '@/slices/outboxThunks';
 import { clearSavedQueries, savedQueriesSlice } from '@/slices/savedQueriesSlice';
 import { selectUserId, sessionSlice, setSessionUser } from '@/slices/sessionSlice';
 
-const rootReducer = combineSlices(baseApi, sessionSlice, connectionSlice, savedQueriesSlice);
+const rootReducer = combineSlices(
+  baseApi,
+  sessionSlice,
+  connectionSlice,
+  outboxSlice,
+  savedQueriesSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = ReturnType<typeof configureAppStore>;
 
+interface StoreServices extends AppServices {
+  scoreSync: ScoreSync;
+}
+
 /** Creates the store, restores saved state, and then follows Auth and the network. */
 export function createStore(services: AppServices): { store: AppStore; persistor: Persistor } {
-  const store = configureAppStore(services);
+  const storeServices = { ...services, scoreSync: new ScoreSync(services.firebase) };
+  const store = configureAppStore(storeServices);
   const persistor = persistStore(store, null, () => {
     syncSession(store, persistor, services);
-    syncConnectivity(store, services);
+    startBackgroundSync(store, storeServices);
   });
   return { store, persistor };
 }
 
-function configureAppStore(services: AppServices) {
+function configureAppStore(services: StoreServices) {
   return configureStore({
     reducer: persistReducer<RootState>(cachePersistConfig, rootReducer),
     middleware: (getDefaultMiddleware) =>
@@ -56,14 +70,34 @@ function syncSession(store: AppStore, persistor: Persistor, { firebase }: AppSer
   });
 }
 
-function syncConnectivity(store: AppStore, { firebase }: AppServices): void {
-  subscribeToConnectivity((isOnline) => {
-    if (isOnline === selectIsOnline(store.getState())) return;
-    store.dispatch(setOnline(isOnline));
-    if (!isOnline) return;
-    store.dispatch(retryFailedQueries());
-    reconnectFirestore(firebase.firestore).catch((error: unknown) =>
-      logError('reconnectFirestore', error),
-    );
+/** Follows the network, and runs the outbox of whoever is signed in. */
+function startBackgroundSync(store: AppStore, { firebase, scoreSync }: StoreServices): void {
+  const { dispatch, getState } = store;
+  const connectionMonitor = new ConnectionMonitor(firebase.firestore, {
+    onOnlineChange: (isOnline) => dispatch(setOnline(isOnline)),
+    onReconnect() {
+      void dispatch(retryQueues());
+      dispatch(retryFailedQueries());
+    },
   });
+  connectionMonitor.start();
+
+  let followedUserId: string | null = null;
+  function followUser() {
+    const userId = selectUserId(getState());
+    if (userId === followedUserId) return;
+    followedUserId = userId;
+    connectionMonitor.setUserId(userId);
+    scoreSync.setUserId(userId, {
+      isOnline: () => selectIsOnline(getState()),
+      onQueuesChange: (queues) => dispatch(setQueues(queues)),
+      onStallChange(matchId, isStalled) {
+        dispatch(setStalled({ matchId, isStalled }));
+        // Whatever stalled the writes may have broken the listeners' stream without an error.
+        if (!isStalled) connectionMonitor.restartListeners();
+      },
+    });
+  }
+  store.subscribe(followUser);
+  followUser();
 }

@@ -4,6 +4,7 @@ import { eventsArea } from './events/area';
 import { invitesArea } from './invites/area';
 import { resultsArea } from './results/area';
 import { rosterArea } from './roster/area';
+import { scoringArea } from './scoring/area';
 
 export const SERVER_AREAS: ServerArea[] = [
   accountArea,
@@ -11,4 +12,5 @@ export const SERVER_AREAS: ServerArea[] = [
   invitesArea,
   resultsArea,
   rosterArea,
+  scoringArea,
 ];

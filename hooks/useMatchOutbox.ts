@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import type { Command, CommandInput } from '@/domain/core/commands';
+import type { Match } from '@/domain/matches/match';
+import { hasUnsentItems, type MatchQueue } from '@/services/scoreSync/matchQueue';
+import { selectIsStalled, selectQueue, selectQueues, type OutboxState } from '@/slices/outboxSlice';
+import { queueMatchCommand } from '@/slices/outboxThunks';
+
+import { useOutboxDispatch } from './useOutboxDispatch';
+import { useIsOnline } from './useSession';
+
+const useOutboxSelector = useSelector.withTypes<{ outbox: OutboxState }>();
+
+export interface MatchOutbox {
+  /** Saves the command on the device. It is sent after the match's points, from any screen. */
+  queueCommand<C extends Command>(command: C, input: CommandInput<C>): void;
+  /** Returns the input of the latest such command that is neither answered nor refused. */
+  findPendingInput<C extends Command>(command: C): CommandInput<C> | null;
+  hasPendingCommand: boolean;
+}
+
+export function useMatchOutbox(match: Match): MatchOutbox {
+  const dispatch = useOutboxDispatch();
+  const queue = useMatchQueue(match.id);
+  const pendingCommands =
+    queue?.commands.filter(({ commandId }) => commandId !== queue.refusal?.commandId) ?? [];
+
+  return {
+    queueCommand: (command, input) => void dispatch(queueMatchCommand(match, command, input)),
+    findPendingInput<C extends Command>(command: C) {
+      const pendingCommand = pendingCommands.findLast(
+        ({ area, name }) => area === command.area && name === command.name,
+      );
+      return pendingCommand ? (pendingCommand.input as CommandInput<C>) : null;
+    },
+    hasPendingCommand: pendingCommands.length > 0,
+  };
+}
+
+export function useMatchQueue(matchId: string): MatchQueue | undefined {
+  return useOutboxSelector((state) => selectQueue(state, matchId));
+}
+
+/** True while the match's queue cannot reach the server. A request in flight does not count. */
+export function useIsSyncInterrupted(matchId: string): boolean {
+  const isOnline = useIsOnline();
+  const isStalled = useOutboxSelector((state) => selectIsStalled(state, matchId));
+  return !isOnline || isStalled;
+}
+
+/** The queues that hold something the server lacks, refused ones included. */
+export function useUnsentQueues(): MatchQueue[] {
+  const queues = useOutboxSelector(selectQueues);
+  return useMemo(() => queues?.filter(hasUnsentItems) ?? [], [queues]);
+}
