@@ -27,7 +27,7 @@ export function buildStandings(record: ResultRecord): Standings {
 
 /** A division always ranks teams, because teams advance to its bracket. */
 function isRankedByPlayer({ eventId, teamFormat, teams }: ResultRecord): boolean {
-  const hasRotatingTeam = teams.some(({ isConfirmed, mode }) => isConfirmed && mode === 'rotating');
+  const hasRotatingTeam = teams.some(({ isActive, mode }) => isActive && mode === 'rotating');
   return teamFormat === 'shuffle' || (hasRotatingTeam && !isTournamentId(eventId));
 }
 
@@ -53,7 +53,7 @@ function buildTeamRows(seededTeams: RecordedTeam[], results: RankedResult[]): Te
   const teamsById = new Map(seededTeams.map((team) => [team.id, team]));
   const rankTeams = (hasWithdrawn: boolean): TeamRow[] => {
     const teamIds = seededTeams
-      .filter(({ isConfirmed }) => isConfirmed !== hasWithdrawn)
+      .filter(({ isActive }) => isActive !== hasWithdrawn)
       .map(({ id }) => id);
     return rankStandings(teamIds, results).flatMap((standing) => {
       const team = teamsById.get(standing.teamId);
@@ -74,7 +74,7 @@ function buildPlayerRows(record: ResultRecord, results: RecordedResult[]): Playe
     return { sideA: sideA.playerIds, sideB: sideB.playerIds, games, concession };
   });
   const playerIds = new Set([
-    ...record.teams.flatMap(({ isConfirmed, memberIds }) => (isConfirmed ? memberIds : [])),
+    ...record.teams.flatMap(({ isActive, memberIds }) => (isActive ? memberIds : [])),
     ...lineupResults.flatMap(({ sideA, sideB }) => [...sideA, ...sideB]),
   ]);
   const playersById = new Map(record.players.map((player) => [player.id, player]));

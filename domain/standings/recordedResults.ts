@@ -90,7 +90,7 @@ function addParticipants(record: ResultRecord, match: Match): ResultRecord {
   const teams = SIDES.flatMap((side): RecordedTeam[] => {
     const id = getSideTeamId(match, side);
     const { name } = match.lineups[side];
-    return id ? [{ id, name, mode: 'fixed', memberIds: [], seed: null, isConfirmed: false }] : [];
+    return id ? [{ id, name, mode: 'fixed', memberIds: [], seed: null, isActive: false }] : [];
   });
   const players = SIDES.flatMap((side) => match.lineups[side].players);
   return {

@@ -4,11 +4,11 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collections';
 import { idSchema } from '@/domain/core/fieldSchemas';
 import { teamFormatSchema, type Competition } from '@/domain/events/competition';
-import { playerSchema, teamSchema, type Team } from '@/domain/roster/team';
+import { holdsSpot, playerSchema, teamSchema, type Team } from '@/domain/roster/team';
 
 const recordedTeamSchema = teamSchema
   .pick({ id: true, name: true, mode: true, memberIds: true, seed: true })
-  .extend({ isConfirmed: z.boolean() });
+  .extend({ isActive: z.boolean() });
 export type RecordedTeam = z.infer<typeof recordedTeamSchema>;
 
 const poolSchema = z.object({ label: z.string(), teamIds: z.array(idSchema) });
@@ -66,10 +66,8 @@ export function applyRoster(record: ResultRecord, rosterTeams: Team[]): ResultRe
   return {
     ...record,
     teams: upsertById(
-      record.teams.map((team) => ({ ...team, isConfirmed: false })),
-      teams.map(({ id, name, mode, memberIds, seed, status }) => {
-        return { id, name, mode, memberIds, seed, isConfirmed: status === 'confirmed' };
-      }),
+      record.teams.map((team) => ({ ...team, isActive: false })),
+      teams.map((team) => recordedTeamSchema.parse({ ...team, isActive: holdsSpot(team) })),
     ),
     players: upsertById(
       record.players,

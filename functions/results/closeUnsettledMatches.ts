@@ -1,0 +1,37 @@
+import { isSettled, matchCollection, UNSETTLED_STATUSES } from '@/domain/matches/match';
+import { acceptSubmittedResult, cancelMatch } from '@/domain/results/matchTransitions';
+import { applyMatch } from '@/domain/standings/recordedResults';
+import type { UnitOfWork } from '@/functions/core/UnitOfWork';
+import { hasEnteredStatus, type CompetitionChange } from '@/functions/events/competitionChange';
+import { updateStandings } from '@/functions/standings/updateStandings';
+
+/**
+ * When a competition becomes read-only, cancels its unsettled matches. Archiving first accepts the
+ * undisputed submissions into the standings. The other result observers do not run, because they
+ * may change the competition.
+ */
+export async function closeUnsettledMatches(
+  unit: UnitOfWork,
+  change: CompetitionChange,
+): Promise<void> {
+  const isArchiving = hasEnteredStatus(change, 'archived');
+  if (!isArchiving && !hasEnteredStatus(change, 'cancelled')) return;
+
+  const competitionId = change.competition.id;
+  const unsettledMatches = await unit.query(matchCollection, (matches) =>
+    matches.where('competitionId', '==', competitionId).where('status', 'in', UNSETTLED_STATUSES),
+  );
+  const source = { actorId: null, now: unit.now, note: 'The season ended.' };
+  const closedMatches = unsettledMatches
+    .filter((match) => !isSettled(match))
+    .map((match) =>
+      isArchiving && match.status === 'submitted'
+        ? acceptSubmittedResult(match, source)
+        : cancelMatch(match),
+    );
+
+  for (const match of closedMatches) unit.set(matchCollection.getKey(match.id), match);
+  await updateStandings(unit, competitionId, (record) =>
+    closedMatches.filter(isSettled).reduce(applyMatch, record),
+  );
+}
