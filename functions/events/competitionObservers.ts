@@ -1,6 +1,7 @@
+import { closeUnsettledMatches } from '@/functions/results/closeUnsettledMatches';
 import { resettleRoster } from '@/functions/roster/resettleRoster';
 
 import type { CompetitionObserver } from './competitionChange';
 
 /** Run in order, in the unit of work that saves the competition. */
-export const COMPETITION_OBSERVERS: CompetitionObserver[] = [resettleRoster];
+export const COMPETITION_OBSERVERS: CompetitionObserver[] = [resettleRoster, closeUnsettledMatches];

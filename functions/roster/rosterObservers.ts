@@ -1,7 +1,8 @@
+import { applyRosterToStandings } from '@/functions/standings/standingsObservers';
 import type { RosterChange, RosterUpdate } from '@/domain/roster/rosterUpdate';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 
 /** Reacts to a roster change in the same unit. A returned change is applied after all observers. */
 type RosterObserver = (unit: UnitOfWork, update: RosterUpdate) => Promise<RosterChange | void>;
 
-export const ROSTER_OBSERVERS: RosterObserver[] = [];
+export const ROSTER_OBSERVERS: RosterObserver[] = [applyRosterToStandings];
