@@ -12,6 +12,7 @@ import { connectionSlice, selectIsOnline, setOnline } from '@/slices/connectionS
 import { retryFailedQueries } from '@/slices/defineLiveQuery';
 import { outboxSlice, setQueues, setStalled } from '@/slices/outboxSlice';
 import { retryQueues } from '@/slices/outboxThunks';
+import { preferencesReducer } from '@/slices/preferencesSlice';
 import { clearSavedQueries, savedQueriesSlice } from '@/slices/savedQueriesSlice';
 import { selectUserId, sessionSlice, setSessionUser } from '@/slices/sessionSlice';
 
@@ -21,6 +22,7 @@ const rootReducer = combineSlices(
   connectionSlice,
   outboxSlice,
   savedQueriesSlice,
+  { preferences: preferencesReducer },
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,121 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { CONTROL_HEIGHT, DISABLED_OPACITY, MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
+import type { AppTheme, ColorName } from '@/constants/theme';
+import { useAppTheme, useContentColor } from '@/hooks/useAppTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const CONTENT_COLORS = {
+  primary: 'onPrimary',
+  ball: 'onBall',
+  outline: 'text',
+  onHero: 'onHero',
+  warning: 'warning',
+  danger: 'danger',
+  text: 'primary',
+} satisfies Record<string, ColorName>;
+
+export type ButtonVariant = keyof typeof CONTENT_COLORS;
+
+export interface ButtonAction {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+}
+
+interface ButtonProps extends ButtonAction {
+  variant?: ButtonVariant;
+  size?: 'regular' | 'small';
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Shares the width of a row with its siblings. */
+  isFlexible?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  size = 'regular',
+  isLoading = false,
+  isDisabled = false,
+  isFlexible = false,
+  accessibilityLabel,
+  style,
+}: ButtonProps) {
+  const theme = useAppTheme();
+  const colorName = CONTENT_COLORS[variant];
+  const spinnerColor = useContentColor(colorName);
+
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[
+        styles.button,
+        size === 'small' && styles.small,
+        getSurfaceStyle(variant, theme),
+        isFlexible && styles.flexible,
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden size={18} color={spinnerColor} />}
+      {!isLoading && icon && <Icon name={icon} color={colorName} />}
+      <Text
+        variant={size === 'small' ? 'label' : 'bodyStrong'}
+        color={colorName}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function getSurfaceStyle(variant: ButtonVariant, { colors, tones }: AppTheme): ViewStyle {
+  switch (variant) {
+    case 'primary':
+    case 'ball':
+      return { backgroundColor: colors[variant] };
+    case 'warning':
+    case 'danger':
+      return { backgroundColor: tones[variant].background };
+    case 'onHero':
+      return { backgroundColor: colors.heroOverlay };
+    case 'outline':
+      return { borderWidth: 1.5, borderColor: colors.line };
+    case 'text':
+      return { paddingHorizontal: spacing.sm };
+  }
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.xs,
+    borderRadius: CONTROL_HEIGHT / 2,
+  },
+  small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+  disabled: { opacity: DISABLED_OPACITY },
+  label: { flexShrink: 1 },
+});

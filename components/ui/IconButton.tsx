@@ -1,0 +1,64 @@
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radii } from '@/constants/layout';
+import { OnHeroContext } from '@/context/ThemeContext';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { CountBadge } from './CountBadge';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  variant?: 'plain' | 'filled' | 'outline';
+  badgeCount?: number;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  badgeCount = 0,
+  isDisabled = false,
+}: IconButtonProps) {
+  const { colors, tones } = useAppTheme();
+  const fillColor = useContext(OnHeroContext) ? colors.heroOverlay : tones.neutral.background;
+
+  return (
+    <View>
+      <Touchable
+        label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+        isDisabled={isDisabled}
+        onPress={onPress}
+        style={[
+          styles.button,
+          variant === 'filled' && { backgroundColor: fillColor, borderRadius: radii.row },
+          variant === 'outline' && { borderWidth: 1.5, borderColor: colors.line },
+          isDisabled && styles.disabled,
+        ]}
+      >
+        <Icon name={icon} size={icon.startsWith('chevron') ? 30 : 24} />
+      </Touchable>
+      <View aria-hidden style={styles.badge}>
+        <CountBadge count={badgeCount} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
+  badge: { position: 'absolute', top: -6, right: -6, pointerEvents: 'none' },
+});

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout';
+import type { Tone } from '@/constants/theme';
+
+import { Column, Row } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  left?: ReactNode;
+  /** Non-interactive trailing content. Replaces the chevron of a pressable row. */
+  right?: ReactNode;
+  onPress?(): void;
+  /** A trailing control, rendered outside the pressable area. */
+  action?: ReactNode;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  left,
+  right,
+  onPress,
+  action,
+  accessibilityLabel,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : left}
+      <Column gap="none" isFlexible>
+        <Text variant="bodyStrong">{title}</Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </Column>
+      {right ? <View style={styles.trailing}>{right}</View> : null}
+      {onPress && !right && !action && <Icon name="chevron-right" color="muted" size={22} />}
+    </>
+  );
+
+  return (
+    <Row>
+      {onPress ? (
+        <Touchable
+          label={accessibilityLabel}
+          onPress={onPress}
+          style={[styles.content, styles.pressable]}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action ? <View style={styles.trailing}>{action}</View> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 2,
+  },
+  // Extends the pressed highlight beyond the content without moving the content.
+  pressable: { marginHorizontal: -6, paddingHorizontal: 6, borderRadius: radii.row },
+  trailing: { maxWidth: '55%' },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing } from '@/constants/layout';
+import type { Tone } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Button, type ButtonAction } from './Button';
+import { Column, Row } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const ICONS_BY_TONE: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  info: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+  ball: 'star-outline',
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ButtonAction;
+}
+
+export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps) {
+  const { colors, tones } = useAppTheme();
+  const { foreground, background } = tones[tone];
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      align="flex-start"
+      style={[styles.notice, { backgroundColor: background }]}
+    >
+      <Icon name={icon ?? ICONS_BY_TONE[tone]} tint={foreground} />
+      <Column gap="xs" isFlexible>
+        {title ? (
+          <Text variant="bodyStrong" style={{ color: foreground }}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="secondary" style={{ color: foreground }}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            {...action}
+            variant="outline"
+            size="small"
+            style={[styles.action, { backgroundColor: colors.card }]}
+          />
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.md, borderRadius: radii.row },
+  action: { alignSelf: 'flex-start', marginTop: spacing.xs, borderWidth: 0 },
+});

@@ -1,0 +1,51 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+
+import type { ColorName } from '@/constants/theme';
+import { textStyles, type TextVariant } from '@/constants/typography';
+import { useContentColor } from '@/hooks/useAppTheme';
+
+const MAX_FONT_SCALE = 2;
+
+/** Text scales with the system setting up to this size, so display type stays on screen. */
+const MAX_SCALED_FONT_SIZE = 40;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({ variant = 'body', color, align, style, children, ...textProps }: TextProps) {
+  const isMutedByDefault = variant === 'secondary' || variant === 'caption';
+  const textColor = useContentColor(color ?? (isMutedByDefault ? 'muted' : 'text'));
+  const textStyle = textStyles[variant];
+  const maxScale = Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / textStyle.fontSize);
+
+  return (
+    <PaperText
+      maxFontSizeMultiplier={Math.max(1, maxScale)}
+      {...textProps}
+      style={[
+        textStyle,
+        isNumeric(children) && styles.tabular,
+        { color: textColor, textAlign: align },
+        style,
+      ]}
+    >
+      {children}
+    </PaperText>
+  );
+}
+
+// Inter's tabular feature also widens hyphens and punctuation, which suits only bare figures.
+function isNumeric(children: ReactNode): boolean {
+  return Children.toArray(children).every(
+    (child) => typeof child === 'number' || (typeof child === 'string' && !/[a-z]/i.test(child)),
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,45 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, type ComponentType, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+import { inputTextStyle } from '@/constants/typography';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { InSheetContext } from '../overlay/sheetContexts';
+
+export interface BareInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+// The sheet's input lifts the sheet above a phone's keyboard. It calls an API that browsers lack.
+const SheetInput = (
+  Platform.OS === 'web' ? TextInput : BottomSheetTextInput
+) as ComponentType<BareInputProps>;
+
+/** A themed text input without a box. The enclosing box shows the focus state. */
+export function BareInput({ style, ...inputProps }: BareInputProps) {
+  const { colors } = useAppTheme();
+  const Input = useContext(InSheetContext) ? SheetInput : TextInput;
+  return (
+    <Input
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.primary}
+      maxFontSizeMultiplier={2}
+      {...inputProps}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...inputTextStyle,
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingVertical: spacing.md,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

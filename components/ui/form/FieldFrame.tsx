@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconRow } from '../IconRow';
+import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
+import type { FieldLabels } from './fieldTypes';
+
+interface FieldFrameProps extends FieldLabels {
+  isLabelHidden?: boolean;
+  children: ReactNode;
+}
+
+/** Puts a label above a control, and its error or hint below. */
+export function FieldFrame({ label, error, hint, isLabelHidden, children }: FieldFrameProps) {
+  useAnnouncement(error);
+  return (
+    <View style={styles.frame}>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
+      {children}
+      {error ? (
+        <View role="alert">
+          <IconRow icon="alert-circle-outline" color="danger" text={error} />
+        </View>
+      ) : null}
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 6 },
+});

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+
+import { Icon, type IconName } from '../Icon';
+import { IconButton } from '../IconButton';
+import { BareInput, type BareInputProps } from './BareInput';
+import { FieldFrame } from './FieldFrame';
+import type { FieldProps } from './fieldTypes';
+import { FIELD_PADDING, useFieldBoxStyle } from './useFieldBoxStyle';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+const INPUT_PROPS_BY_KIND = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
+  username: { ...VERBATIM, autoComplete: 'off' },
+  password: { ...VERBATIM, autoComplete: 'current-password' },
+  newPassword: { ...VERBATIM, autoComplete: 'new-password' },
+  code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps
+  extends FieldProps<string>, Omit<BareInputProps, 'value' | 'onChange' | 'onChangeText'> {
+  /** Selects the keyboard, capitalization and autofill. */
+  kind?: keyof typeof INPUT_PROPS_BY_KIND;
+  icon?: IconName;
+  isDisabled?: boolean;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  onChange,
+  kind = 'text',
+  icon,
+  isDisabled = false,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const hasError = Boolean(error);
+  const boxStyle = useFieldBoxStyle({ hasError, isFocused, isDisabled });
+  const isPassword = kind === 'password' || kind === 'newPassword';
+
+  return (
+    <FieldFrame label={label} error={error} hint={hint}>
+      <View style={[boxStyle, icon && styles.boxWithIcon, isPassword && styles.boxWithButton]}>
+        {icon && <Icon name={icon} color="muted" />}
+        <BareInput
+          aria-label={label}
+          aria-invalid={hasError}
+          accessibilityHint={error ?? hint ?? undefined}
+          readOnly={isDisabled}
+          secureTextEntry={isPassword && !isRevealed}
+          {...INPUT_PROPS_BY_KIND[kind]}
+          {...inputProps}
+          onChangeText={onChange}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            icon && styles.inputAfterIcon,
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
+        />
+        {isPassword && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={isRevealed ? 'Hide password' : 'Show password'}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxWithIcon: { paddingLeft: spacing.md },
+  boxWithButton: { paddingRight: spacing.xs },
+  input: { paddingHorizontal: FIELD_PADDING },
+  inputAfterIcon: { paddingLeft: 6 },
+  multiline: { minHeight: 112, maxHeight: 240, textAlignVertical: 'top' },
+});

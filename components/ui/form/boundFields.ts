@@ -1,0 +1,27 @@
+import { bindField } from './bindField';
+import type { OptionValue } from './fieldTypes';
+import { DateField } from './DateField';
+import { MoneyField } from './MoneyField';
+import { NumberField } from './NumberField';
+import { OptionCardsField } from './OptionCardsField';
+import { SegmentedField } from './SegmentedField';
+import { SelectField } from './SelectField';
+import { SkillRatingField } from './SkillRatingField';
+import { StepperField } from './StepperField';
+import { SwitchField } from './SwitchField';
+import { TextField } from './TextField';
+import { TimeField } from './TimeField';
+import { WeekdayField } from './WeekdayField';
+
+export const FormDateField = bindField(DateField);
+export const FormMoneyField = bindField(MoneyField);
+export const FormNumberField = bindField(NumberField);
+export const FormOptionCardsField = bindField(OptionCardsField<OptionValue>);
+export const FormSegmentedField = bindField(SegmentedField<OptionValue>);
+export const FormSelectField = bindField(SelectField<OptionValue>);
+export const FormSkillRatingField = bindField(SkillRatingField);
+export const FormStepperField = bindField(StepperField);
+export const FormSwitchField = bindField(SwitchField);
+export const FormTextField = bindField(TextField);
+export const FormTimeField = bindField(TimeField);
+export const FormWeekdayField = bindField(WeekdayField);

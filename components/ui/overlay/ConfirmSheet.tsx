@@ -1,0 +1,38 @@
+import type { ConfirmOptions } from '@/context/ConfirmContext';
+
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { Sheet } from './Sheet';
+
+interface ConfirmSheetProps extends ConfirmOptions {
+  isOpen: boolean;
+  onAnswer(isConfirmed: boolean): void;
+}
+
+export function ConfirmSheet({
+  isOpen,
+  onAnswer,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+}: ConfirmSheetProps) {
+  const cancel = () => onAnswer(false);
+  const buttons = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => onAnswer(true)}
+      />
+      <Button label={cancelLabel} variant="outline" onPress={cancel} />
+    </>
+  );
+
+  return (
+    <Sheet isOpen={isOpen} onClose={cancel} title={title} footer={buttons}>
+      <Text color="muted">{message}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from './SheetPanel';
+
+/**
+ * The app's one overlay. Its content mounts only while it is visible, and renders at the root of
+ * the app, outside the contexts of the calling screen.
+ */
+export function Sheet(props: SheetProps) {
+  const { isOpen } = props;
+  // Callers clear a sheet's data as they close it, so the exit animation shows the last props.
+  const [visibleProps, setVisibleProps] = useState<SheetProps | null>(null);
+  if (isOpen && visibleProps !== props) setVisibleProps(props);
+
+  useEffect(() => {
+    if (isOpen) return;
+    const timer = setTimeout(() => setVisibleProps(null), SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
+  if (!visibleProps) return null;
+  return (
+    <Portal>
+      <SheetPanel {...visibleProps} isOpen={isOpen} />
+    </Portal>
+  );
+}

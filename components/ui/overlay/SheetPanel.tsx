@@ -1,0 +1,142 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Column, Row } from '../Flex';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { Layer } from './Layer';
+import { InSheetContext, useIsTopSheet } from './sheetContexts';
+import { useDismissKey } from './useDismissKey';
+
+export const SHEET_ANIMATION_MS = 220;
+
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
+const TALL_SNAP_POINTS = ['100%'];
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  title: string;
+  subtitle?: string | null;
+  /** The sheet's actions, below its content. */
+  footer?: ReactNode;
+  /** Fixes the height, for content that changes size while the user types. */
+  isTall?: boolean;
+  /** Set to false for content that handles vertical drags itself, such as a picker wheel. */
+  isContentDraggable?: boolean;
+  children?: ReactNode;
+}
+
+export function SheetPanel({
+  isOpen,
+  isTall = false,
+  isContentDraggable = true,
+  ...contentProps
+}: SheetProps) {
+  const { onClose } = contentProps;
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
+  const sheetRef = useRef<BottomSheet>(null);
+  const backdropOpacity = useSharedValue(0);
+  const isTopSheet = useIsTopSheet(isOpen);
+  useDismissKey(isTopSheet, onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    backdropOpacity.set(withTiming(isOpen ? 1 : 0, ANIMATION_CONFIG));
+    if (isOpen) sheetRef.current?.snapToIndex(0);
+    else sheetRef.current?.close();
+  }, [isOpen, backdropOpacity]);
+
+  return (
+    <Layer isActive={isTopSheet}>
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.backdrop, opacity: backdropOpacity },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        // By default the library exposes the whole sheet as one adjustable element.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        animationConfigs={ANIMATION_CONFIG}
+        enableDynamicSizing={!isTall}
+        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        topInset={insets.top + spacing.xl}
+        enablePanDownToClose
+        enableContentPanningGesture={isContentDraggable}
+        keyboardBehavior={isTall ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        onClose={isOpen ? onClose : undefined}
+        style={[styles.sheet, { backgroundColor: colors.card, marginHorizontal: sideMargin }]}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <SheetContent {...contentProps} />
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Layer>
+  );
+}
+
+function SheetHandle() {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.handleArea}>
+      <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+    </View>
+  );
+}
+
+function SheetContent({ title, subtitle, footer, onClose, children }: Omit<SheetProps, 'isOpen'>) {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  return (
+    <InSheetContext value>
+      <Column
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.content, { paddingBottom }]}
+      >
+        <Row align="flex-start" style={styles.header}>
+          <Column gap="none" isFlexible style={styles.titles}>
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          </Column>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        {children}
+        {footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </Column>
+    </InSheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
+  handleArea: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  handle: { width: 36, height: 4, borderRadius: radii.full, opacity: 0.5 },
+  content: { paddingHorizontal: spacing.lg },
+  header: { marginRight: -spacing.sm },
+  titles: { paddingTop: 10 },
+  footer: { marginTop: spacing.xs },
+});

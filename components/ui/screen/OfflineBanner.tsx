@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing } from '@/constants/layout';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsOnline } from '@/hooks/useSession';
+
+import { Row } from '../Flex';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+export function OfflineBanner() {
+  const { tones } = useAppTheme();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+  return (
+    <Row
+      accessible
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tones.warning.background }]}
+    >
+      <Icon name="cloud-off-outline" size={18} color="warning" />
+      <Text variant="label" color="warning">
+        Offline
+      </Text>
+      <Text variant="caption" color="warning" style={styles.detail}>
+        Showing what was last saved
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.row },
+  detail: { flex: 1 },
+});
