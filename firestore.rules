@@ -127,6 +127,10 @@ service cloud.firestore {
       allow read: if canViewEvent(resource.data.eventId);
     }
 
+    match /announcements/{announcementId} {
+      allow read: if canViewEvent(resource.data.eventId);
+    }
+
     match /standings/{competitionId} {
       allow get: if isAbsent();
       allow read: if canViewEvent(resource.data.eventId);

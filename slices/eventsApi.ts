@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy';
 import {
   divisionCollection,
   getCompetitionKey,
+  omitRemovedDivisions,
   seasonCollection,
   type Competition,
 } from '@/domain/events/competition';
@@ -30,7 +31,7 @@ export const useCompetitions = defineLiveQuery(
     return mapSource(
       observeQuery<Competition>(firestore, collection, where('eventId', '==', eventId)),
       (competitions) =>
-        sortBy(competitions, (competition) =>
+        sortBy(omitRemovedDivisions(competitions), (competition) =>
           competition.type === 'division' ? competition.sortIndex : -competition.createdAt,
         ),
     );

@@ -132,3 +132,9 @@ export function getEventSecretsKey(eventId: string): DocumentKey<EventSecrets> {
 export function isOrganizer(event: Pick<SportEvent, 'organizerIds'>, userId: string): boolean {
   return event.organizerIds.includes(userId);
 }
+
+export const MAX_CO_ORGANIZERS = 10;
+
+export function isLadder(event: SportEvent): boolean {
+  return event.type === 'league' && event.format === 'ladder';
+}

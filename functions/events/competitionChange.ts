@@ -5,7 +5,7 @@ import type { CompetitionScope } from './loadEvent';
 
 /** `event` and `competition` hold the new values, which are already staged. */
 export interface CompetitionChange extends CompetitionScope {
-  /** Null when the competition was just created. */
+  /** Null when the competition was just created. Equals `competition` if only the event changed. */
   previous: Competition | null;
 }
 

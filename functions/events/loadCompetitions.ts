@@ -1,3 +1,4 @@
+import { CommandError } from '@/domain/core/CommandError';
 import {
   divisionCollection,
   seasonCollection,
@@ -7,6 +8,8 @@ import {
 } from '@/domain/events/competition';
 import type { League, SportEvent, Tournament } from '@/domain/events/event';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
+
+import { assertCompetitionWritable, loadEventAs } from './loadEvent';
 
 export function loadCurrentSeason(unit: UnitOfWork, league: League): Promise<Season> {
   const seasonKey = seasonCollection.getKey(league.currentSeasonId);
@@ -30,4 +33,19 @@ export async function loadCurrentCompetitions(
   return event.type === 'league'
     ? [await loadCurrentSeason(unit, event)]
     : loadDivisions(unit, event);
+}
+
+/** Loads a tournament that `callerId` organizes, with its divisions. Refuses a cancelled one. */
+export async function loadEditableTournament(
+  unit: UnitOfWork,
+  callerId: string,
+  eventId: string,
+): Promise<{ tournament: Tournament; divisions: Division[] }> {
+  const tournament = await loadEventAs(unit, 'organizer', callerId, eventId);
+  if (tournament.type !== 'tournament') {
+    throw new CommandError('invalid-argument', 'That event isn’t a tournament.');
+  }
+  const divisions = await loadDivisions(unit, tournament);
+  divisions.forEach(assertCompetitionWritable);
+  return { tournament, divisions };
 }

@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import unionBy from 'lodash/unionBy';
 
 import { getCompetitionKey, type Competition } from '@/domain/events/competition';
@@ -36,7 +35,6 @@ export async function saveEvent(
   unit.set(getEventKey(event.id), event);
 
   for (const { previous, competition } of changes) {
-    if (isEqual(previous, competition)) continue;
     for (const observe of COMPETITION_OBSERVERS) {
       await observe(unit, { event, previous, competition });
     }

@@ -1,0 +1,97 @@
+import sumBy from 'lodash/sumBy';
+
+import {
+  countSpotsTaken,
+  getTeamsNeedingApproval,
+  getTeamsNeedingPartner,
+  getWaitlist,
+  type Roster,
+} from '@/domain/roster/roster';
+
+import { isCompetitionReadOnly, type Competition } from './competition';
+import { isLadder, type SportEvent } from './event';
+import { isActivePhase } from './summarizeEvent';
+
+/** The state of the competitions that an organizer is looking at. */
+export interface EventOverview {
+  event: SportEvent;
+  competitions: Competition[];
+  rosters: Roster[];
+  disputedCount: number;
+  submittedCount: number;
+  hasDraftMatches: boolean;
+  hasPublishedMatches: boolean;
+}
+
+export type AttentionKind =
+  | 'disputes'
+  | 'approvals'
+  | 'confirmations'
+  | 'partners'
+  | 'unpaid'
+  | 'unpublished_schedule'
+  | 'missing_schedule'
+  | 'undrawn_pools';
+
+export interface AttentionItem {
+  kind: AttentionKind;
+  count: number;
+  /** The competitions concerned. Empty for an item that is handled across the event. */
+  competitions: Competition[];
+}
+
+/** Lists what awaits an organizer, most urgent first. */
+export function listAttentionItems(overview: EventOverview): AttentionItem[] {
+  const { event, rosters, hasDraftMatches, hasPublishedMatches } = overview;
+  const writableCompetitions = overview.competitions.filter(
+    (competition) => !isCompetitionReadOnly(competition),
+  );
+  if (writableCompetitions.length === 0) return [];
+
+  function createItem(kind: AttentionKind, getCount: (competition: Competition) => number) {
+    const competitions = writableCompetitions.filter((competition) => getCount(competition) > 0);
+    return { kind, count: sumBy(competitions, getCount), competitions };
+  }
+  function createRosterItem(kind: AttentionKind, selectTeams: (roster: Roster) => unknown[]) {
+    return createItem(
+      kind,
+      ({ id }) => rosters.filter((roster) => roster.id === id).flatMap(selectTeams).length,
+    );
+  }
+
+  const resultItems: AttentionItem[] = [
+    { kind: 'disputes', count: overview.disputedCount, competitions: [] },
+    { kind: 'confirmations', count: overview.submittedCount, competitions: [] },
+  ];
+  const isScheduled = event.type === 'league' && !isLadder(event);
+  const setupItems: AttentionItem[] = [
+    createRosterItem('approvals', getTeamsNeedingApproval),
+    createRosterItem('partners', getTeamsNeedingPartner),
+    createRosterItem('unpaid', ({ teams }) =>
+      teams.filter(({ status }) => status === 'awaiting_payment'),
+    ),
+    createItem('unpublished_schedule', () => Number(isScheduled && hasDraftMatches)),
+    createItem('missing_schedule', () =>
+      Number(isScheduled && !hasDraftMatches && !hasPublishedMatches),
+    ),
+    createItem('undrawn_pools', ({ type, status }) =>
+      Number(type === 'division' && status === 'open'),
+    ),
+  ];
+  const items = isActivePhase(event.summary.phase) ? [...resultItems, ...setupItems] : resultItems;
+  return items.filter(({ count }) => count > 0);
+}
+
+export function getRosterTotals({
+  competitions,
+  rosters,
+}: Pick<EventOverview, 'competitions' | 'rosters'>) {
+  const playerIds = rosters.flatMap(({ teams }) => teams.flatMap((team) => team.memberIds));
+  return {
+    capacity: sumBy(competitions, 'capacity'),
+    spotsTaken: sumBy(rosters, countSpotsTaken),
+    waitlistCount: sumBy(rosters, (roster) => getWaitlist(roster).length),
+    /** A player who entered several divisions counts once. */
+    playerCount: new Set(playerIds).size,
+  };
+}

@@ -1,0 +1,70 @@
+import { limit, where, type Firestore } from 'firebase/firestore';
+
+import { userCollection } from '@/domain/account/user';
+import type { Collection } from '@/domain/core/collections';
+import { leagueCollection, tournamentCollection, type SportEvent } from '@/domain/events/event';
+import { matchCollection } from '@/domain/matches/match';
+import { rosterCollection } from '@/domain/roster/roster';
+import { standingsCollection } from '@/domain/standings/standings';
+import { concatSources, mapSource, observeDocument, observeQuery } from '@/lib/firebase/liveSource';
+
+import { defineLiveQuery } from './defineLiveQuery';
+
+interface MatchFilter {
+  eventId: string;
+  competitionId: string;
+  published: boolean;
+}
+
+/** The events that the user owns or co-organizes, in no particular order. */
+export const useOrganizedEvents = defineLiveQuery(
+  'getOrganizedEvents',
+  ({ firestore, userId }) => {
+    const isOrganizedByUser = where('organizerIds', 'array-contains', userId);
+    return concatSources(
+      observeQuery<SportEvent>(firestore, leagueCollection, isOrganizedByUser),
+      observeQuery<SportEvent>(firestore, tournamentCollection, isOrganizedByUser),
+    );
+  },
+  'essential',
+);
+
+export const useUsers = defineLiveQuery('getUsers', ({ firestore }, userIds: string[]) =>
+  observeDocuments(firestore, userCollection, userIds),
+);
+
+export const useRosters = defineLiveQuery('getRosters', ({ firestore }, competitionIds: string[]) =>
+  observeDocuments(firestore, rosterCollection, competitionIds),
+);
+
+/** The played and total match counts of each competition that has standings. */
+export const useMatchCounts = defineLiveQuery(
+  'getMatchCounts',
+  ({ firestore }, competitionIds: string[]) =>
+    mapSource(observeDocuments(firestore, standingsCollection, competitionIds), (standingsList) =>
+      standingsList.map(({ playedCount, totalCount }) => ({ playedCount, totalCount })),
+    ),
+);
+
+export const useHasMatches = defineLiveQuery(
+  'hasMatches',
+  ({ firestore }, { eventId, competitionId, published }: MatchFilter) => {
+    const matches = observeQuery(
+      firestore,
+      matchCollection,
+      where('eventId', '==', eventId),
+      where('competitionId', '==', competitionId),
+      where('published', '==', published),
+      limit(1),
+    );
+    return mapSource(matches, ({ length }) => length > 0);
+  },
+);
+
+/** Emits the documents that exist, in the order of `ids`. */
+function observeDocuments<Data>(firestore: Firestore, collection: Collection<Data>, ids: string[]) {
+  const sources = ids.map((id) =>
+    mapSource(observeDocument(firestore, collection.getKey(id)), (data) => (data ? [data] : [])),
+  );
+  return concatSources<Data>(...sources);
+}
