@@ -8,6 +8,15 @@ export function getEventPath(eventId: string): string {
   return `/event/${eventId}`;
 }
 
+export function getEventSettingsPath(eventId: string): string {
+  return `/event/${eventId}/settings`;
+}
+
+/** The last page of the Create Event wizard. */
+export function getEventCreatedPath(eventId: string): string {
+  return `/event/${eventId}/created`;
+}
+
 export function getEventEditPath(eventId: string): string {
   return `/event/${eventId}/edit`;
 }
