@@ -2,21 +2,22 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
 import type { CompetitionSummary, SportEvent } from '@/domain/events/event';
-import { getEntrantNoun, PHASE_LABELS } from '@/domain/events/labels';
+import { getEntrantNoun, getFormatLabels } from '@/domain/events/labels';
 import { isActivePhase } from '@/domain/events/summarizeEvent';
 import { formatFee, formatMoney } from '@/domain/format/money';
 import { formatRatingRange } from '@/domain/format/rating';
-import { formatCount } from '@/domain/format/text';
+import { formatCount, joinDetails } from '@/domain/format/text';
 
 // The texts of an event card. A tournament's are totals or ranges over its divisions.
 
-export interface Availability {
+interface Availability {
   /** "3 spots left". */
   headline: string;
   /** Continues `headline`: "of 12 teams". */
   detail: string;
   /** From 0 to 1. */
   takenFraction: number;
+  hasOpenSpots: boolean;
 }
 
 export function describeAvailability(event: SportEvent, now: number): Availability {
@@ -27,21 +28,24 @@ export function describeAvailability(event: SportEvent, now: number): Availabili
   const takenFraction = capacity === 0 ? 0 : Math.min(1, takenCount / capacity);
 
   const openCompetitions = competitions.filter(
-    ({ registrationClosesAt }) => now <= registrationClosesAt,
+    ({ registrationClosesAt }) => now < registrationClosesAt,
   );
-  if (!isActivePhase(phase) || openCompetitions.length === 0) {
-    const headline = isActivePhase(phase) ? 'Registration closed' : PHASE_LABELS[phase];
-    return { headline, detail: `with ${formatEntrants(takenCount, competitions)}`, takenFraction };
+  const unavailable = { takenFraction, hasOpenSpots: false };
+  const entrants = formatEntrants(takenCount, competitions);
+  if (!isActivePhase(phase)) return { ...unavailable, headline: entrants, detail: 'registered' };
+  if (openCompetitions.length === 0) {
+    return { ...unavailable, headline: 'Registration closed', detail: `· ${entrants}` };
   }
 
   const openSpotCount = sumBy(openCompetitions, (competition) =>
     Math.max(0, competition.capacity - countTaken(competition)),
   );
-  if (openSpotCount === 0) return { headline: 'Full', detail: '· waitlist open', takenFraction };
+  if (openSpotCount === 0) return { ...unavailable, headline: 'Full', detail: '· waitlist open' };
   return {
     headline: `${formatCount(openSpotCount, 'spot')} left`,
     detail: `of ${formatEntrants(capacity, competitions)}`,
     takenFraction,
+    hasOpenSpots: true,
   };
 }
 
@@ -56,6 +60,12 @@ export function describeFee({ summary: { competitions } }: SportEvent): string {
   const feeText = formatFee(maxFee, currency);
   const entrantNoun = getSharedEntrantNoun(competitions);
   return maxFee > 0 && entrantNoun ? `${feeText} / ${entrantNoun}` : feeText;
+}
+
+/** "Round robin · Doubles", "Tournament · 3 divisions". */
+export function describeFormat(event: SportEvent): string {
+  const divisions = formatCount(event.summary.competitions.length, 'division');
+  return joinDetails(...getFormatLabels(event), event.type === 'tournament' && divisions);
 }
 
 export function describeSkillRange({ summary: { competitions } }: SportEvent): string {
