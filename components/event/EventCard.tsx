@@ -9,7 +9,12 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
-import { describeAvailability, describeFee, describeFormat, describeSkillRange } from '@/domain/discover/eventListing';
+import {
+  describeAvailability,
+  describeFee,
+  describeFormat,
+  describeSkillRange,
+} from '@/domain/discover/eventListing';
 import { matchesFilters } from '@/domain/discover/filters';
 import type { SportEvent } from '@/domain/events/event';
 import { PHASE_LABELS } from '@/domain/events/labels';
@@ -30,12 +35,20 @@ interface EventCardProps {
   statusTone?: Tone;
 }
 
-export function EventCard({ event, onPress, distanceMiles, viewerRating, statusLabel, statusTone = 'info' }: EventCardProps) {
+export function EventCard({
+  event,
+  onPress,
+  distanceMiles,
+  viewerRating,
+  statusLabel,
+  statusTone = 'info',
+}: EventCardProps) {
   const now = useNow();
   const { phase } = event.summary;
   const availability = describeAvailability(event, now);
   const isViewerLevel =
-    viewerRating !== undefined && matchesFilters(event, { format: null, skillRating: viewerRating });
+    viewerRating !== undefined &&
+    matchesFilters(event, { format: null, skillRating: viewerRating });
 
   return (
     <Card isPadded={false} onPress={onPress}>

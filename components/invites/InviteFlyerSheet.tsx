@@ -31,7 +31,12 @@ interface InviteFlyerSheetProps {
 }
 
 /** A card with a QR code, to scan from the screen or to share as a picture. */
-export function InviteFlyerSheet({ event, inviteCode, inviteLink, ...sheetProps }: InviteFlyerSheetProps) {
+export function InviteFlyerSheet({
+  event,
+  inviteCode,
+  inviteLink,
+  ...sheetProps
+}: InviteFlyerSheetProps) {
   const now = useNow();
   const flyerRef = useRef<View>(null);
   const [isSharing, startSharing] = useTransition();
@@ -46,7 +51,12 @@ export function InviteFlyerSheet({ event, inviteCode, inviteLink, ...sheetProps 
       {...sheetProps}
       title="Invite card"
       footer={
-        <Button label="Share card" icon="share-variant-outline" isLoading={isSharing} onPress={shareFlyer} />
+        <Button
+          label="Share card"
+          icon="share-variant-outline"
+          isLoading={isSharing}
+          onPress={shareFlyer}
+        />
       }
     >
       <View style={styles.frame}>
@@ -61,7 +71,12 @@ export function InviteFlyerSheet({ event, inviteCode, inviteLink, ...sheetProps 
               <Text align="center">{describeEventSchedule(event, now)}</Text>
               <Text align="center">{joinDetails(event.venueName, describeFee(event))}</Text>
             </Column>
-            <View accessible role="img" aria-label="QR code of the invite link" style={styles.qrCode}>
+            <View
+              accessible
+              role="img"
+              aria-label="QR code of the invite link"
+              style={styles.qrCode}
+            >
               <QRCode value={inviteLink} size={QR_CODE_SIZE} />
             </View>
             <Column gap="none" align="center">

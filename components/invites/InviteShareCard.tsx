@@ -82,8 +82,21 @@ function InviteActions({ event, inviteCode }: { event: SportEvent; inviteCode: s
           : 'Players nearby can find the event in Discover. The code takes them straight to it.'}
       </Text>
       <Row>
-        <Button label="Share" icon="share-variant-outline" size="small" isFlexible onPress={() => shareText(inviteMessage)} />
-        <Button label="QR card" icon="qrcode" variant="outline" size="small" isFlexible onPress={() => setIsFlyerOpen(true)} />
+        <Button
+          label="Share"
+          icon="share-variant-outline"
+          size="small"
+          isFlexible
+          onPress={() => shareText(inviteMessage)}
+        />
+        <Button
+          label="QR card"
+          icon="qrcode"
+          variant="outline"
+          size="small"
+          isFlexible
+          onPress={() => setIsFlyerOpen(true)}
+        />
       </Row>
       <InviteFlyerSheet
         event={event}

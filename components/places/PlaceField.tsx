@@ -18,7 +18,14 @@ interface PlaceFieldProps {
   helperText?: string;
 }
 
-export function PlaceField({ label, placeName, onSelect, onClear, errorMessage, helperText }: PlaceFieldProps) {
+export function PlaceField({
+  label,
+  placeName,
+  onSelect,
+  onClear,
+  errorMessage,
+  helperText,
+}: PlaceFieldProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Column gap="none">
