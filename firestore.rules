@@ -146,6 +146,25 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId) || isEventOrganizer(resource.data.eventId);
     }
 
+    // Money. A query must filter on the player field or on eventId.
+
+    match /balances/{teamId} {
+      allow get: if isAbsent();
+      allow read: if isAmong(resource.data.memberIds) || isEventOrganizer(resource.data.eventId);
+    }
+
+    match /payments/{paymentId} {
+      allow read: if isUser(resource.data.payerId) || isEventOrganizer(resource.data.eventId);
+    }
+
+    match /ledger/{entryId} {
+      allow read: if isUser(resource.data.payerId) || isEventOrganizer(resource.data.eventId);
+    }
+
+    match /payouts/{payoutId} {
+      allow read: if isEventOrganizer(resource.data.eventId);
+    }
+
     // Matches. A query must filter on published, and on playerIds or eventId.
 
     match /matches/{matchId} {

@@ -1,10 +1,14 @@
 import type { ServerContext } from '@/functions/core/serverContext';
 
-import type { StackAddress } from './stackAddress';
+import { createHttpPaymentProvider } from './payments/httpPaymentProvider';
+import { getServiceUrl, type StackAddress } from './stackAddress';
 
 export type ServerAdapters = Pick<ServerContext, 'paymentProvider' | 'pushSender'>;
 
 /** Creates the adapters that call the stand-in servers of `stack`. */
-export function createStandInAdapters(_stack: StackAddress): ServerAdapters {
-  return { paymentProvider: null, pushSender: null };
+export function createStandInAdapters(stack: StackAddress): ServerAdapters {
+  return {
+    paymentProvider: createHttpPaymentProvider(getServiceUrl(stack, 'payments')),
+    pushSender: null,
+  };
 }

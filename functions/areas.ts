@@ -2,6 +2,7 @@ import { accountArea } from './account/area';
 import type { ServerArea } from './core/serverArea';
 import { eventsArea } from './events/area';
 import { invitesArea } from './invites/area';
+import { paymentsArea } from './payments/area';
 import { resultsArea } from './results/area';
 import { rosterArea } from './roster/area';
 import { scoringArea } from './scoring/area';
@@ -10,6 +11,7 @@ export const SERVER_AREAS: ServerArea[] = [
   accountArea,
   eventsArea,
   invitesArea,
+  paymentsArea,
   resultsArea,
   rosterArea,
   scoringArea,

@@ -1,3 +1,4 @@
+import { startPaymentStandIn } from '@/dev/payments/paymentServer';
 import type { StackAddress } from '@/dev/stackAddress';
 
 import type { StopFunction } from './emulators';
@@ -5,7 +6,7 @@ import type { StopFunction } from './emulators';
 /** `dataDirectory` is where state survives a restart. It is null in tests. */
 type StandInStarter = (stack: StackAddress, dataDirectory: string | null) => Promise<StopFunction>;
 
-const STAND_IN_STARTERS: StandInStarter[] = [];
+const STAND_IN_STARTERS: StandInStarter[] = [startPaymentStandIn];
 
 export const startStandInServers: StandInStarter = async (stack, dataDirectory) => {
   const stopFunctions = await Promise.all(

@@ -21,6 +21,7 @@ import {
   transferSchema,
   type Payment,
   type Refund,
+  type Transfer,
 } from './payment';
 
 /** Part of a fee that is settled without the provider, and so stays out of the ledger. */
@@ -87,6 +88,10 @@ export const balanceCollection = defineCollection('balances', balanceSchema);
 
 export function listRefunds(balance: Balance): Refund[] {
   return balance.payments.flatMap((payment) => payment.refunds);
+}
+
+export function listTransfers(balance: Balance): Transfer[] {
+  return [...listRefunds(balance), ...balance.reversals];
 }
 
 /** What counts toward the fee: card payments less requested refunds, plus credits. */

@@ -48,9 +48,20 @@ export function getOptionOrRefuse(
   return option;
 }
 
-/** Adds a pending payment, which reserves its share. The payer must have no other pending one. */
+export function isResumable(payment: Payment, amountCents: number, now: number): boolean {
+  return (
+    payment.amountCents === amountCents && payment.reservedUntil > now && !payment.isProcessing
+  );
+}
+
+/** Adds a pending payment, which reserves its share, unless the payer can resume an equal one. */
 export function reservePayment(balance: Balance, request: CheckoutRequest, now: number): Balance {
-  if (findPendingPayment(balance, request.payerId)) {
+  const { coverage } = getOptionOrRefuse(balance, request, now);
+  const pendingPayment = findPendingPayment(balance, request.payerId);
+  if (pendingPayment && isResumable(pendingPayment, request.amountCents, now)) {
+    return updatePayment(balance, pendingPayment.id, { reservedUntil: now + RESERVATION_MS });
+  }
+  if (pendingPayment) {
     const message = 'Your last payment is still going through. We’ll tell you when it’s done.';
     throw new CommandError('failed-precondition', message);
   }
@@ -59,7 +70,7 @@ export function reservePayment(balance: Balance, request: CheckoutRequest, now: 
     teamId: balance.id,
     eventId: balance.eventId,
     currency: balance.currency,
-    coverage: getOptionOrRefuse(balance, request, now).coverage,
+    coverage,
     providerPaymentId: null,
     status: 'pending',
     isProcessing: false,

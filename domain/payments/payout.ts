@@ -40,9 +40,8 @@ export function getPayoutAt(balance: Balance): number | null {
   return Math.max(balance.refundUntil, balance.payoutRetryAt ?? 0);
 }
 
-/** Claims the payable amount for a payout, if one is due. */
-export function addPayoutShare(balance: Balance, payoutId: string, now: number): Balance {
-  if ((getPayoutAt(balance) ?? Infinity) > now) return balance;
+/** Claims the payable amount for a payout. */
+export function addPayoutShare(balance: Balance, payoutId: string): Balance {
   const amountCents = getPayableCents(balance);
   return {
     ...balance,

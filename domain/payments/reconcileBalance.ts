@@ -1,6 +1,6 @@
 import min from 'lodash/min';
 
-import { getOwedCents, listRefunds, type Balance } from './balance';
+import { getOwedCents, listTransfers, type Balance } from './balance';
 import { expireReservations } from './checkout';
 import { getPayoutAt } from './payout';
 import { refundOverpayment } from './refunds';
@@ -24,7 +24,7 @@ export function reconcileBalance(changedBalance: Balance, now: number): Balance 
     holdExpiresAt,
     nextReminderAt,
     ...balance.payments.map((payment) => payment.nextCheckAt),
-    ...[...listRefunds(balance), ...balance.reversals].map((transfer) => transfer.nextAttemptAt),
+    ...listTransfers(balance).map((transfer) => transfer.nextAttemptAt),
   ]);
   return {
     ...balance,

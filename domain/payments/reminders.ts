@@ -2,7 +2,7 @@ import { HOUR_MS } from '@/domain/core/durations';
 import { isGuestId } from '@/domain/roster/team';
 
 import type { Balance } from './balance';
-import { getUnreservedShares } from './shares';
+import { getOwingPlayerIds } from './shares';
 
 const REMINDER_LEAD_TIMES_MS = [24 * HOUR_MS, 2 * HOUR_MS];
 const ORGANIZER_REMINDER_INTERVAL_MS = HOUR_MS;
@@ -21,7 +21,5 @@ export function getFirstReminderAt(holdExpiresAt: number, now: number): number {
 export function getRemindablePlayerIds(balance: Balance, now: number): string[] {
   const remindedAt = balance.remindedByOrganizerAt ?? -Infinity;
   if (now - remindedAt < ORGANIZER_REMINDER_INTERVAL_MS) return [];
-  return getUnreservedShares(balance)
-    .filter(({ playerId, owedCents }) => owedCents > 0 && !isGuestId(playerId))
-    .map(({ playerId }) => playerId);
+  return getOwingPlayerIds(balance).filter((playerId) => !isGuestId(playerId));
 }

@@ -42,6 +42,10 @@ export function getUnreservedShares(balance: Balance): Share[] {
   return computeShares(balance, balance.memberIds, []);
 }
 
+export function getOwingPlayerIds(balance: Balance): string[] {
+  return getOwedCoverage(getUnreservedShares(balance)).map(({ playerId }) => playerId);
+}
+
 /** The only amounts that `payerId` may pay now, larger first. Empty if there is nothing to pay. */
 export function getPaymentOptions(balance: Balance, payerId: string, now: number): PaymentOption[] {
   if (!balance.memberIds.includes(payerId)) return [];

@@ -10,6 +10,10 @@ export function getIdempotencyKey({ id, rejectionCount }: Transfer): string {
   return rejectionCount === 0 ? id : `${id}-retry-${rejectionCount}`;
 }
 
+export function isTransferDue({ nextAttemptAt }: Transfer, now: number): boolean {
+  return nextAttemptAt !== null && nextAttemptAt <= now;
+}
+
 /**
  * Releases the refunds that held money covers, and requests reversals for the others. No refund is
  * sent before its money is held, which keeps the held amount from going negative.

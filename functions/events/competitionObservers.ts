@@ -1,7 +1,12 @@
+import { closeBalances } from '@/functions/payments/closeBalances';
 import { closeUnsettledMatches } from '@/functions/results/closeUnsettledMatches';
 import { resettleRoster } from '@/functions/roster/resettleRoster';
 
 import type { CompetitionObserver } from './competitionChange';
 
 /** Run in order, in the unit of work that saves the competition. */
-export const COMPETITION_OBSERVERS: CompetitionObserver[] = [resettleRoster, closeUnsettledMatches];
+export const COMPETITION_OBSERVERS: CompetitionObserver[] = [
+  resettleRoster,
+  closeUnsettledMatches,
+  closeBalances,
+];

@@ -1,22 +1,10 @@
 import { getUserAccountKey } from '@/domain/account/user';
-import { CommandError } from '@/domain/core/CommandError';
 import { runAtomically } from '@/functions/core/runAtomically';
 import type { ServerContext } from '@/functions/core/serverContext';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 
 import type { ProviderAccount } from './PaymentProvider';
-import { callProviderOrRefuse, getProviderOrRefuse } from './providerAccess';
-
-/** Refuses unless `ownerId` has an active payout account. Returns the currency of their fees. */
-export async function assertCanChargeFees(unit: UnitOfWork, ownerId: string): Promise<string> {
-  getProviderOrRefuse(unit.server);
-  const account = await unit.get(getUserAccountKey(ownerId));
-  if (account?.payoutAccountStatus !== 'active' || account.payoutCurrency === null) {
-    const message = 'The event’s owner needs to connect a payout account before charging a fee.';
-    throw new CommandError('failed-precondition', message);
-  }
-  return account.payoutCurrency;
-}
+import { callProviderOrRefuse } from './providerAccess';
 
 /** The account document of `userId` must already be loaded in `unit`. */
 export function savePayoutAccount(

@@ -1,3 +1,4 @@
+import { syncBalances } from '@/functions/payments/syncBalances';
 import { applyRosterToStandings } from '@/functions/standings/standingsObservers';
 import type { RosterChange, RosterUpdate } from '@/domain/roster/rosterUpdate';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
@@ -5,4 +6,4 @@ import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 /** Reacts to a roster change in the same unit. A returned change is applied after all observers. */
 type RosterObserver = (unit: UnitOfWork, update: RosterUpdate) => Promise<RosterChange | void>;
 
-export const ROSTER_OBSERVERS: RosterObserver[] = [applyRosterToStandings];
+export const ROSTER_OBSERVERS: RosterObserver[] = [applyRosterToStandings, syncBalances];

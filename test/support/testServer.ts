@@ -1,6 +1,7 @@
 import { afterAll } from 'vitest';
 
 import { LocalServer } from '@/dev/LocalServer';
+import { StandInProvider } from '@/dev/payments/StandInProvider';
 import { RecordingPushSender } from '@/dev/push/RecordingPushSender';
 import { generateId } from '@/functions/core/ids';
 
@@ -21,7 +22,7 @@ afterAll(async () => {
 /** Creates an in-process server on an empty project of its own, with the clock at `TEST_NOW`. */
 export function createTestServer(adapterOverrides = {}) {
   const server = new LocalServer(`demo-${generateId()}`, {
-    paymentProvider: null,
+    paymentProvider: new StandInProvider(),
     pushSender: new RecordingPushSender(),
     ...adapterOverrides,
   });

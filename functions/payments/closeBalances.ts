@@ -1,0 +1,28 @@
+import { balanceCollection } from '@/domain/payments/balance';
+import type { UnitOfWork } from '@/functions/core/UnitOfWork';
+import { hasEnteredStatus, type CompetitionChange } from '@/functions/events/competitionChange';
+
+import { processBalance } from './processBalance';
+
+/** Bounds the work of the cancelling request. The next sweep processes the other balances. */
+const IMMEDIATE_BALANCE_COUNT = 16;
+
+/**
+ * Competition observer. It only marks the balances as due, which keeps the commit small:
+ * `stageBalance` closes and refunds any balance whose competition has ended.
+ */
+export async function closeBalances(unit: UnitOfWork, change: CompetitionChange): Promise<void> {
+  const isCancelled = hasEnteredStatus(change, 'cancelled');
+  if (!isCancelled && !hasEnteredStatus(change, 'archived')) return;
+
+  const balances = await unit.query(balanceCollection, (reference) =>
+    reference.where('competitionId', '==', change.competition.id),
+  );
+  const affectedBalances = balances.filter(({ isOwing }) => isCancelled || isOwing);
+  for (const { id } of affectedBalances) {
+    unit.update(balanceCollection.getKey(id), { dueAt: unit.now });
+  }
+  for (const { id } of affectedBalances.slice(0, IMMEDIATE_BALANCE_COUNT)) {
+    unit.afterCommit(() => processBalance(unit.server, id));
+  }
+}

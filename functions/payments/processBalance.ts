@@ -1,0 +1,72 @@
+import { balanceCollection, type Balance } from '@/domain/payments/balance';
+import { createReleaseNotice, listOwingNotices } from '@/domain/payments/paymentNotices';
+import { getNextReminderAt } from '@/domain/payments/reminders';
+import { withdrawTeam } from '@/domain/roster/departures';
+import { findTeam } from '@/domain/roster/roster';
+import { runAtomically } from '@/functions/core/runAtomically';
+import type { ServerContext } from '@/functions/core/serverContext';
+import { sweepDocuments } from '@/functions/core/sweepDocuments';
+import { UnitOfWork } from '@/functions/core/UnitOfWork';
+import { loadEvent } from '@/functions/events/loadEvent';
+import { changeRoster } from '@/functions/roster/changeRoster';
+import { loadRosterScope } from '@/functions/roster/loadRoster';
+
+import { changeBalance } from './changeBalance';
+import { checkPayment } from './checkPayment';
+import { sendPaymentNotices } from './sendPaymentNotices';
+import { loadBalance, stageBalance } from './stageBalance';
+
+export function sweepBalances(server: ServerContext): Promise<void> {
+  return sweepDocuments(
+    server,
+    balanceCollection,
+    (reference) => reference.where('dueAt', '<=', server.getNow()),
+    (balance) => processBalance(server, balance.id),
+  );
+}
+
+/** Does a team's due work. Payments are checked first, so that a lost webhook costs no spot. */
+export async function processBalance(server: ServerContext, teamId: string): Promise<void> {
+  const now = server.getNow();
+  const { payments } = await loadBalance(new UnitOfWork(server), teamId);
+  for (const payment of payments) {
+    if (payment.status !== 'pending') continue;
+    await checkPayment(
+      server,
+      payment,
+      payment.reservedUntil <= now ? 'cancelPayment' : 'getPayment',
+    );
+  }
+
+  await runAtomically(server, async (unit) => {
+    // An empty change applies a cancellation and schedules the due refunds.
+    const balance = await changeBalance(unit, teamId, (storedBalance) => storedBalance);
+    const { holdExpiresAt, nextReminderAt } = balance;
+    if (holdExpiresAt === null) return;
+    if (holdExpiresAt <= now) await releaseTeam(unit, balance);
+    else if ((nextReminderAt ?? Infinity) <= now) await remindTeam(unit, balance, holdExpiresAt);
+  });
+}
+
+/** `syncBalances` observes the withdrawal and refunds any paid share. */
+async function releaseTeam(unit: UnitOfWork, balance: Balance): Promise<void> {
+  const scope = await loadRosterScope(unit, balance.competitionId);
+  unit.guard(balanceCollection.getKey(balance.id));
+  await changeRoster(unit, scope, {
+    cause: 'released',
+    actorId: null,
+    apply: (roster) => (findTeam(roster, balance.id) ? withdrawTeam(roster, balance.id) : roster),
+  });
+  await sendPaymentNotices(unit, [createReleaseNotice(scope.event, balance)]);
+}
+
+async function remindTeam(
+  unit: UnitOfWork,
+  balance: Balance,
+  holdExpiresAt: number,
+): Promise<void> {
+  const event = await loadEvent(unit, balance.eventId);
+  const nextReminderAt = getNextReminderAt(holdExpiresAt, unit.now);
+  await stageBalance(unit, { ...balance, nextReminderAt });
+  await sendPaymentNotices(unit, listOwingNotices(event, balance, 'Don’t lose your spot'));
+}
