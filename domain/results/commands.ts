@@ -20,7 +20,11 @@ const note = resultNoteSchema.default('');
 export const resultCommands = defineCommands('results', {
   /** From an organizer who is not playing in the match, the result is final at once. */
   submitResult: {
-    input: matchResultSchema.extend({ matchId: idSchema }),
+    input: matchResultSchema.extend({
+      matchId: idSchema,
+      /** The match's `attempt` when the result was queued. A void since then refuses it. */
+      attempt: z.int().optional(),
+    }),
     output: z.void(),
   },
   confirmResult: {

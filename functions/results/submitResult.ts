@@ -1,3 +1,4 @@
+import { CommandError } from '@/domain/core/CommandError';
 import { isOrganizer } from '@/domain/events/event';
 import { resultCommands } from '@/domain/results/commands';
 import {
@@ -14,6 +15,13 @@ export const submitResult = defineAtomicHandler(
   resultCommands.submitResult,
   async (unit, { callerId, input }) => {
     const { event, match } = await loadScorableMatch(unit, callerId, input.matchId);
+    if (input.attempt !== undefined && input.attempt !== match.attempt) {
+      throw new CommandError(
+        'failed-precondition',
+        'The organizer reset this match after you entered that score.',
+      );
+    }
+
     const autoConfirmDelayMs = getAutoConfirmDelayMs(event);
     const action = { actorId: callerId, now: unit.now, autoConfirmDelayMs };
     const isReferee = isOrganizer(event, callerId) && !match.playerIds.includes(callerId);
