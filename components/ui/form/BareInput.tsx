@@ -2,11 +2,10 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ComponentType, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { InSheetContext } from '@/components/ui/overlay/sheetContexts';
 import { spacing } from '@/constants/layout';
 import { inputTextStyle } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
-
-import { InSheetContext } from '../overlay/sheetContexts';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;

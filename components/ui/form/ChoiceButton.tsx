@@ -1,10 +1,9 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
-
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 interface ChoiceButtonProps {
   role: 'radio' | 'checkbox';

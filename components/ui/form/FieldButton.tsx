@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
 import { inputTextStyle } from '@/constants/typography';
 
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { FieldFrame } from './FieldFrame';
 import type { FieldLabels } from './fieldTypes';
 import { FIELD_PADDING, useFieldBoxStyle } from './useFieldBoxStyle';

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconRow } from '../IconRow';
-import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
+import { IconRow } from '@/components/ui/IconRow';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+
 import type { FieldLabels } from './fieldTypes';
 
 interface FieldFrameProps extends FieldLabels {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 
-import { Column, Row } from '../Flex';
-import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import type { FieldLabels } from './fieldTypes';
 

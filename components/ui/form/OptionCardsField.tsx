@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
+import { Column } from '@/components/ui/Flex';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { DISABLED_OPACITY, radii, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { Column } from '../Flex';
-import { Icon, type IconName } from '../Icon';
-import { IconTile } from '../IconTile';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { FieldFrame } from './FieldFrame';
 import type { FieldOption, FieldProps, OptionValue } from './fieldTypes';
 

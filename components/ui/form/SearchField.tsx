@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/components/ui/Flex';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { radii, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { Row } from '../Flex';
-import { Icon, type IconName } from '../Icon';
-import { IconButton } from '../IconButton';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldTypes';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/components/ui/Flex';
 import { CONTROL_HEIGHT, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { Row } from '../Flex';
 import { ChoiceButton } from './ChoiceButton';
 import { FieldFrame } from './FieldFrame';
 import type { FieldOption, FieldProps, OptionValue } from './fieldTypes';

@@ -2,12 +2,12 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { inputTextStyle } from '@/constants/typography';
 
-import { Row } from '../Flex';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import type { OptionValue, SelectFieldProps } from './fieldTypes';
 import { FIELD_PADDING, useFieldBoxStyle } from './useFieldBoxStyle';

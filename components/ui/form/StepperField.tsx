@@ -1,9 +1,10 @@
 import clamp from 'lodash/clamp';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '../Flex';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+
 import type { FieldProps } from './fieldTypes';
 import { InlineFieldFrame } from './InlineFieldFrame';
 

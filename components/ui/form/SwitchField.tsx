@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { getInertProps } from '@/components/ui/getInertProps';
+import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { getInertProps } from '../getInertProps';
-import { Touchable } from '../Touchable';
 import type { FieldProps } from './fieldTypes';
 import { InlineFieldFrame } from './InlineFieldFrame';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/layout';
 
-import { Icon, type IconName } from '../Icon';
-import { IconButton } from '../IconButton';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldTypes';

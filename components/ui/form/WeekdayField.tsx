@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 
+import { Row } from '@/components/ui/Flex';
 import { WEEKDAY_NAMES } from '@/domain/format/calendar';
 
-import { Row } from '../Flex';
 import { ChoiceButton } from './ChoiceButton';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldTypes';

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../Button';
-import { Sheet } from '../overlay/Sheet';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/overlay/Sheet';
+
 import { FieldButton, type FieldButtonProps } from './FieldButton';
 
 interface WheelFieldProps<Value> extends Omit<FieldButtonProps, 'onPress'> {

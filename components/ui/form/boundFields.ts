@@ -1,6 +1,6 @@
 import { bindField } from './bindField';
-import type { OptionValue } from './fieldTypes';
 import { DateField } from './DateField';
+import type { OptionValue } from './fieldTypes';
 import { MoneyField } from './MoneyField';
 import { NumberField } from './NumberField';
 import { OptionCardsField } from './OptionCardsField';

@@ -1,5 +1,6 @@
-import type { IconName } from '../Icon';
-import { ListRow } from '../ListRow';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+
 import { Sheet } from './Sheet';
 import type { SheetProps } from './SheetPanel';
 

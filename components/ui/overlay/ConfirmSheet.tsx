@@ -1,7 +1,7 @@
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import type { ConfirmOptions } from '@/context/ConfirmContext';
 
-import { Button } from '../Button';
-import { Text } from '../Text';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps extends ConfirmOptions {

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getInertProps } from '../getInertProps';
+import { getInertProps } from '@/components/ui/getInertProps';
 
 /** Fills the window. An inactive layer is hidden from screen readers and keyboard focus. */
 export function Layer({ isActive, children }: PropsWithChildren<{ isActive: boolean }>) {

@@ -4,12 +4,12 @@ import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'reac
 import Animated, { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Column, Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { Column, Row } from '../Flex';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
 import { Layer } from './Layer';
 import { InSheetContext, useIsTopSheet } from './sheetContexts';
 import { useDismissKey } from './useDismissKey';

@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { Row } from '@/components/ui/Flex';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { centeredColumn, radii, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
-
-import { Row } from '../Flex';
-import { IconTile } from '../IconTile';
-import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
 
 // The library keeps a hidden toast mounted off screen, where screen readers would still find it.
 const toastConfig: ToastConfig = {

@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Column } from '@/components/ui/Flex';
 import { spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { Column } from '../Flex';
 import { useBottomInset, usePagePadding } from './screenLayout';
 
 /** Docks a screen's main action above the bottom safe area. */

@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Column } from '@/components/ui/Flex';
+import { Hero } from '@/components/ui/Hero';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
 import type { Hue } from '@/constants/theme';
 import { OnHeroContext } from '@/context/ThemeContext';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { Column } from '../Flex';
-import { Hero } from '../Hero';
 import { ActionBar } from './ActionBar';
 import { OfflineBanner } from './OfflineBanner';
 import { usePagePadding, useScrollContentPadding } from './screenLayout';

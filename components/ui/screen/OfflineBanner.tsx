@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useIsOnline } from '@/hooks/useSession';
-
-import { Row } from '../Flex';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
 
 export function OfflineBanner() {
   const { tones } = useAppTheme();

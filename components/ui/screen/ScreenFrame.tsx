@@ -2,10 +2,10 @@ import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Column } from '@/components/ui/Flex';
 import { spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { Column } from '../Flex';
 import { ActionBar } from './ActionBar';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenBody } from './ScreenBody';

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { goBack } from '@/lib/navigation';
-
-import { Column, Row } from '../Flex';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
 
 /** The header never scrolls, so larger text would leave little room for the content. */
 const MAX_FONT_SCALE = 1.4;

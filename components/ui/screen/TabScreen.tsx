@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
 import { CONTROL_HEIGHT } from '@/constants/layout';
 
-import { Column, Row } from '../Flex';
-import { Text } from '../Text';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { BottomBarContext } from './screenLayout';
 

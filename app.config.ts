@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+import brandColors from './constants/brandColors.json';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.dinkwell';
+
+const config: ExpoConfig = {
+  name: 'Dinkwell',
+  slug: 'dinkwell',
+  scheme: 'dinkwell',
+  version,
+  // The scoreboard unlocks landscape while it is open.
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: brandColors.light,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-apple-authentication',
+    'expo-asset',
+    'expo-font',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Dinkwell uses your location to list leagues and tournaments near you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 160,
+        backgroundColor: brandColors.light,
+        dark: { image: './assets/logo.png', backgroundColor: brandColors.dark },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/screens/app/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/screens/app/CrashScreen';

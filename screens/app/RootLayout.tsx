@@ -1,0 +1,36 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { OverlayProvider } from '@/components/ui/overlay/OverlayProvider';
+import { ThemeProvider } from '@/components/ui/ThemeProvider';
+import { fontAssets } from '@/constants/fontAssets';
+import { logError } from '@/lib/logError';
+
+SplashScreen.preventAutoHideAsync().catch((error: unknown) =>
+  logError('Holding the splash screen', error),
+);
+
+export function RootLayout() {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  // If the fonts fail to load, the app starts with the system's.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (fontError) logError('Loading fonts', fontError);
+    if (isReady) SplashScreen.hide();
+  }, [isReady, fontError]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider>
+        <OverlayProvider>
+          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+        </OverlayProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

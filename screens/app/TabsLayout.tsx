@@ -1,0 +1,31 @@
+import { Tabs } from 'expo-router';
+
+import { TabBar } from '@/components/navigation/TabBar';
+import { Icon } from '@/components/ui/Icon';
+
+const TABS = [
+  { name: 'index', title: 'Home', icon: 'home' },
+  { name: 'discover', title: 'Discover', icon: 'compass' },
+  { name: 'scores', title: 'Scores', icon: 'scoreboard' },
+  { name: 'organize', title: 'Organize', icon: 'clipboard-list' },
+  { name: 'profile', title: 'Profile', icon: 'account-circle' },
+] as const;
+
+export function TabsLayout() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarIcon: ({ focused, color, size }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} tint={color} size={size} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

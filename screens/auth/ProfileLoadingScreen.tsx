@@ -1,0 +1,37 @@
+import { ActivityIndicator } from 'react-native-paper';
+
+import { AuthScreen } from '@/components/auth/AuthScreen';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useIsOnline } from '@/hooks/useSession';
+import { useSignOut } from '@/hooks/useSignOut';
+import type { LiveQueryResult } from '@/slices/defineLiveQuery';
+
+/** Shown between a sign-in and the first answer about the user's profile. */
+export function ProfileLoadingScreen({ query }: { query: LiveQueryResult<unknown> }) {
+  const signOut = useSignOut();
+  return (
+    <AuthScreen title="Opening your account">
+      <LoadingStatus {...query} />
+      <Button label="Use another account" variant="text" size="small" onPress={signOut} />
+    </AuthScreen>
+  );
+}
+
+function LoadingStatus({ errorMessage, retry }: LiveQueryResult<unknown>) {
+  const isOnline = useIsOnline();
+  if (errorMessage) {
+    return (
+      <Notice tone="danger" message={errorMessage} action={{ label: 'Retry', onPress: retry }} />
+    );
+  }
+  if (isOnline) return <ActivityIndicator aria-label="Loading" size={32} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-off-outline"
+      title="Offline"
+      message="We’ll carry on as soon as you’re connected again."
+    />
+  );
+}
