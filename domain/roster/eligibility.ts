@@ -1,5 +1,6 @@
 import { CommandError } from '@/domain/core/CommandError';
 import type { Competition } from '@/domain/events/competition';
+import { isOrganizer } from '@/domain/events/event';
 
 import type { RosterContext } from './rosterUpdate';
 import type { Player } from './team';
@@ -14,10 +15,12 @@ export function isOutsideSkillRange(
   return skillRating !== null && (skillRating < skillMin || skillRating > skillMax);
 }
 
+/** An organizer's own entry needs no approval, since they would be the one to give it. */
 export function requiresApproval(
-  player: Pick<Player, 'skillRating'>,
+  player: Pick<Player, 'id' | 'skillRating'>,
   { event, competition }: Omit<RosterContext, 'now'>,
 ): boolean {
+  if (isOrganizer(event, player.id)) return false;
   return event.requiresApproval || isOutsideSkillRange(player, competition);
 }
 

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 
 import { defineCollection } from '@/domain/core/collections';
+import { DAY_MS } from '@/domain/core/durations';
 import { idSchema, timestampSchema } from '@/domain/core/fieldSchemas';
+import { getVenueDayEnd } from '@/domain/events/venueTime';
 
+import type { RosterContext } from './rosterUpdate';
 import type { TeamStatus } from './team';
+
+const ACTIVE_AFTER_END_MS = 30 * DAY_MS;
 
 export const paymentStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'refunded']);
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
@@ -37,4 +42,10 @@ export function getRegistrationStatus(teamStatus: TeamStatus): Registration['sta
     teamStatus === 'awaiting_approval' ||
     teamStatus === 'awaiting_payment';
   return isPending ? 'pending' : teamStatus;
+}
+
+/** Returns when a competition stops counting as one of its players' current events. */
+export function getDeactivationTime({ event, competition }: RosterContext): number {
+  const endDate = competition.type === 'season' ? competition.endDate : event.summary.endDate;
+  return getVenueDayEnd(endDate, event.timeZone) + ACTIVE_AFTER_END_MS;
 }

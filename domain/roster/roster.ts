@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { defineCollection } from '@/domain/core/collections';
 import { CommandError } from '@/domain/core/CommandError';
-import { idSchema } from '@/domain/core/fieldSchemas';
+import { idSchema, timestampSchema } from '@/domain/core/fieldSchemas';
 
 import { holdsSpot, teamSchema, type Team } from './team';
 
@@ -16,14 +16,16 @@ export const rosterSchema = z.object({
   eventId: idSchema,
   /** Incremented by every change, because a write of equal data keeps the Firestore version. */
   revision: z.int(),
+  /** When the registrations become inactive, well after play ends. Null once they have. */
+  deactivatesAt: timestampSchema.nullable(),
   teams: z.array(teamSchema),
 });
 export type Roster = z.infer<typeof rosterSchema>;
 
 export const rosterCollection = defineCollection('rosters', rosterSchema);
 
-export function createEmptyRoster(competition: { id: string; eventId: string }): Roster {
-  return { id: competition.id, eventId: competition.eventId, revision: 0, teams: [] };
+export function createEmptyRoster({ id, eventId }: { id: string; eventId: string }): Roster {
+  return { id, eventId, revision: 0, deactivatesAt: null, teams: [] };
 }
 
 export function getConfirmedTeams(roster: Roster): Team[] {

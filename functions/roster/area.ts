@@ -3,6 +3,7 @@ import type { ServerArea } from '@/functions/core/serverArea';
 import { acceptInvite } from './acceptInvite';
 import { approveTeam } from './approveTeam';
 import { createTeam } from './createTeam';
+import { sweepFinishedRosters } from './deactivateRegistrations';
 import { declineInvite } from './declineInvite';
 import { declineTeam } from './declineTeam';
 import { editTeam } from './editTeam';
@@ -33,5 +34,5 @@ export const rosterArea: ServerArea = {
     removeTeam,
     withdrawInvite,
   ],
-  sweeps: [sweepPartnerDeadlines],
+  sweeps: [sweepPartnerDeadlines, sweepFinishedRosters],
 };

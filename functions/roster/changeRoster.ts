@@ -1,4 +1,5 @@
 import { getEventKey } from '@/domain/events/event';
+import { getDeactivationTime } from '@/domain/roster/registration';
 import { countSpotsTaken, rosterCollection } from '@/domain/roster/roster';
 import { listRosterNotices } from '@/domain/roster/rosterNotices';
 import { diffRosters, type RosterChange, type RosterUpdate } from '@/domain/roster/rosterUpdate';
@@ -21,7 +22,11 @@ export async function changeRoster(
 ): Promise<RosterUpdate> {
   const context = { event, competition, now: unit.now };
   const before = await loadRoster(unit, competition);
-  const after = { ...settleRoster(apply(before, context), context), revision: before.revision + 1 };
+  const after = {
+    ...settleRoster(apply(before, context), context),
+    revision: before.revision + 1,
+    deactivatesAt: getDeactivationTime(context),
+  };
   const teamChanges = diffRosters(before, after);
   const update = { event, competition, before, after, cause, actorId, teamChanges };
 
