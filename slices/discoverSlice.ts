@@ -40,6 +40,10 @@ export const discoverSlice = createSlice({
     setOriginChoice(state, action: PayloadAction<OriginChoice>) {
       state.originChoice = action.payload;
     },
+    chooseDeviceLocation(state, action: PayloadAction<Coordinates>) {
+      state.originChoice = 'device';
+      state.deviceLocation = action.payload;
+    },
     setDeviceLocation(state, { payload: location }: PayloadAction<Coordinates | null>) {
       const previous = state.deviceLocation;
       if (previous && location && getDistanceMiles(previous, location) < MIN_MOVEMENT_MILES) return;
@@ -54,5 +58,6 @@ export const discoverSlice = createSlice({
   },
 });
 
-export const { updateFilters, setOriginChoice, setDeviceLocation } = discoverSlice.actions;
+export const { updateFilters, setOriginChoice, chooseDeviceLocation, setDeviceLocation } =
+  discoverSlice.actions;
 export const { selectFilters, selectOriginChoice, selectDeviceLocation } = discoverSlice.selectors;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { ListRow } from '@/components/ui/ListRow';
@@ -5,8 +6,14 @@ import { Notice } from '@/components/ui/Notice';
 import type { Coordinates } from '@/domain/places/place';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 
+interface DeviceLocationRowProps {
+  onLocate(coordinates: Coordinates): void;
+  /** A trailing control. */
+  action?: ReactNode;
+}
+
 /** Explains why the location is needed, and asks for permission only when pressed. */
-export function DeviceLocationRow({ onLocate }: { onLocate(coordinates: Coordinates): void }) {
+export function DeviceLocationRow({ onLocate, action }: DeviceLocationRowProps) {
   const { requestLocation, isLocating, failureMessage } = useLocationRequest(onLocate);
   return (
     <>
@@ -15,6 +22,7 @@ export function DeviceLocationRow({ onLocate }: { onLocate(coordinates: Coordina
         title="Use my location"
         subtitle="Only to find what’s nearby. Other players never see where you are."
         right={isLocating && <ActivityIndicator aria-label="Finding your location" />}
+        action={action}
         onPress={requestLocation}
       />
       {failureMessage && <Notice tone="warning" message={failureMessage} />}
