@@ -10,6 +10,7 @@ import { baseApi } from '@/slices/baseApi';
 import { cachePersistConfig } from '@/slices/cachePersistence';
 import { connectionSlice, selectIsOnline, setOnline } from '@/slices/connectionSlice';
 import { retryFailedQueries } from '@/slices/defineLiveQuery';
+import { discoverSlice } from '@/slices/discoverSlice';
 import { outboxSlice, setQueues, setStalled } from '@/slices/outboxSlice';
 import { retryQueues } from '@/slices/outboxThunks';
 import { preferencesReducer } from '@/slices/preferencesSlice';
@@ -22,6 +23,7 @@ const rootReducer = combineSlices(
   connectionSlice,
   outboxSlice,
   savedQueriesSlice,
+  discoverSlice,
   { preferences: preferencesReducer },
 );
 

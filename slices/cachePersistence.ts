@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { logError } from '@/lib/logError';
 
+import { storedDiscoverStateSchema } from './discoverSlice';
 import { limitSavedQuerySize, savedQueriesStateSchema } from './savedQueriesSlice';
 import { sessionStateSchema } from './sessionSlice';
 
@@ -13,6 +14,7 @@ const storedCacheSchema = z.object({
   _persist: z.object({ version: z.literal(CACHE_FORMAT_VERSION), rehydrated: z.boolean() }),
   session: sessionStateSchema,
   savedQueries: savedQueriesStateSchema.catch([]),
+  discover: storedDiscoverStateSchema,
 });
 
 /** Persists the session and the browsing cache under one key, so they always agree. */
@@ -20,7 +22,7 @@ export const cachePersistConfig = {
   key: 'cache',
   version: CACHE_FORMAT_VERSION,
   storage: AsyncStorage,
-  whitelist: ['session', 'savedQueries'],
+  whitelist: ['session', 'savedQueries', 'discover'],
   transforms: [createTransform(limitSavedQuerySize, null, { whitelist: ['savedQueries'] })],
   throttle: 250,
   // By default a read slower than 5 s is abandoned, and the stored value is then overwritten.
