@@ -1,43 +1,61 @@
-import { assertIntegerAtLeast } from './assertions';
+import sortBy from 'lodash/sortBy';
 
-export type CourtRequest = {
-  playerIds: readonly string[];
-  /** Needed only if another match names this one in `prerequisiteIds`. */
-  id?: string;
-  earliestSlot?: number;
-  /** Matches that must be in an earlier slot. Ids that are not being planned are ignored. */
-  prerequisiteIds?: readonly string[];
-};
+import { assertInteger, assertIntegerAtLeast, assertUniqueIds } from './assertions';
+import { computeMinSlots } from './courts/computeMinSlots';
+import { createUrgencyRule, fillSlots, INPUT_ORDER_RULE } from './courts/fillSlots';
+import { improveRest } from './courts/improveRest';
+import { createCourtProblem, type Booking, type CourtRequest } from './courts/problem';
+import { removeIdleTime } from './courts/removeIdleTime';
+import { getRestCost } from './courts/restCost';
+import { shortenTimetable } from './courts/shortenTimetable';
+import { getItem } from './getItem';
+import { SeededRandom } from './SeededRandom';
 
-/** A court, some players, or both, that are already taken in a slot. */
-export type Booking = { slot: number; court?: number | null; playerIds?: readonly string[] };
+export type { Booking, CourtRequest };
 
 /** Slots count from 0 and courts from 1. */
 export type CourtAssignment = { slot: number; court: number };
 
-/** Gives each match a slot and a court, and returns the matches in input order. */
+const SEARCH_SEED = 1;
+
+/**
+ * Gives each match of one session a slot and a court, and returns the matches in input order. No
+ * court or player is booked twice. It minimizes the slot count first, then back-to-back matches and
+ * long waits.
+ */
 export function assignCourts<M extends CourtRequest>(
   matches: readonly M[],
   courtCount: number,
   { bookings = [] }: { bookings?: readonly Booking[] } = {},
 ): (M & CourtAssignment)[] {
   assertIntegerAtLeast('courtCount', courtCount, 1);
-  const takenKeys = new Set<string>();
-  const book = ({ slot, court, playerIds = [] }: Booking) => {
-    takenKeys.add(`${slot} court ${court}`);
-    for (const id of playerIds) takenKeys.add(`${slot} player ${id}`);
-  };
-  bookings.forEach(book);
-  const courts = Array.from({ length: courtCount }, (_, index) => index + 1);
-  const slotsById = new Map<string | undefined, number>();
-  return matches.map((match) => {
-    const readySlots = (match.prerequisiteIds ?? []).map((id) => (slotsById.get(id) ?? -1) + 1);
-    for (let slot = Math.max(match.earliestSlot ?? 0, ...readySlots); ; slot++) {
-      const court = courts.find((candidate) => !takenKeys.has(`${slot} court ${candidate}`));
-      if (!court || match.playerIds.some((id) => takenKeys.has(`${slot} player ${id}`))) continue;
-      book({ slot, court, playerIds: match.playerIds });
-      slotsById.set(match.id, slot);
-      return { ...match, slot, court };
-    }
+  assertUniqueIds(
+    'match ids',
+    matches.flatMap(({ id }) => id ?? []),
+  );
+  for (const { earliestSlot = 0 } of matches) assertInteger('earliestSlot', earliestSlot);
+  for (const { slot } of bookings) assertInteger('booking slot', slot);
+  if (matches.length === 0) return [];
+
+  const random = new SeededRandom(SEARCH_SEED);
+  const problem = createCourtProblem(matches, courtCount, bookings);
+  const minSlots = computeMinSlots(problem);
+  const drafts = sortBy(
+    [INPUT_ORDER_RULE, createUrgencyRule(minSlots)].map((rule) =>
+      shortenTimetable(fillSlots(problem, rule), minSlots, random),
+    ),
+    (draft) => draft.countSlots(),
+    getRestCost,
+  );
+  const timetable = improveRest(getItem(drafts, 0), random);
+  removeIdleTime(timetable);
+
+  const lastCourtsBySlot = new Map<number, number>();
+  return problem.matches.map((match) => {
+    const slot = timetable.getSlot(match);
+    let court = (lastCourtsBySlot.get(slot) ?? 0) + 1;
+    while (problem.bookedCourtsBySlot.get(slot)?.has(court)) court++;
+    lastCourtsBySlot.set(slot, court);
+    return { ...getItem(matches, match.index), slot, court };
   });
 }

@@ -1,7 +1,12 @@
-import sortBy from 'lodash/sortBy';
+import chunk from 'lodash/chunk';
+import maxBy from 'lodash/maxBy';
+import range from 'lodash/range';
 
 import { assertIntegerAtLeast, assertUniqueIds } from './assertions';
 import { getItem } from './getItem';
+import { countSeats, createEmptyCounts, recordMatch, SEATS_PER_COURT } from './rotation/problem';
+import { solveRotation } from './rotation/solveRotation';
+import { SeededRandom } from './SeededRandom';
 
 export type RotationMatch = { round: number; sideA: string[]; sideB: string[] };
 
@@ -19,32 +24,41 @@ export type RotationPlan = {
   seed?: number;
 };
 
-/** Plans doubles rounds with rotating partners, and returns the new matches in round order. */
+/**
+ * Plans doubles rounds with rotating partners, and returns the new matches in round order. In order
+ * of priority, it evens out games played, partnerships, and meetings between opponents.
+ */
 export function rotatePartners(playerIds: readonly string[], plan: RotationPlan): RotationMatch[] {
-  const { playedMatches = [], absences = [] } = plan;
+  const { courtCount, rounds, playedMatches = [], absences = [], seed = 1 } = plan;
+  const firstRound = plan.firstRound ?? (maxBy(playedMatches, 'round')?.round ?? 0) + 1;
   assertUniqueIds('playerIds', playerIds);
-  assertIntegerAtLeast('courtCount', plan.courtCount, 1);
-  const firstRound = plan.firstRound ?? Math.max(0, ...playedMatches.map(({ round }) => round)) + 1;
-  const sides = playedMatches.flatMap(({ sideA, sideB }) => [sideA, sideB]);
-  const countSidesWith = (...ids: string[]) =>
-    sides.filter((side) => ids.every((id) => side.includes(id))).length;
+  assertIntegerAtLeast('courtCount', courtCount, 1);
+  assertIntegerAtLeast('rounds', rounds, 0);
+  assertIntegerAtLeast('firstRound', firstRound, 1);
+  const playerCount = playerIds.length;
+  if (playerCount < SEATS_PER_COURT) return [];
 
-  const matches: RotationMatch[] = [];
-  for (let round = firstRound; round < firstRound + plan.rounds; round++) {
-    const presentIds = playerIds.filter(
-      (id) => !absences.some(({ playerId, rounds }) => playerId === id && rounds.includes(round)),
-    );
-    const seatCount = 4 * Math.min(plan.courtCount, Math.floor(presentIds.length / 4));
-    let unpairedIds = sortBy(presentIds, (id) => countSidesWith(id)).slice(0, seatCount);
-    const takeSide = () => {
-      const first = getItem(unpairedIds, 0);
-      const partners = sortBy(unpairedIds.slice(1), (id) => countSidesWith(first, id));
-      const side = [first, getItem(partners, 0)];
-      unpairedIds = partners.slice(1);
-      sides.push(side);
-      return side;
-    };
-    while (unpairedIds.length > 0) matches.push({ round, sideA: takeSide(), sideB: takeSide() });
+  const playersById = new Map(playerIds.map((id, player) => [id, player]));
+  const findPlayers = (ids: string[]) => ids.flatMap((id) => playersById.get(id) ?? []);
+  const history = createEmptyCounts(playerCount);
+  for (const { sideA, sideB } of playedMatches) {
+    recordMatch(history, findPlayers(sideA), findPlayers(sideB));
   }
-  return matches;
+  const attendance = range(firstRound, firstRound + rounds).map((round) => {
+    const roundAbsences = absences.filter((absence) => absence.rounds.includes(round));
+    const absentIds = new Set(roundAbsences.map(({ playerId }) => playerId));
+    return findPlayers(playerIds.filter((id) => !absentIds.has(id)));
+  });
+
+  const problem = { playerCount, courtCount, attendance, history };
+  return solveRotation(problem, new SeededRandom(seed)).flatMap((players, roundIndex) => {
+    const seatedIds = players
+      .slice(0, countSeats(players.length, courtCount))
+      .map((player) => getItem(playerIds, player));
+    return chunk(seatedIds, SEATS_PER_COURT).map((ids) => ({
+      round: firstRound + roundIndex,
+      sideA: ids.slice(0, 2),
+      sideB: ids.slice(2),
+    }));
+  });
 }
