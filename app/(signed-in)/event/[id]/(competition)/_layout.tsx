@@ -1,0 +1,1 @@
+export { CompetitionShell as default } from '@/screens/competition/CompetitionShell';

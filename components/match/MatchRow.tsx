@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { getMatchPath } from '@/domain/core/routes';
+import { formatDate } from '@/domain/format/instant';
+import { joinDetails } from '@/domain/format/text';
+import type { Match } from '@/domain/matches/match';
+import { describeMatchScore, formatCourt, getStatusBadge } from '@/utils/describeMatch';
+import { formatVenueTime } from '@/utils/formatVenueTime';
+
+import { ScoreLines } from './ScoreLines';
+
+interface MatchRowProps {
+  match: Match;
+  /** For a row outside a list that is grouped by date. */
+  hasDate?: boolean;
+  /** For a list that spans events. */
+  hasEventName?: boolean;
+  /** Defaults to opening the match. */
+  onPress?(match: Match): void;
+}
+
+export const MatchRow = memo(function MatchRow({
+  match,
+  hasDate = false,
+  hasEventName = false,
+  onPress = ({ id }) => router.push(getMatchPath(id)),
+}: MatchRowProps) {
+  const badge = getStatusBadge(match);
+  const details = joinDetails(
+    hasDate && formatDate(match.scheduledAt, match.timeZone),
+    formatVenueTime(match.scheduledAt, match.timeZone),
+    formatCourt(match),
+    match.roundLabel,
+  );
+  const eventName = hasEventName && match.eventName;
+
+  return (
+    <Card
+      railTone={badge.tone}
+      accessibilityLabel={joinDetails(describeMatchScore(match), badge.label, details, eventName)}
+      onPress={() => onPress(match)}
+    >
+      <ScoreLines match={match} />
+      <Row>
+        <Column gap="none" isFlexible>
+          <Text variant="caption">{details}</Text>
+          {hasEventName && (
+            <Text variant="caption" numberOfLines={1}>
+              {match.eventName}
+            </Text>
+          )}
+        </Column>
+        {badge.tone !== 'info' && <Pill {...badge} />}
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,83 @@
+import uniqBy from 'lodash/uniqBy';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SkeletonList } from '@/components/ui/Skeleton';
+import type { Match } from '@/domain/matches/match';
+import {
+  getMatchCursor,
+  MATCH_PAGE_SIZE,
+  useMatchPage,
+  type MatchListQuery,
+  type MatchPage,
+} from '@/slices/matchPagesApi';
+
+import { MatchList } from './MatchList';
+
+interface LoadedPage {
+  page: MatchPage;
+  matches: Match[];
+}
+
+interface PagedMatchListProps {
+  /** Must not change. Remount the list with a `key` instead. */
+  query: MatchListQuery;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** Loads a page at a time while the user scrolls, and keeps every loaded page live. */
+export function PagedMatchList({ query, header, emptyState }: PagedMatchListProps) {
+  const [earlierPages, setEarlierPages] = useState<LoadedPage[]>([]);
+  const lastPage = { ...query, after: earlierPages.at(-1)?.page.through ?? null, through: null };
+  const lastPageQuery = useMatchPage(lastPage);
+  const lastMatches = lastPageQuery.data;
+
+  // A rescheduled match is briefly in two pages.
+  const matches = useMemo(
+    () => uniqBy([...earlierPages.flatMap((page) => page.matches), ...(lastMatches ?? [])], 'id'),
+    [earlierPages, lastMatches],
+  );
+
+  const updatePage = useCallback((updated: LoadedPage) => {
+    setEarlierPages((pages) => pages.map((each) => (each.page === updated.page ? updated : each)));
+  }, []);
+
+  function loadNextPage() {
+    const lastMatch = lastMatches?.[MATCH_PAGE_SIZE - 1];
+    if (!lastMatch) return;
+    const page = { ...lastPage, through: getMatchCursor(lastMatch) };
+    setEarlierPages([...earlierPages, { page, matches: lastMatches }]);
+  }
+
+  return (
+    <>
+      {earlierPages.map(({ page }, index) => (
+        <PageSubscription key={index} page={page} onChange={updatePage} />
+      ))}
+      <MatchList
+        matches={matches}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <QueryBoundary query={lastPageQuery} skeleton={<SkeletonList rowHeight={112} />}>
+            {() => matches.length === 0 && emptyState}
+          </QueryBoundary>
+        }
+      />
+    </>
+  );
+}
+
+interface PageSubscriptionProps {
+  page: MatchPage;
+  onChange(loadedPage: LoadedPage): void;
+}
+
+const PageSubscription = memo(function PageSubscription({ page, onChange }: PageSubscriptionProps) {
+  const matches = useMatchPage(page).data;
+  useEffect(() => {
+    if (matches) onChange({ page, matches });
+  }, [page, matches, onChange]);
+  return null;
+});

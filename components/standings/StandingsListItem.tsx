@@ -1,0 +1,143 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/layout';
+import type { ColorName } from '@/constants/theme';
+import type { TextVariant } from '@/constants/typography';
+import { formatCount, formatOrdinal, formatSigned } from '@/domain/format/text';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import type { StandingsItem, StandingsRowItem } from '@/utils/listStandingsItems';
+
+import { RANK_BADGE_SIZE, RankBadge } from './RankBadge';
+
+/** Larger text would leave the names no room beside three columns of figures. */
+const MAX_FONT_SCALE = 1.3;
+const COLUMN_WIDTHS = { record: 50, games: 48, pointDiff: 44 };
+
+/** One slice of a standings table. Consecutive items join up into a card. */
+export function StandingsListItem({ item }: { item: StandingsItem }) {
+  if (item.type === 'header') return <TableHeader label={item.label} />;
+  if (item.type === 'cutLine') return <CutLine advanceCount={item.advanceCount} />;
+  return <TableRow item={item} />;
+}
+
+function TableHeader({ label }: { label: string }) {
+  const { colors } = useAppTheme();
+  const headerStyle = { backgroundColor: colors.card, borderColor: colors.line };
+  return (
+    <Row gap="none" style={[styles.slice, styles.header, headerStyle]}>
+      <Text role="heading" aria-level={2} variant="label" style={styles.headerLabel}>
+        {label}
+      </Text>
+      <Row aria-hidden gap="none">
+        <Cell column="record" text="W–L" variant="chip" color="muted" />
+        <Cell column="games" text="Games" variant="chip" color="muted" />
+        <Cell column="pointDiff" text="Diff" variant="chip" color="muted" />
+      </Row>
+    </Row>
+  );
+}
+
+function TableRow({ item }: { item: StandingsRowItem }) {
+  const { colors, tones } = useAppTheme();
+  const { wins, losses, gamesWon, pointDiff } = item.placing;
+  const backgroundColor = item.isMine ? tones.info.background : colors.card;
+  return (
+    <View style={item.isLast && styles.tableEnd}>
+      <Row
+        accessible
+        role="group"
+        aria-label={describeRow(item)}
+        gap="none"
+        style={[
+          styles.slice,
+          item.isLast && styles.lastRow,
+          { backgroundColor, borderColor: colors.line },
+        ]}
+      >
+        <RankBadge rank={item.rank} hasMedal={wins > 0} />
+        <Column gap="none" isFlexible style={styles.name}>
+          <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {item.name}
+          </Text>
+          {item.caption !== null && (
+            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {item.caption}
+            </Text>
+          )}
+        </Column>
+        <Cell column="record" text={`${wins}–${losses}`} />
+        <Cell column="games" text={String(gamesWon)} variant="body" />
+        <Cell column="pointDiff" text={formatSigned(pointDiff)} color={getDiffColor(pointDiff)} />
+      </Row>
+    </View>
+  );
+}
+
+function CutLine({ advanceCount }: { advanceCount: number }) {
+  const { colors, tones } = useAppTheme();
+  const lineStyle = { backgroundColor: tones.success.background, borderColor: colors.line };
+  return (
+    <Row gap="xs" justify="center" style={[styles.slice, styles.cutLine, lineStyle]}>
+      <Icon name="arrow-up" size={14} color="success" />
+      <Text variant="chip" color="success">
+        {advanceCount === 1 ? 'Winner advances' : `Top ${advanceCount} advance`}
+      </Text>
+    </Row>
+  );
+}
+
+interface CellProps {
+  column: keyof typeof COLUMN_WIDTHS;
+  text: string;
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+function Cell({ column, text, variant = 'bodyStrong', color }: CellProps) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return (
+    <Text
+      variant={variant}
+      color={color}
+      align="right"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={{ minWidth: COLUMN_WIDTHS[column] * fontScale }}
+    >
+      {text}
+    </Text>
+  );
+}
+
+function getDiffColor(pointDiff: number): ColorName {
+  if (pointDiff === 0) return 'muted';
+  return pointDiff > 0 ? 'success' : 'danger';
+}
+
+function describeRow({ rank, name, placing, caption, isMine }: StandingsRowItem): string {
+  const parts = [
+    rank !== null && formatOrdinal(rank),
+    name,
+    formatCount(placing.wins, 'win'),
+    formatCount(placing.losses, 'loss', 'losses'),
+    `${formatCount(placing.gamesWon, 'game')} won`,
+    `point difference ${formatSigned(placing.pointDiff)}`,
+    caption,
+    isMine && 'you',
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+const NAME_INDENT = 10;
+
+const styles = StyleSheet.create({
+  slice: { paddingHorizontal: spacing.md, paddingVertical: 10, borderWidth: 1, borderTopWidth: 0 },
+  header: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  headerLabel: { flex: 1, marginLeft: RANK_BADGE_SIZE + NAME_INDENT },
+  name: { marginLeft: NAME_INDENT },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  tableEnd: { paddingBottom: spacing.md },
+  cutLine: { paddingVertical: 3 },
+});

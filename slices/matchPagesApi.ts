@@ -1,0 +1,75 @@
+import {
+  documentId,
+  endAt,
+  limit,
+  orderBy,
+  startAfter,
+  where,
+  type QueryConstraint,
+} from 'firebase/firestore';
+
+import {
+  matchCollection,
+  SETTLED_STATUSES,
+  UNSETTLED_STATUSES,
+  type Match,
+} from '@/domain/matches/match';
+import { observeQuery } from '@/lib/firebase/liveSource';
+
+import { defineLiveQuery, type LiveQueryContext, type LiveQueryResult } from './defineLiveQuery';
+
+export const MATCH_PAGE_SIZE = 30;
+
+/** One list of a competition's published matches. `settled` is ordered latest first. */
+export interface MatchListQuery {
+  eventId: string;
+  competitionId: string;
+  filter: 'unsettled' | 'settled' | 'mine';
+}
+
+export type MatchCursor = [scheduledAt: number, court: number | null, matchId: string];
+
+/**
+ * A page without `through` holds the next `MATCH_PAGE_SIZE` matches. Every earlier page is a fixed
+ * range instead, so that a match that is added or moved cannot fall between two live pages.
+ */
+export interface MatchPage extends MatchListQuery {
+  after: MatchCursor | null;
+  through: MatchCursor | null;
+}
+
+export function getMatchCursor({ scheduledAt, court, id }: Match): MatchCursor {
+  return [scheduledAt, court, id];
+}
+
+const useSavedPage = defineLiveQuery('getFirstMatchPage', observeMatchPage);
+const useUnsavedPage = defineLiveQuery('getMatchPage', observeMatchPage, 'none');
+
+/** Only the page that a list opens on is saved for offline use. */
+export function useMatchPage(page: MatchPage): LiveQueryResult<Match[]> {
+  const isSaved = page.after === null && page.through === null;
+  const savedPage = useSavedPage(isSaved ? page : null);
+  const unsavedPage = useUnsavedPage(isSaved ? null : page);
+  return isSaved ? savedPage : unsavedPage;
+}
+
+function observeMatchPage({ firestore, userId }: LiveQueryContext, page: MatchPage) {
+  return observeQuery(
+    firestore,
+    matchCollection,
+    where('eventId', '==', page.eventId),
+    where('competitionId', '==', page.competitionId),
+    where('published', '==', true),
+    createFilter(page.filter, userId),
+    orderBy('scheduledAt', page.filter === 'settled' ? 'desc' : 'asc'),
+    orderBy('court'),
+    orderBy(documentId()),
+    ...(page.after ? [startAfter(...page.after)] : []),
+    page.through ? endAt(...page.through) : limit(MATCH_PAGE_SIZE),
+  );
+}
+
+function createFilter(filter: MatchListQuery['filter'], userId: string): QueryConstraint {
+  if (filter === 'mine') return where('playerIds', 'array-contains', userId);
+  return where('status', 'in', filter === 'settled' ? SETTLED_STATUSES : UNSETTLED_STATUSES);
+}
