@@ -29,6 +29,16 @@ const STYLES = `
   aside button { margin-bottom: 12px; padding: 0; border: 1px solid var(--line); background: var(--page); color: inherit; font-size: 14px }
 `;
 
+// A navigation inside an iframe would add an entry to the history of the app's browser tab.
+const SUBMIT_SCRIPT = `
+  document.forms[0].onsubmit = async (event) => {
+    event.preventDefault();
+    const body = new URLSearchParams(new FormData(event.target));
+    const response = await fetch(location.href, { method: 'POST', body });
+    document.documentElement.innerHTML = await response.text();
+  };
+`;
+
 const CHECKOUT_RESULTS = {
   succeeded: ['Payment received', 'You can return to the app.'],
   processing: ['Waiting for your bank', 'This can take a minute. It is safe to close this page.'],
@@ -100,7 +110,7 @@ export function renderPage(title: string, message: string, formHtml = ''): strin
       <header>Sandbox Pay<span>TEST MODE</span></header>
       <h1>${escape(title)}</h1><p>${escape(message)}</p>
       <form method="post">${formHtml}</form>
-    </main></html>`;
+    </main><script>${SUBMIT_SCRIPT}</script></html>`;
 }
 
 function renderCardButton(label: string, cardNumber: string): string {

@@ -1,13 +1,4 @@
-import type { PaymentStatus } from '@/domain/roster/registration';
-
 import type { RefundReason } from './payment';
-
-export const PAYMENT_STATUS_LABELS: Record<PaymentStatus, string> = {
-  unpaid: 'Unpaid',
-  partial: 'Partial',
-  paid: 'Paid',
-  refunded: 'Refunded',
-};
 
 export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
   left: 'Player withdrew',

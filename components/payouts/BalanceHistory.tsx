@@ -1,0 +1,114 @@
+import { Fragment, useState } from 'react';
+
+import { RefundRow } from '@/components/payment/RefundRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatDate } from '@/domain/format/instant';
+import { formatExactMoney } from '@/domain/format/money';
+import { formatList, joinDetails } from '@/domain/format/text';
+import type { Credit } from '@/domain/payments/balance';
+import { paymentCommands } from '@/domain/payments/commands';
+import { getRetainedCents, isCollected, type Payment } from '@/domain/payments/payment';
+import { useCommand } from '@/hooks/useCommand';
+import { useConfirm } from '@/hooks/useConfirm';
+
+import { CREDIT_ICONS, type BalanceSectionProps } from './balanceSection';
+import { RefundSheet } from './RefundSheet';
+
+interface BalanceHistoryProps extends BalanceSectionProps {
+  canUndoCredits: boolean;
+}
+
+/** A team's card payments, refunds, cash and waivers, with the organizer's action for each. */
+export function BalanceHistory(props: BalanceHistoryProps) {
+  const { balance, timeZone, getPlayerName } = props;
+  const { currency } = balance;
+  const [paymentToRefund, setPaymentToRefund] = useState<Payment | null>(null);
+  const payments = balance.payments.filter(isCollected);
+  const credits = balance.credits.filter(({ kind }) => kind !== 'discount');
+  if (payments.length + credits.length === 0) return null;
+
+  return (
+    <Card accessibilityLabel="Payment history">
+      {payments.map((payment) => (
+        <Fragment key={payment.id}>
+          <ListRow
+            icon="credit-card-outline"
+            title={`${formatExactMoney(payment.amountCents, currency)} by card`}
+            subtitle={joinDetails(
+              getPlayerName(payment.payerId),
+              formatDate(payment.paidAt, timeZone),
+            )}
+            action={
+              getRetainedCents(payment) > 0 && (
+                <Button
+                  label="Refund"
+                  accessibilityLabel={`Refund ${getPlayerName(payment.payerId)}`}
+                  variant="outline"
+                  size="small"
+                  onPress={() => setPaymentToRefund(payment)}
+                />
+              )
+            }
+          />
+          {payment.refunds.map((refund) => (
+            <RefundRow key={refund.id} refund={refund} currency={currency} timeZone={timeZone} />
+          ))}
+        </Fragment>
+      ))}
+      {credits.map((credit) => (
+        <CreditRow {...props} key={credit.id} credit={credit} />
+      ))}
+      <RefundSheet
+        balance={balance}
+        payment={paymentToRefund}
+        getPlayerName={getPlayerName}
+        onClose={() => setPaymentToRefund(null)}
+      />
+    </Card>
+  );
+}
+
+function CreditRow(props: BalanceHistoryProps & { credit: Credit }) {
+  const { credit, balance, timeZone, getPlayerName, canUndoCredits } = props;
+  const { run, isRunning } = useCommand(paymentCommands.undoCredit);
+  const confirm = useConfirm();
+  const isCash = credit.kind === 'cash';
+  const amount = formatExactMoney(credit.amountCents, balance.currency);
+  const title = `${amount} ${isCash ? 'in cash' : 'waived'}`;
+  const playerNames = formatList(credit.coverage.map(({ playerId }) => getPlayerName(playerId)));
+
+  async function undoCredit() {
+    const isConfirmed = await confirm({
+      title: `Undo ${title}?`,
+      message:
+        balance.closedAt === null
+          ? `They will owe ${amount} again, and lose their spot if they don’t pay it in time.`
+          : 'This only removes the record. Hand back any cash yourself.',
+      confirmLabel: 'Undo it',
+      isDestructive: true,
+    });
+    if (isConfirmed) await run({ teamId: balance.id, creditId: credit.id });
+  }
+
+  return (
+    <ListRow
+      icon={isCash ? CREDIT_ICONS.cash : CREDIT_ICONS.waiver}
+      title={title}
+      subtitle={joinDetails(playerNames, formatDate(credit.createdAt, timeZone))}
+      action={
+        canUndoCredits && (
+          <Button
+            label="Undo"
+            accessibilityLabel={`Undo ${title}`}
+            variant="outline"
+            size="small"
+            isLoading={isRunning}
+            onPress={undoCredit}
+          />
+        )
+      }
+    />
+  );
+}

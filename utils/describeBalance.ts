@@ -1,0 +1,85 @@
+import max from 'lodash/max';
+
+import type { Tone } from '@/constants/theme';
+import { formatTimeLeft } from '@/domain/format/duration';
+import { formatDate } from '@/domain/format/instant';
+import { formatMoney } from '@/domain/format/money';
+import { formatList, joinDetails } from '@/domain/format/text';
+import {
+  getCreditCents,
+  getMoneyTotals,
+  getPaymentStatus,
+  getSettledCents,
+  listRefunds,
+  type Balance,
+} from '@/domain/payments/balance';
+import type { PaymentStatus } from '@/domain/roster/registration';
+
+import { formatVenueDateTime } from './formatVenueTime';
+
+interface StatusBadge {
+  label: string;
+  tone: Tone;
+}
+
+const BADGES_BY_STATUS: Record<PaymentStatus, StatusBadge> = {
+  unpaid: { label: 'Unpaid', tone: 'warning' },
+  partial: { label: 'Partial', tone: 'warning' },
+  paid: { label: 'Paid', tone: 'success' },
+  refunded: { label: 'Refunded', tone: 'neutral' },
+};
+
+export function getBalanceBadge(balance: Balance): StatusBadge {
+  const refundStatuses = listRefunds(balance).map(({ status }) => status);
+  if (refundStatuses.includes('unfunded')) return { label: 'Refund owed', tone: 'danger' };
+  if (refundStatuses.includes('pending')) return { label: 'Refunding', tone: 'info' };
+
+  const status = getPaymentStatus(balance);
+  if (status === 'refunded') return BADGES_BY_STATUS.refunded;
+  if (balance.closedAt !== null) return { label: 'Withdrawn', tone: 'neutral' };
+  const waivedCents = getCreditCents(balance, 'waiver');
+  if (waivedCents > 0 && waivedCents >= balance.feeCents) return { label: 'Waived', tone: 'info' };
+  return BADGES_BY_STATUS[status];
+}
+
+/** "$20 of $40" */
+export function describeProgress(balance: Balance): string {
+  const { feeCents, currency } = balance;
+  return `${formatMoney(getSettledCents(balance), currency)} of ${formatMoney(feeCents, currency)}`;
+}
+
+/** "$20 of $40 · 31 h left", "$40 · card · Mar 8" or "$40 · $40 refunded · left Mar 6" */
+export function describeBalance(balance: Balance, timeZone: string, now: number): string {
+  const { holdExpiresAt, closedAt, currency } = balance;
+  if (holdExpiresAt !== null) {
+    return joinDetails(describeProgress(balance), formatTimeLeft(holdExpiresAt, now));
+  }
+  const { collectedCents, refundedCents } = getMoneyTotals([balance]);
+  const cashCents = getCreditCents(balance, 'cash');
+  const refundText = refundedCents > 0 && `${formatMoney(refundedCents, currency)} refunded`;
+  if (closedAt !== null) {
+    const paidText = `${formatMoney(collectedCents + cashCents, currency)} paid`;
+    return joinDetails(refundText || paidText, `left ${formatDate(closedAt, timeZone)}`);
+  }
+
+  const methods = [
+    collectedCents > 0 && 'card',
+    cashCents > 0 && 'cash',
+    getCreditCents(balance, 'waiver') > 0 && 'waived',
+  ].filter((method) => method !== false);
+  const settledAt = max([
+    ...balance.payments.map(({ paidAt }) => paidAt),
+    ...balance.credits.map(({ createdAt }) => createdAt),
+  ]);
+  return joinDetails(
+    formatMoney(balance.feeCents, currency),
+    refundText || formatList(methods),
+    settledAt ? formatDate(settledAt, timeZone) : null,
+  );
+}
+
+export function describeRefundTerms(balance: Balance, timeZone: string, now: number): string {
+  return now < balance.refundUntil
+    ? `Full refund if you leave by ${formatVenueDateTime(balance.refundUntil, timeZone, now)}.`
+    : 'The refund date has passed. If you leave, the organizer decides on a refund.';
+}
