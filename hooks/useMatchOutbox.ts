@@ -3,7 +3,12 @@ import { useSelector } from 'react-redux';
 
 import type { Command, CommandInput } from '@/domain/core/commands';
 import type { Match } from '@/domain/matches/match';
-import { hasUnsentItems, type MatchQueue } from '@/services/scoreSync/matchQueue';
+import {
+  findPendingCommand,
+  getPendingCommands,
+  hasUnsentItems,
+  type MatchQueue,
+} from '@/services/scoreSync/matchQueue';
 import { selectIsStalled, selectQueue, selectQueues, type OutboxState } from '@/slices/outboxSlice';
 import { queueMatchCommand } from '@/slices/outboxThunks';
 
@@ -23,19 +28,19 @@ export interface MatchOutbox {
 export function useMatchOutbox(match: Match): MatchOutbox {
   const dispatch = useOutboxDispatch();
   const queue = useMatchQueue(match.id);
-  const pendingCommands =
-    queue?.commands.filter(({ commandId }) => commandId !== queue.refusal?.commandId) ?? [];
-
   return {
     queueCommand: (command, input) => void dispatch(queueMatchCommand(match, command, input)),
-    findPendingInput<C extends Command>(command: C) {
-      const pendingCommand = pendingCommands.findLast(
-        ({ area, name }) => area === command.area && name === command.name,
-      );
-      return pendingCommand ? (pendingCommand.input as CommandInput<C>) : null;
-    },
-    hasPendingCommand: pendingCommands.length > 0,
+    findPendingInput: <C extends Command>(command: C) =>
+      (findPendingCommand(queue, command)?.input ?? null) as CommandInput<C> | null,
+    hasPendingCommand: getPendingCommands(queue).length > 0,
   };
+}
+
+/** Unlike `useMatchOutbox`, this does not render again on every point. */
+export function useIsCommandPending(matchId: string, command: Command): boolean {
+  return useOutboxSelector(
+    (state) => findPendingCommand(selectQueue(state, matchId), command) !== undefined,
+  );
 }
 
 export function useMatchQueue(matchId: string): MatchQueue | undefined {

@@ -53,6 +53,10 @@ interface QueryState<Value> {
 /** Restarts the listeners that ended with an error: all, or only the one for a cache key. */
 export const retryFailedQueries = createAction<string | undefined>('api/retryFailedQueries');
 
+export function getQueryCacheKey(endpointName: string, userId: string, argument: unknown): string {
+  return JSON.stringify([endpointName, userId, argument]);
+}
+
 /** Injects an endpoint that follows a Firestore listener, and returns its hook. */
 export function defineLiveQuery<Value, Argument = void>(
   endpointName: string,
@@ -67,7 +71,7 @@ export function defineLiveQuery<Value, Argument = void>(
     const request =
       userId === null || argument === null
         ? null
-        : { cacheKey: JSON.stringify([endpointName, userId, argument]), userId, argument };
+        : { cacheKey: getQueryCacheKey(endpointName, userId, argument), userId, argument };
     const cacheKey = request?.cacheKey ?? null;
 
     const { currentData } = endpoint.useQuery(request ?? skipToken);

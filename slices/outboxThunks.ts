@@ -53,6 +53,13 @@ export function retryQueues(): OutboxThunk {
   return createSessionThunk(({ worker }) => worker.retryAll());
 }
 
+/** Clearing the refusal sends the queue again, and lets a repeated refusal show its toast. */
+export function retryRefused(matchId: string): OutboxThunk {
+  return createSessionThunk(({ outbox }) =>
+    outbox.updateQueue(matchId, (queue) => ({ ...queue, refusal: null })),
+  );
+}
+
 /** Discards a refused command, or the whole queue if its points were refused. */
 export function discardRefused(matchId: string): OutboxThunk {
   return createSessionThunk(({ outbox }) => {

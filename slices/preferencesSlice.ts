@@ -8,6 +8,7 @@ import { logError } from '@/lib/logError';
 /** Every field has a `catch` default, so a missing or damaged value resets only that field. */
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  isCallSpoken: z.boolean().catch(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -1,7 +1,7 @@
 import { getSequenceCollection, type Sequence } from '@/domain/scoring/sequence';
 import { observeQuery } from '@/lib/firebase/liveSource';
 
-import { defineLiveQuery } from './defineLiveQuery';
+import { defineLiveQuery, getQueryCacheKey } from './defineLiveQuery';
 import { selectSavedValue, type SavedQuery } from './savedQueriesSlice';
 
 const SEQUENCES_ENDPOINT = 'getSequences';
@@ -16,6 +16,6 @@ export function selectLastSeenSequences(
   userId: string,
   matchId: string,
 ): Sequence[] {
-  const cacheKey = JSON.stringify([SEQUENCES_ENDPOINT, userId, matchId]);
+  const cacheKey = getQueryCacheKey(SEQUENCES_ENDPOINT, userId, matchId);
   return (selectSavedValue(state, cacheKey) as Sequence[] | undefined) ?? [];
 }

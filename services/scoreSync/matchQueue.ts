@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 
-import { commandRequestSchema } from '@/domain/core/commands';
+import { commandRequestSchema, type Command } from '@/domain/core/commands';
 import { idSchema } from '@/domain/core/fieldSchemas';
 import type { Match } from '@/domain/matches/match';
 import { formatMatchTitle } from '@/domain/results/describeResult';
@@ -73,6 +73,20 @@ export function countUnsentItems(queue: MatchQueue): number {
       sequence.entries.length - (sentLength ?? inheritedLength),
   );
   return entryCount + queue.commands.length;
+}
+
+/** Returns the commands that the server has neither answered nor refused. */
+export function getPendingCommands(queue: MatchQueue | undefined): QueuedCommand[] {
+  return queue?.commands.filter(({ commandId }) => commandId !== queue.refusal?.commandId) ?? [];
+}
+
+export function findPendingCommand(
+  queue: MatchQueue | undefined,
+  command: Command,
+): QueuedCommand | undefined {
+  return getPendingCommands(queue).findLast(
+    ({ area, name }) => area === command.area && name === command.name,
+  );
 }
 
 /** Appends `command`, unless it repeats the last one. A refused command gives way to it. */

@@ -1,0 +1,1 @@
+export { ScoreboardScreen as default } from '@/screens/scoring/ScoreboardScreen';

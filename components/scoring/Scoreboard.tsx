@@ -1,0 +1,104 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Column, Row } from '@/components/ui/Flex';
+import { useBottomInset, usePagePadding } from '@/components/ui/screen/screenLayout';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { spacing } from '@/constants/layout';
+import { joinDetails } from '@/domain/format/text';
+import type { Match } from '@/domain/matches/match';
+import { getLeftEndSide } from '@/domain/scoring/courtSituation';
+import { formatScoringRules, getScoreAnnouncement } from '@/domain/scoring/describeScore';
+import { getOppositeSide, type Side } from '@/domain/scoring/scoringRules';
+import { useFreeRotation } from '@/hooks/useFreeRotation';
+import { useLiveScore } from '@/hooks/useLiveScore';
+
+import { CallBar } from './CallBar';
+import { FinishControls } from './FinishControls';
+import { RallyControls } from './RallyControls';
+import { ScoreAnnouncer } from './ScoreAnnouncer';
+import { ScoreboardAlert } from './ScoreboardAlert';
+import { ServeControl } from './ServeControl';
+import { SidePanel } from './SidePanel';
+import { SyncPill } from './SyncPill';
+import { TakeOverControls } from './TakeOverControls';
+import { useScoreboardLayout } from './useScoreboardLayout';
+
+interface ScoreboardProps {
+  match: Match;
+  /** False for a spectator, who only watches. */
+  canScore: boolean;
+}
+
+export function Scoreboard({ match, canScore }: ScoreboardProps) {
+  // A browser may refuse the wake lock, and releasing it then fails too.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useFreeRotation();
+  const { isLandscape } = useScoreboardLayout();
+  const score = useLiveScore(match);
+  const { state, format, view } = score;
+  const isEditable = canScore && view.scorer !== 'other_device';
+  const leftEndSide = getLeftEndSide(state, format);
+
+  const renderSide = (side: Side) => (
+    <SidePanel key={side} score={score} side={side} isEditable={isEditable} />
+  );
+  const serveControl = <ServeControl score={score} isEditable={isEditable} />;
+  const rallyControls = isEditable && <RallyControls score={score} />;
+  const mainControls =
+    canScore &&
+    (isEditable ? <FinishControls score={score} /> : <TakeOverControls score={score} />);
+
+  return (
+    <StackScreen
+      title={joinDetails(
+        match.court === null ? match.roundLabel : `Court ${match.court}`,
+        match.bestOf > 1 ? `Game ${state.endedGames.length + 1}` : null,
+      )}
+      subtitle={formatScoringRules(match)}
+      right={<SyncPill score={score} />}
+      footer={!isLandscape && mainControls}
+      isScrollable={false}
+      isFullWidth={isLandscape}
+      hasOfflineBanner={false}
+    >
+      <ScoreboardBody>
+        <ScoreboardAlert score={score} canScore={canScore} />
+        {isLandscape ? (
+          <Row align="stretch" style={styles.growing}>
+            {renderSide(leftEndSide)}
+            <Column gap="sm" justify="center" style={styles.centerColumn}>
+              <CallBar score={score} />
+              {serveControl}
+              {rallyControls}
+              {mainControls}
+            </Column>
+            {renderSide(getOppositeSide(leftEndSide))}
+          </Row>
+        ) : (
+          <>
+            <CallBar score={score} />
+            {renderSide('A')}
+            {serveControl}
+            {renderSide('B')}
+            {rallyControls}
+          </>
+        )}
+      </ScoreboardBody>
+      <ScoreAnnouncer message={getScoreAnnouncement(match, state)} />
+    </StackScreen>
+  );
+}
+
+/** Fills the screen, and scrolls only where a small phone or large text leaves too little room. */
+function ScoreboardBody({ children }: PropsWithChildren) {
+  const padding = { ...usePagePadding(), paddingBottom: Math.max(useBottomInset(), spacing.md) };
+  return <ScrollView contentContainerStyle={[styles.body, padding]}>{children}</ScrollView>;
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, gap: spacing.sm },
+  growing: { flexGrow: 1 },
+  centerColumn: { width: '34%', minWidth: 280 },
+});

@@ -1,0 +1,92 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/layout';
+import { OnHeroContext } from '@/context/ThemeContext';
+import { formatCount } from '@/domain/format/text';
+import { getCourtName } from '@/domain/scoring/describeScore';
+import { getPoints, type Side } from '@/domain/scoring/scoringRules';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import type { LiveScoreResult } from '@/hooks/useLiveScore';
+
+import { AddPointButton, RemovePointButton } from './PointButtons';
+import { ScoreDigits } from './ScoreDigits';
+import { SideStatusPill } from './SideStatusPill';
+import { useScoreboardLayout } from './useScoreboardLayout';
+
+interface SidePanelProps {
+  score: LiveScoreResult;
+  side: Side;
+  isEditable: boolean;
+}
+
+/** One side's name, score and point buttons. The serving side is lit. */
+export function SidePanel({ score, side, isEditable }: SidePanelProps) {
+  const { colors, gradients, shadows } = useAppTheme();
+  const { isLandscape, isCompact } = useScoreboardLayout();
+  const { match, state } = score;
+  const { name, hasGeneratedName, players } = match.lineups[side];
+  const points = getPoints(state.game, side);
+  const isServing = state.serve.side === side;
+
+  const digits = <ScoreDigits points={points} label={`${name}: ${formatCount(points, 'point')}`} />;
+  const hasDigitsBetweenButtons = isEditable && !isLandscape;
+
+  // Only the background changes with the serve, so a screen reader's focus stays on its button.
+  return (
+    <Column
+      gap={isCompact ? 'xs' : 'sm'}
+      style={[
+        styles.panel,
+        isLandscape && styles.equalWidth,
+        isCompact && styles.compact,
+        { backgroundColor: colors.card, borderColor: colors.line, boxShadow: shadows.card },
+      ]}
+    >
+      {isServing && (
+        <LinearGradient
+          colors={gradients.blue}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 1 }}
+          style={styles.gradient}
+        />
+      )}
+      <OnHeroContext value={isServing}>
+        <Row style={styles.header}>
+          <Column gap="none" isFlexible>
+            <Text variant="heading" numberOfLines={hasGeneratedName ? 2 : 1} style={styles.name}>
+              {name}
+            </Text>
+            {!hasGeneratedName && (
+              <Text variant="secondary" numberOfLines={1}>
+                {players.map((_, index) => getCourtName(match, side, index)).join(' & ')}
+              </Text>
+            )}
+          </Column>
+          <SideStatusPill score={score} side={side} />
+        </Row>
+        {!hasDigitsBetweenButtons && digits}
+        {isEditable && (
+          <Row style={hasDigitsBetweenButtons && styles.growing}>
+            <RemovePointButton match={match} side={side} isDisabled={points === 0} />
+            {hasDigitsBetweenButtons && digits}
+            <AddPointButton match={match} side={side} isWide={isLandscape} />
+          </Row>
+        )}
+      </OnHeroContext>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, padding: spacing.lg, borderWidth: 1, borderRadius: radii.hero },
+  equalWidth: { flexBasis: 0 },
+  compact: { padding: spacing.md },
+  // Covers the border too.
+  gradient: { position: 'absolute', inset: -1, borderRadius: radii.hero },
+  header: { minHeight: 42 },
+  name: { lineHeight: 21 },
+  growing: { flexGrow: 1 },
+});
