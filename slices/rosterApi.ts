@@ -3,12 +3,22 @@ import { where } from 'firebase/firestore';
 import { registrationCollection } from '@/domain/roster/registration';
 import { rosterCollection } from '@/domain/roster/roster';
 import { teamCollection } from '@/domain/roster/team';
-import { mapSource, observeDocument, observeQuery } from '@/lib/firebase/liveSource';
+import { concatSources, mapSource, observeDocument, observeQuery } from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery } from './defineLiveQuery';
 
 export const useRoster = defineLiveQuery('getRoster', ({ firestore }, competitionId: string) =>
   observeDocument(firestore, rosterCollection.getKey(competitionId)),
+);
+
+export const useRosters = defineLiveQuery('getRosters', ({ firestore }, competitionIds: string[]) =>
+  concatSources(
+    ...competitionIds.map((competitionId) =>
+      mapSource(observeDocument(firestore, rosterCollection.getKey(competitionId)), (roster) =>
+        roster ? [roster] : [],
+      ),
+    ),
+  ),
 );
 
 export const useMyRegistrations = defineLiveQuery(

@@ -1,5 +1,5 @@
 import { CommandError } from '@/domain/core/CommandError';
-import type { Competition } from '@/domain/events/competition';
+import { isCompetitionReadOnly, type Competition } from '@/domain/events/competition';
 import { isOrganizer } from '@/domain/events/event';
 
 import type { RosterContext } from './rosterUpdate';
@@ -27,6 +27,11 @@ export function requiresApproval(
 /** False once a division is drawn, or a competition has ended: no further team gets a spot. */
 export function canFillSpots({ status }: Pick<Competition, 'status'>): boolean {
   return status === 'draft' || status === 'open' || status === 'active';
+}
+
+export function hasEnded({ event, competition }: Omit<RosterContext, 'now'>): boolean {
+  const isFinished = competition.status === 'finished' || event.summary.phase === 'finished';
+  return isFinished || isCompetitionReadOnly(competition);
 }
 
 export function isRegistrationOpen(competition: Competition, now: number): boolean {

@@ -4,7 +4,7 @@ import { CommandError } from '@/domain/core/CommandError';
 
 import { assertRosterSize } from './addTeam';
 import { removePlayer } from './departures';
-import { assertRegistrationOpen, requiresApproval } from './eligibility';
+import { assertRegistrationOpen, isRegistrationOpen, requiresApproval } from './eligibility';
 import {
   findTeam,
   findTeamOfPlayer,
@@ -37,7 +37,7 @@ export function invitePlayer(
 ): Roster {
   const team = getTeamOrRefuse(roster, teamId);
   const inviteeTeam = findTeamOfPlayer(roster, invitee.id);
-  assertCanPartner(context, team, inviteeTeam);
+  assertCanTeamUp(context, team, inviteeTeam);
 
   const refusal = findInviteRefusal(context, team, invitee, inviteeTeam);
   if (refusal) throw new CommandError('failed-precondition', refusal, 'partnerUsername');
@@ -63,7 +63,7 @@ export function joinInvitingTeam(
   if (team.applicantIds.includes(invitee.id)) return roster;
 
   const inviteeTeam = findTeamOfPlayer(roster, invitee.id);
-  assertCanPartner(context, team, inviteeTeam);
+  assertCanTeamUp(context, team, inviteeTeam);
 
   // A lone inviter moves to the invitee's team if that preserves a better position.
   const [inviter, ...otherMembers] = team.members;
@@ -110,9 +110,13 @@ function admitPlayer(roster: Roster, context: RosterContext, team: Team, player:
   });
 }
 
-/** After registration closes, only a placed team can still take a partner. */
-function assertCanPartner(context: RosterContext, team: Team, otherTeam: Team | null): void {
-  if (!isPlaced(team) && !(otherTeam && isPlaced(otherTeam))) assertRegistrationOpen(context);
+/** After registration closes, players can team up only if one of `teams` is already placed. */
+export function canTeamUp({ competition, now }: RosterContext, ...teams: (Team | null)[]): boolean {
+  return isRegistrationOpen(competition, now) || teams.some((team) => team && isPlaced(team));
+}
+
+function assertCanTeamUp(context: RosterContext, ...teams: (Team | null)[]): void {
+  if (!canTeamUp(context, ...teams)) assertRegistrationOpen(context);
 }
 
 function findInviteRefusal(

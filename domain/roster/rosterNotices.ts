@@ -15,7 +15,7 @@ import type { NotificationKind, NotificationPayload } from '@/domain/notificatio
 import { getRegistrationId } from './registration';
 import { getWaitlistPosition } from './roster';
 import type { RosterCause, RosterUpdate, TeamChange } from './rosterUpdate';
-import { getApplicants, holdsSpot, isPlaced, type Player, type Team } from './team';
+import { getPlayersAwaitingApproval, holdsSpot, isPlaced, type Player, type Team } from './team';
 
 export interface RosterNotice extends NotificationPayload {
   userIds: string[];
@@ -169,10 +169,6 @@ function getStatusSentence(update: RosterUpdate, team: Team): string {
     default:
       return `You’re in ${entryName}.`;
   }
-}
-
-function getPlayersAwaitingApproval(team: Team): Player[] {
-  return team.status === 'awaiting_approval' ? team.members : getApplicants(team);
 }
 
 function getEntryName({ event, competition }: RosterUpdate): string {

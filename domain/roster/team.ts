@@ -107,6 +107,10 @@ export function getApplicants(team: Team): Player[] {
   return team.invitees.filter(({ id }) => team.applicantIds.includes(id));
 }
 
+export function getPlayersAwaitingApproval(team: Team): Player[] {
+  return team.status === 'awaiting_approval' ? team.members : getApplicants(team);
+}
+
 /** Returns "Dana Reyes", "Dana & Sam" or "Dana, Sam & Lee". */
 export function generateTeamName(members: Pick<Player, 'displayName'>[]): string {
   if (members.length <= 1) return members[0]?.displayName ?? '';

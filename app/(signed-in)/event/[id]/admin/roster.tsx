@@ -1,0 +1,1 @@
+export { AdminRosterScreen as default } from '@/screens/admin/AdminRosterScreen';

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { useJoin } from '@/hooks/useJoin';
+import type { NextStep } from '@/utils/roster/nextStep';
+
+interface StepBarProps {
+  step: NextStep;
+  /** Distinguishes the button for screen readers, and selects the compact size. */
+  competitionName?: string;
+  onChooseDivision?(): void;
+  /** Called once the step has navigated or joined. */
+  onFinish?(): void;
+}
+
+/** Shows where the viewer stands beside the action that fits. */
+export function StepBar({ step, competitionName, onChooseDivision, onFinish }: StepBarProps) {
+  const { title, detail, label, action, isPrimary } = step;
+  const { joinCompetition, isJoining } = useJoin();
+
+  async function runAction() {
+    if (action.type === 'choose_division') return onChooseDivision?.();
+    if (action.type === 'join') await joinCompetition(action.competitionId);
+    else router.navigate(action.path);
+    onFinish?.();
+  }
+
+  return (
+    <Row gap="md">
+      <Column gap="none" isFlexible aria-live="polite">
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="secondary">{detail}</Text>
+      </Column>
+      <Button
+        label={label}
+        accessibilityLabel={competitionName && `${label}: ${competitionName}`}
+        variant={isPrimary ? 'primary' : 'outline'}
+        size={competitionName ? 'small' : 'regular'}
+        isLoading={isJoining}
+        onPress={runAction}
+        style={competitionName ? styles.compactButton : styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: '50%' },
+  compactButton: { maxWidth: '55%' },
+});

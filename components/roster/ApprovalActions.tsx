@@ -1,0 +1,76 @@
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { IconRow } from '@/components/ui/IconRow';
+import type { Competition } from '@/domain/events/competition';
+import { formatRatingRange } from '@/domain/format/rating';
+import { formatList } from '@/domain/format/text';
+import { rosterCommands } from '@/domain/roster/commands';
+import { isOutsideSkillRange } from '@/domain/roster/eligibility';
+import { getPlayersAwaitingApproval, isPlaced, type Team } from '@/domain/roster/team';
+import { useCommand } from '@/hooks/useCommand';
+import { useConfirm } from '@/hooks/useConfirm';
+import { showSuccessToast } from '@/lib/toast';
+import { formatFirstNames, formatNameWithRating } from '@/utils/roster/describeTeam';
+
+/** Says why a team waits for approval, and lets an organizer decide. */
+export function ApprovalActions({ competition, team }: { competition: Competition; team: Team }) {
+  const confirm = useConfirm();
+  const approve = useCommand(rosterCommands.approveTeam);
+  const decline = useCommand(rosterCommands.declineTeam);
+  const input = { competitionId: competition.id, teamId: team.id };
+  const players = getPlayersAwaitingApproval(team);
+  const names = formatFirstNames(players);
+  const outOfRangePlayers = players.filter((player) => isOutsideSkillRange(player, competition));
+  const range = formatRatingRange(competition.skillMin, competition.skillMax);
+
+  async function approveTeam() {
+    if ((await approve.run(input)).ok) showSuccessToast(`Approved ${names}.`);
+  }
+
+  async function declineTeam() {
+    const isConfirmed = await confirm({
+      title: `Decline ${names}?`,
+      message: 'We’ll tell them that the entry wasn’t approved.',
+      confirmLabel: 'Decline',
+      isDestructive: true,
+    });
+    if (isConfirmed) await decline.run(input);
+  }
+
+  return (
+    <>
+      {isPlaced(team) && (
+        <IconRow
+          icon="account-plus-outline"
+          text={`New partner: ${formatList(players.map(formatNameWithRating))}`}
+        />
+      )}
+      {outOfRangePlayers.length > 0 && (
+        <IconRow
+          icon="alert-outline"
+          color="warning"
+          text={`Rated outside ${range}: ${formatFirstNames(outOfRangePlayers)}`}
+        />
+      )}
+      <Row>
+        <Button
+          label="Decline"
+          accessibilityLabel={`Decline ${team.name}`}
+          variant="outline"
+          size="small"
+          isFlexible
+          isLoading={decline.isRunning}
+          onPress={declineTeam}
+        />
+        <Button
+          label="Approve"
+          accessibilityLabel={`Approve ${team.name}`}
+          size="small"
+          isFlexible
+          isLoading={approve.isRunning}
+          onPress={approveTeam}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { PropsWithChildren } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormOptionCardsField, FormTextField } from '@/components/ui/form/boundFields';
+import { ScreenBody } from '@/components/ui/screen/ScreenBody';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { rosterCommands } from '@/domain/roster/commands';
+import type { Participation } from '@/domain/roster/participation';
+import { useCommand } from '@/hooks/useCommand';
+import { useJoin } from '@/hooks/useJoin';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { routeFailureToForm } from '@/lib/routeFailureToForm';
+
+import { AvailablePartners } from './AvailablePartners';
+import { PARTNER_USERNAME_FIELD, TEAM_MODE_FIELD, TEAM_NAME_FIELD } from './teamFields';
+
+/** The Team Picker of a viewer without a team. `children` precede the form. */
+export function CreateTeamForm({
+  participation,
+  children,
+}: PropsWithChildren<{ participation: Participation }>) {
+  const competitionId = participation.competition.id;
+  const hasInvites = participation.invitingTeams.length > 0;
+  const { run, isRunning } = useCommand(rosterCommands.createTeam);
+  const { joinCompetition, isJoining } = useJoin();
+  const form = useForm({
+    resolver: zodResolver(rosterCommands.createTeam.input),
+    defaultValues: { competitionId, partnerUsername: '', name: '', mode: 'fixed' as const },
+  });
+  useUnsavedChangesGuard(form.formState.isDirty);
+  const submitForm = form.handleSubmit((input) => run(input, routeFailureToForm(form)));
+
+  return (
+    <ScreenBody
+      footer={
+        <Button
+          label="Send invite"
+          variant={hasInvites ? 'outline' : 'primary'}
+          isLoading={isRunning}
+          onPress={submitForm}
+        />
+      }
+    >
+      {children}
+      <SectionHeader title={hasInvites ? 'Or start your own team' : 'Start a team'} />
+      <FormTextField control={form.control} {...PARTNER_USERNAME_FIELD} />
+      <FormTextField control={form.control} {...TEAM_NAME_FIELD} />
+      <FormOptionCardsField control={form.control} {...TEAM_MODE_FIELD} />
+      <AvailablePartners
+        participation={participation}
+        onInvite={(partnerUsername) => run({ ...form.getValues(), partnerUsername })}
+      />
+      <SectionHeader title="No partner yet?" />
+      <Card>
+        <Text variant="secondary">
+          Add your name to the list. Other players can ask you, and the organizer can pair you up.
+        </Text>
+        <Button
+          label="I need a partner"
+          icon="hand-wave-outline"
+          variant="outline"
+          isLoading={isJoining}
+          onPress={() => joinCompetition(competitionId)}
+        />
+      </Card>
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { Hero } from '@/components/ui/Hero';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { formatMoney } from '@/domain/format/money';
+import { joinDetails } from '@/domain/format/text';
+import { rosterCommands } from '@/domain/roster/commands';
+import type { Participation } from '@/domain/roster/participation';
+import type { Team } from '@/domain/roster/team';
+import { useCommand } from '@/hooks/useCommand';
+import { useConfirm } from '@/hooks/useConfirm';
+import { describeEventSchedule } from '@/utils/describeEventSchedule';
+import { getEventHue } from '@/utils/getEventHue';
+import {
+  formatFirstNames,
+  formatNameWithRating,
+  TEAM_MODE_LABELS,
+} from '@/utils/roster/describeTeam';
+
+interface ReceivedInviteCardProps {
+  participation: Participation;
+  invitingTeam: Team;
+}
+
+export function ReceivedInviteCard({ participation, invitingTeam }: ReceivedInviteCardProps) {
+  const { event, team, invitingTeams, now } = participation;
+  const { id: teamId, competitionId, members, feeCents, currency } = invitingTeam;
+  const confirm = useConfirm();
+  const accept = useCommand(rosterCommands.acceptInvite);
+  const decline = useCommand(rosterCommands.declineInvite);
+  const inviterNames = formatFirstNames(members);
+
+  async function declineInvite() {
+    const isConfirmed = await confirm({
+      title: 'Decline this invite?',
+      message: `We’ll tell ${inviterNames}, who can then ask someone else.`,
+      confirmLabel: 'Decline',
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await decline.run({ competitionId, teamId })).ok) return;
+    const mayHaveLostAccess = event.visibility === 'invite' && !team && invitingTeams.length === 1;
+    if (mayHaveLostAccess) router.dismissTo('/');
+  }
+
+  return (
+    <Hero hue={getEventHue(event)}>
+      <Row isWrapping>
+        <Pill label={TEAM_MODE_LABELS[invitingTeam.mode]} />
+        <Pill label={feeCents > 0 ? `${formatMoney(feeCents, currency)} / team` : 'Free'} />
+      </Row>
+      <Text variant="heading">
+        {inviterNames} invited you to{' '}
+        {invitingTeam.hasGeneratedName ? 'team up' : invitingTeam.name}
+      </Text>
+      <Text>{joinDetails(...members.map(formatNameWithRating))}</Text>
+      <Text variant="secondary">
+        {joinDetails(describeEventSchedule(event, now), event.venueName)}
+      </Text>
+      <Row>
+        <Button
+          label="Accept"
+          accessibilityLabel={`Accept the invite from ${inviterNames}`}
+          icon="check"
+          variant="ball"
+          isFlexible
+          isLoading={accept.isRunning}
+          onPress={() => accept.run({ competitionId, teamId })}
+        />
+        <Button
+          label="Decline"
+          accessibilityLabel={`Decline the invite from ${inviterNames}`}
+          variant="onHero"
+          isFlexible
+          isLoading={decline.isRunning}
+          onPress={declineInvite}
+        />
+      </Row>
+    </Hero>
+  );
+}

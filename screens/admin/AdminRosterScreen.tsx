@@ -1,0 +1,85 @@
+import { useState } from 'react';
+
+import { InviteShareCard } from '@/components/invites/InviteShareCard';
+import { ApprovalActions } from '@/components/roster/ApprovalActions';
+import { RosterList } from '@/components/roster/RosterList';
+import { TeamActionSheets } from '@/components/roster/TeamActionSheets';
+import { TeamRow } from '@/components/roster/TeamRow';
+import { TeamStatusPill } from '@/components/roster/TeamStatusPill';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useAdminScope } from '@/context/AdminScopeContext';
+import { isCompetitionReadOnly } from '@/domain/events/competition';
+import { findTeam, needsApproval, type Roster } from '@/domain/roster/roster';
+import type { Team } from '@/domain/roster/team';
+import { useRoster } from '@/slices/rosterApi';
+
+const SECTIONS = ['approval', 'partner', 'spot', 'waitlist'] as const;
+
+export function AdminRosterScreen() {
+  const rosterQuery = useRoster(useAdminScope().competition.id);
+  return (
+    <QueryBoundary query={rosterQuery}>{(roster) => <AdminRoster roster={roster} />}</QueryBoundary>
+  );
+}
+
+function AdminRoster({ roster }: { roster: Roster }) {
+  const { event, competition } = useAdminScope();
+  const [selectedTeamId, setSelectedTeamId] = useState<string | null>(null);
+  const isEditable = !isCompetitionReadOnly(competition);
+
+  function renderTeam(team: Team) {
+    return (
+      <Card>
+        <TeamRow
+          team={team}
+          right={<TeamStatusPill roster={roster} team={team} />}
+          action={
+            isEditable && (
+              <IconButton
+                icon="dots-vertical"
+                label={`Manage ${team.name}`}
+                onPress={() => setSelectedTeamId(team.id)}
+              />
+            )
+          }
+        />
+        {isEditable && needsApproval(team) && (
+          // The list recycles rows, so the key keeps a running command with its own team.
+          <ApprovalActions key={team.id} competition={competition} team={team} />
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <RosterList
+        competition={competition}
+        roster={roster}
+        sections={SECTIONS}
+        renderTeam={renderTeam}
+        emptyState={
+          <Column>
+            <EmptyState
+              icon="account-group-outline"
+              title="Nobody has joined yet"
+              message={
+                isEditable ? 'Share the invite code, and players sign themselves up.' : undefined
+              }
+            />
+            {isEditable && <InviteShareCard event={event} />}
+          </Column>
+        }
+      />
+      <TeamActionSheets
+        roster={roster}
+        team={selectedTeamId === null ? null : findTeam(roster, selectedTeamId)}
+        onClose={() => setSelectedTeamId(null)}
+      />
+    </>
+  );
+}

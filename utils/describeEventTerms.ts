@@ -1,0 +1,65 @@
+import { listPlayingDates } from '@/domain/events/playingDates';
+import { formatDateRange, formatFullLocalDate, formatPlayingDays } from '@/domain/format/calendar';
+import { formatDate } from '@/domain/format/instant';
+import { formatCount, joinDetails } from '@/domain/format/text';
+import type { Participation } from '@/domain/roster/participation';
+import type { RosterContext } from '@/domain/roster/rosterUpdate';
+import type { ScoringRules } from '@/domain/scoring/scoringRules';
+
+import { formatVenueTimeRange } from './formatVenueTime';
+
+const EVENING_START_TIME = '17:00';
+
+interface RowText {
+  title: string;
+  subtitle: string;
+}
+
+export function describeCalendar({ event, competition, now }: RosterContext): RowText {
+  const { startDate, endDate, startTime, endTime, playingDays } = event.summary;
+  const hours = formatVenueTimeRange(startTime, endTime, event.timeZone, now);
+  if (competition.type === 'division') {
+    return { title: formatFullLocalDate(startDate), subtitle: `Play starts at ${hours}` };
+  }
+
+  const dates = formatDateRange(startDate, endDate);
+  if (playingDays.length === 0) return { title: 'Play any time', subtitle: dates };
+  const sessionNoun = startTime >= EVENING_START_TIME ? 'night' : 'day';
+  return {
+    title: `${formatPlayingDays(playingDays)}, ${hours}`,
+    subtitle: joinDetails(dates, formatCount(listPlayingDates(competition).length, sessionNoun)),
+  };
+}
+
+export function describeMatchLength({ bestOf, pointsToWin }: ScoringRules): string {
+  return `${bestOf === 1 ? 'One game' : `Best of ${bestOf}`} to ${pointsToWin}`;
+}
+
+export function describeScoring(rules: ScoringRules): RowText {
+  return {
+    title: describeMatchLength(rules),
+    subtitle:
+      rules.scoringSystem === 'rally'
+        ? 'Rally scoring: every rally is a point'
+        : 'Side-out scoring: score on your serve',
+  };
+}
+
+/** A registered team is shown the refund date that was fixed for it. */
+export function describeRefundTerms({ event, competition, team, now }: Participation): RowText {
+  if (competition.status === 'cancelled') {
+    return { title: 'Every fee is refunded', subtitle: 'Back to the card that paid it' };
+  }
+  const { refundUntil } = team ?? competition;
+  const refundDate = formatDate(refundUntil, event.timeZone);
+  if (now >= refundUntil) {
+    return { title: `Refunds ended ${refundDate}`, subtitle: 'The organizer now decides on any' };
+  }
+  return {
+    title: `Full refund until ${refundDate}`,
+    subtitle:
+      competition.teamFormat === 'doubles'
+        ? 'Pay it all, or split it with your partner'
+        : 'You only pay once you have a spot',
+  };
+}

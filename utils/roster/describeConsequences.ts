@@ -1,0 +1,69 @@
+import type { Competition } from '@/domain/events/competition';
+import { formatDate } from '@/domain/format/instant';
+import { formatMoney } from '@/domain/format/money';
+import { canFillSpots } from '@/domain/roster/eligibility';
+import type { Participation } from '@/domain/roster/participation';
+import { getWaitlist, type Roster } from '@/domain/roster/roster';
+import { holdsSpot, isPlaced, type Player, type Team } from '@/domain/roster/team';
+
+import { formatFirstNames } from './describeTeam';
+
+// The texts of the confirmations that precede destructive roster commands.
+
+interface RosterScope {
+  competition: Competition;
+  roster: Roster;
+}
+
+export function describeLeaving(participation: Participation, team: Team): string {
+  const { event, player, now } = participation;
+  const outcome = describeDeparture(participation, team, [player]);
+  if (!mayHavePaid(team)) return outcome;
+  if (now < team.refundUntil) return `${outcome} Anything paid for you is refunded.`;
+  const refundDate = formatDate(team.refundUntil, event.timeZone);
+  return `${outcome} Refunds ended ${refundDate}, so the organizer decides whether you get one.`;
+}
+
+export function describeRemoval(scope: RosterScope, team: Team, players: Player[]): string {
+  const refundText = mayHavePaid(team) ? ', and anything paid for them is refunded' : '';
+  const outcome = describeDeparture(scope, team, players);
+  return `We’ll tell ${formatFirstNames(players)}${refundText}. ${outcome}`;
+}
+
+export function describeMove(team: Team, target: Competition): string {
+  const differenceCents = target.feeCents - team.feeCents;
+  const difference = formatMoney(Math.abs(differenceCents), target.currency);
+  const notice = `We’ll tell ${formatFirstNames(team.members)}.`;
+  if (differenceCents === 0) return notice;
+  return differenceCents > 0
+    ? `${notice} The fee is ${difference} more, which they must pay to keep a spot.`
+    : `${notice} The fee is ${difference} less, and anything overpaid is refunded.`;
+}
+
+function describeDeparture(
+  { competition, roster }: RosterScope,
+  team: Team,
+  leavers: Player[],
+): string {
+  const remainingMembers = team.members.filter(
+    ({ id }) => !leavers.some((leaver) => leaver.id === id),
+  );
+  const names = formatFirstNames(remainingMembers);
+  const position = holdsSpot(team) ? 'spot' : 'place on the waitlist';
+  if (remainingMembers.length > 1) return `${names} stay on as a team.`;
+  if (remainingMembers.length === 1) {
+    return isPlaced(team)
+      ? `${names} keeps the ${position} for 48 hours to find another partner.`
+      : `${names} will need another partner.`;
+  }
+  if (!isPlaced(team)) return 'The entry is withdrawn.';
+  const hasSuccessor =
+    holdsSpot(team) && canFillSpots(competition) && getWaitlist(roster).length > 0;
+  return hasSuccessor
+    ? 'The spot goes to the first on the waitlist.'
+    : `The ${position} is given up.`;
+}
+
+function mayHavePaid(team: Team): boolean {
+  return holdsSpot(team) && team.feeCents > 0;
+}

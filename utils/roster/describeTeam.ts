@@ -1,0 +1,55 @@
+import type { Tone } from '@/constants/theme';
+import type { Competition } from '@/domain/events/competition';
+import { getEntrantNoun } from '@/domain/events/labels';
+import { formatRating } from '@/domain/format/rating';
+import { formatCount, formatList, getFirstName, joinDetails } from '@/domain/format/text';
+import {
+  countSpotsTaken,
+  getWaitlistPosition,
+  needsApproval,
+  needsPartner,
+  type Roster,
+} from '@/domain/roster/roster';
+import type { Player, Team, TeamMode } from '@/domain/roster/team';
+
+export const TEAM_MODE_LABELS: Record<TeamMode, string> = {
+  fixed: 'Fixed partners',
+  rotating: 'Rotating partners',
+};
+
+/** "9 of 12 teams". */
+export function describeOccupancy({ capacity, teamFormat }: Competition, roster: Roster): string {
+  return `${countSpotsTaken(roster)} of ${formatCount(capacity, getEntrantNoun(teamFormat))}`;
+}
+
+export function formatFirstNames(players: Player[]): string {
+  return formatList(players.map(({ displayName }) => getFirstName(displayName)));
+}
+
+/** "3.5 · @dana", or "Guest" for an unrated player without an account. */
+export function describePlayer({ skillRating, username }: Player): string {
+  return joinDetails(
+    skillRating !== null && formatRating(skillRating),
+    username === null ? 'Guest' : `@${username}`,
+  );
+}
+
+/** "Dana Reyes 3.5 · Sam Okafor 3.0". A name that is already the team's name is left out. */
+export function describeMembers({ members, hasGeneratedName }: Team): string {
+  if (members.length === 1 && hasGeneratedName) return members.map(describePlayer).join('');
+  return joinDetails(...members.map(formatNameWithRating));
+}
+
+export function formatNameWithRating({ displayName, skillRating }: Player): string {
+  return skillRating === null ? displayName : `${displayName}\u00a0${formatRating(skillRating)}`;
+}
+
+export function describeTeamStatus(roster: Roster, team: Team): { label: string; tone: Tone } {
+  if (needsApproval(team)) return { label: 'Needs approval', tone: 'warning' };
+  if (team.status === 'waitlist') {
+    return { label: `Waitlist #${getWaitlistPosition(roster, team.id)}`, tone: 'warning' };
+  }
+  if (needsPartner(team)) return { label: 'Needs a partner', tone: 'info' };
+  if (team.status === 'awaiting_payment') return { label: 'Spot held', tone: 'warning' };
+  return { label: 'Confirmed', tone: 'success' };
+}
