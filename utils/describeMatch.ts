@@ -1,4 +1,5 @@
 import type { Tone } from '@/constants/theme';
+import { formatDuration } from '@/domain/format/duration';
 import { isSettled, type Match, type MatchStatus } from '@/domain/matches/match';
 import { describeResult, formatGames, formatMatchTitle } from '@/domain/results/describeResult';
 import { getShownResult } from '@/domain/results/matchTransitions';
@@ -35,4 +36,10 @@ export function formatCourt({ court }: Pick<Match, 'court'>): string | null {
 export function describeMatchScore(match: Match): string {
   if (isSettled(match)) return describeResult(match, getShownResult(match));
   return `${formatMatchTitle(match)} ${formatGames(match.gameScores)}`.trim();
+}
+
+/** Returns an empty string unless the match is due to auto-confirm. */
+export function describeAutoConfirm({ autoConfirmAt }: Match, now: number): string {
+  if (autoConfirmAt === null) return '';
+  return `With no answer, it becomes final in ${formatDuration(autoConfirmAt - now)}.`;
 }
