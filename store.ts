@@ -54,7 +54,9 @@ function configureAppStore(services: StoreServices) {
         // Both checks traverse the whole state on every action, which stalls large schedules.
         serializableCheck: false,
         immutableCheck: false,
-      }).prepend(createListenerMiddleware().middleware),
+      })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(baseApi.middleware),
   });
 }
 
