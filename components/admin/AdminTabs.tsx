@@ -23,7 +23,7 @@ const TABS_BY_EVENT_TYPE: Record<SportEvent['type'], AdminTab[]> = {
 
 /** These tabs cover all seasons or divisions at once, so they have no switcher. */
 const EVENT_WIDE_TABS: Record<SportEvent['type'], AdminTab[]> = {
-  league: ['disputes', 'payouts'],
+  league: ['disputes'],
   tournament: ['overview', 'disputes', 'payouts'],
 };
 

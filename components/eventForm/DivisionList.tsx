@@ -68,7 +68,11 @@ export function DivisionList<Item extends ListedDivision>({
   }
 
   const submitForm = form.handleSubmit(async (settings) => {
-    const isSaved = await saveDivision(editor?.original ?? null, settings, routeFailureToForm(form));
+    const isSaved = await saveDivision(
+      editor?.original ?? null,
+      settings,
+      routeFailureToForm(form),
+    );
     if (isSaved) setEditor(null);
   });
 
@@ -77,7 +81,9 @@ export function DivisionList<Item extends ListedDivision>({
       {divisions.map((division) => (
         <Card key={division.name}>
           <ListRow
-            icon={division.teamFormat === 'doubles' ? 'account-multiple-outline' : 'account-outline'}
+            icon={
+              division.teamFormat === 'doubles' ? 'account-multiple-outline' : 'account-outline'
+            }
             title={division.name}
             subtitle={describeDivision(division)}
             onPress={() => openEditor(division)}
@@ -94,7 +100,12 @@ export function DivisionList<Item extends ListedDivision>({
         </Card>
       ))}
       {divisions.length < LIMITS.divisionsPerTournament && (
-        <Button label="Add division" icon="plus" variant="outline" onPress={() => openEditor(null)} />
+        <Button
+          label="Add division"
+          icon="plus"
+          variant="outline"
+          onPress={() => openEditor(null)}
+        />
       )}
       <Sheet
         isOpen={editor !== null}

@@ -29,7 +29,12 @@ export function SeasonSections() {
         />
         <FieldRow>
           <FormDateField control={control} name="startDate" label="First day" />
-          <FormDateField control={control} name="endDate" label="Last day" minimumDate={startDate} />
+          <FormDateField
+            control={control}
+            name="endDate"
+            label="Last day"
+            minimumDate={startDate}
+          />
         </FieldRow>
         <DeadlineFields
           initialDate={startDate}

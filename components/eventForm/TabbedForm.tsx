@@ -8,7 +8,10 @@ import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { FormFooter } from './FormFooter';
 import { usePagedForm, type PagedFormProps } from './usePagedForm';
 
-interface TabbedFormProps<Values extends FieldValues, Output> extends PagedFormProps<Values, Output> {
+interface TabbedFormProps<Values extends FieldValues, Output> extends PagedFormProps<
+  Values,
+  Output
+> {
   title: string;
   subtitle: string;
   /** Shown below every page. */

@@ -30,7 +30,7 @@ export function VenueFields() {
         placeholder="e.g. Riverside Park"
       />
       <PlaceField
-        label="Town or ZIP code"
+        label="Location"
         placeName={placeName.field.value || null}
         onSelect={selectPlace}
         errorMessage={placeName.fieldState.error?.message}

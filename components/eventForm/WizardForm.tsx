@@ -10,7 +10,10 @@ import { joinDetails } from '@/domain/format/text';
 import { FormFooter } from './FormFooter';
 import { usePagedForm, type PagedFormProps } from './usePagedForm';
 
-interface WizardFormProps<Values extends FieldValues, Output> extends PagedFormProps<Values, Output> {
+interface WizardFormProps<Values extends FieldValues, Output> extends PagedFormProps<
+  Values,
+  Output
+> {
   title: string;
   submitLabel: string;
   /** Shown above the first page. */

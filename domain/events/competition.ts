@@ -62,11 +62,14 @@ export const seasonSchema = competitionBaseSchema.extend({
 });
 export type Season = z.infer<typeof seasonSchema>;
 
+const divisionFormatSchema = teamFormatSchema.exclude(['shuffle']);
+
 export const divisionSchema = competitionBaseSchema.extend({
   type: z.literal('division'),
   tournamentId: idSchema,
   status: z.enum(['open', 'pools', 'elimination', 'finished', 'cancelled']),
-  format: z.enum(['singles', 'doubles']),
+  format: divisionFormatSchema,
+  teamFormat: divisionFormatSchema,
   /** Display order within the tournament. */
   sortIndex: z.int(),
   poolSize: z.int(),

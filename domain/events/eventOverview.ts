@@ -19,6 +19,8 @@ export interface EventOverview {
   rosters: Roster[];
   disputedCount: number;
   submittedCount: number;
+  playedMatchCount: number;
+  totalMatchCount: number;
   hasDraftMatches: boolean;
   hasPublishedMatches: boolean;
 }

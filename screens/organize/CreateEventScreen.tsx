@@ -25,7 +25,15 @@ import { useUserId } from '@/hooks/useSession';
 import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { useOrganizedEvents } from '@/slices/organizerApi';
 
-const VENUE_FIELDS = ['venueName', 'address', 'placeName', 'lat', 'lng', 'timeZone', 'courtCount'] as const;
+const VENUE_FIELDS = [
+  'venueName',
+  'address',
+  'placeName',
+  'lat',
+  'lng',
+  'timeZone',
+  'courtCount',
+] as const;
 const SHARED_FIELDS = eventDetailsSchema.keyof().options;
 
 export function CreateEventScreen() {

@@ -25,7 +25,9 @@ export function EditEventScreen() {
     <OrganizerGate title="Edit event" query={syncedQuery}>
       {({ event, competition }) =>
         event.type === 'league'
-          ? competition.type === 'season' && <LeagueForm key={competition.id} league={event} season={competition} />
+          ? competition.type === 'season' && (
+              <LeagueForm key={competition.id} league={event} season={competition} />
+            )
           : competition.type === 'division' && (
               <TournamentForm tournament={event} division={competition} />
             )
@@ -44,7 +46,9 @@ function LeagueForm({ league, season }: { league: League; season: Season }) {
       footnote={FOOTNOTE}
       form={form}
       pages={getLeaguePages(league.organizerId)}
-      saveValues={(settings, handleFailure) => run({ seasonId: season.id, settings }, handleFailure)}
+      saveValues={(settings, handleFailure) =>
+        run({ seasonId: season.id, settings }, handleFailure)
+      }
       onSaved={finishEditing}
     />
   );
@@ -52,7 +56,10 @@ function LeagueForm({ league, season }: { league: League; season: Season }) {
 
 function TournamentForm({ tournament, division }: { tournament: Tournament; division: Division }) {
   const { run } = useCommand(eventCommands.updateTournament);
-  const form = useSettingsForm(tournamentSettingsSchema, getTournamentSettings(tournament, division));
+  const form = useSettingsForm(
+    tournamentSettingsSchema,
+    getTournamentSettings(tournament, division),
+  );
   const content = <TournamentDaySection divisions={tournament.summary.competitions} />;
   return (
     <TabbedForm

@@ -1,0 +1,1 @@
+export { OrganizeScreen as default } from '@/screens/organize/OrganizeScreen';

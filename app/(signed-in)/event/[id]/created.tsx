@@ -1,0 +1,1 @@
+export { EventCreatedScreen as default } from '@/screens/organize/EventCreatedScreen';

@@ -1,0 +1,1 @@
+export { EventSettingsScreen as default } from '@/screens/organize/EventSettingsScreen';

@@ -1,0 +1,49 @@
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Flex';
+import { Hero } from '@/components/ui/Hero';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+
+/** The Organize tab of a user who has no event yet. */
+export function OrganizerIntroduction({ onCreate }: { onCreate(): void }) {
+  return (
+    <>
+      <Hero>
+        <Column gap="lg">
+          <Column gap="xs">
+            <Text role="heading" aria-level={2} variant="title">
+              Run your own league or tournament
+            </Text>
+            <Text>Set it up in about a minute, then share one code.</Text>
+          </Column>
+          <Button label="Create event" icon="plus" variant="ball" onPress={onCreate} />
+        </Column>
+      </Hero>
+      <Card>
+        <Column>
+          <ListRow
+            icon="account-multiple-plus-outline"
+            title="Players sign themselves up"
+            subtitle="Partners, waitlist and approvals included"
+          />
+          <ListRow
+            icon="calendar-check-outline"
+            title="Schedules and brackets"
+            subtitle="Fitted to your dates and your courts"
+          />
+          <ListRow
+            icon="podium"
+            title="Live standings"
+            subtitle="Updated as players confirm their scores"
+          />
+          <ListRow
+            icon="bullhorn-outline"
+            title="No more group texts"
+            subtitle="One announcement reaches everyone"
+          />
+        </Column>
+      </Card>
+    </>
+  );
+}

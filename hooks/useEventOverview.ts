@@ -1,0 +1,38 @@
+import sumBy from 'lodash/sumBy';
+
+import { useAdminScope } from '@/context/AdminScopeContext';
+import type { EventOverview } from '@/domain/events/eventOverview';
+import type { LiveQueryResult } from '@/slices/defineLiveQuery';
+import { useDisputedMatches, useSubmittedMatches } from '@/slices/matchesApi';
+import { useHasMatches, useMatchCounts, useRosters } from '@/slices/organizerApi';
+
+import { combineQueries } from './combineQueries';
+
+/** Follows the selected season of a league, or all divisions of a tournament. */
+export function useEventOverview(): LiveQueryResult<EventOverview | null> {
+  const { event, competition, competitions: allCompetitions } = useAdminScope();
+  const competitions = event.type === 'league' ? [competition] : allCompetitions;
+  const competitionIds = competitions.map(({ id }) => id);
+  const matchFilter = { eventId: event.id, competitionId: competition.id };
+  const query = combineQueries({
+    rosters: useRosters(competitionIds),
+    matchCounts: useMatchCounts(competitionIds),
+    disputedMatches: useDisputedMatches(event.id),
+    submittedMatches: useSubmittedMatches(event.id),
+    hasDraftMatches: useHasMatches({ ...matchFilter, published: false }),
+    hasPublishedMatches: useHasMatches({ ...matchFilter, published: true }),
+  });
+  if (!query.data) return { ...query, data: query.data };
+
+  const { matchCounts, disputedMatches, submittedMatches, ...loadedFields } = query.data;
+  const overview = {
+    ...loadedFields,
+    event,
+    competitions,
+    disputedCount: disputedMatches.length,
+    submittedCount: submittedMatches.length,
+    playedMatchCount: sumBy(matchCounts, 'playedCount'),
+    totalMatchCount: sumBy(matchCounts, 'totalCount'),
+  };
+  return { ...query, data: overview };
+}
