@@ -1,8 +1,18 @@
 import '@expo/metro-runtime';
 
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
 import { createFirebaseClient } from '@/lib/firebase/firebaseClient';
-import { readFirebaseOptions } from '@/lib/firebase/firebaseOptions';
+import { FIREBASE_OPTIONS, listMissingFirebaseVariables } from '@/lib/firebase/firebaseOptions';
+import { ConfigurationErrorScreen } from '@/screens/app/ConfigurationErrorScreen';
 import { start } from '@/start';
 
-// Production entry point. A deployer passes the push adapter here.
-start({ firebase: createFirebaseClient(readFirebaseOptions()), pushReceiver: null });
+const missingNames = listMissingFirebaseVariables();
+
+if (missingNames.length > 0) {
+  registerRootComponent(() => createElement(ConfigurationErrorScreen, { missingNames }));
+} else {
+  // A deployer passes the push adapter here.
+  start({ firebase: createFirebaseClient(FIREBASE_OPTIONS), pushReceiver: null });
+}

@@ -65,6 +65,13 @@ export const useLiveMatches = defineLiveQuery(
   'none',
 );
 
+export const useLiveMatchesOfEvents = defineLiveQuery(
+  'getLiveMatchesOfEvents',
+  (context, eventIds: string[]) =>
+    concatSources(...eventIds.map((eventId) => observeEventMatches(context, eventId, 'live'))),
+  'none',
+);
+
 export const useDisputedMatches = defineLiveQuery(
   'getDisputedMatches',
   (context, eventId: string) => observeEventMatches(context, eventId, 'disputed'),

@@ -1,73 +1,87 @@
 import { router } from 'expo-router';
 import { DateTime } from 'luxon';
 
-import { Button } from '@/components/ui/Button';
+import { GettingStarted } from '@/components/home/GettingStarted';
+import { MyEventRow } from '@/components/home/MyEventRow';
+import { NextMatchHero } from '@/components/home/NextMatchHero';
+import { PendingActions } from '@/components/home/PendingActions';
+import { UpcomingMatchRow } from '@/components/home/UpcomingMatchRow';
+import { UnsentScores } from '@/components/scoring/UnsentScores';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
-import { Hero } from '@/components/ui/Hero';
 import { ListRow } from '@/components/ui/ListRow';
-import { Pill } from '@/components/ui/Pill';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { TabScreen } from '@/components/ui/screen/TabScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
+import { SkeletonList } from '@/components/ui/Skeleton';
 import { getFirstName } from '@/domain/format/text';
+import type { Match } from '@/domain/matches/match';
+import { combineQueries } from '@/hooks/combineQueries';
+import { useMatchesToPlay } from '@/hooks/useMatchesToPlay';
+import { useMyEventIds } from '@/hooks/useMyEventIds';
 import { useNow } from '@/hooks/useNow';
 import { useMyProfile } from '@/slices/accountApi';
+
+const SHOWN_MATCH_COUNT = 5;
 
 export function HomeScreen() {
   const { data: profile } = useMyProfile();
   const today = DateTime.fromMillis(useNow(), { locale: 'en-US' }).toFormat('EEEE, MMMM d');
+  const query = combineQueries({ matches: useMatchesToPlay(), eventIds: useMyEventIds() });
 
   return (
     <TabScreen
       eyebrow={today}
       title={profile ? `Hi, ${getFirstName(profile.displayName)}` : 'Home'}
     >
-      <Hero>
-        <Pill label="Get on the court" />
-        <Text role="heading" aria-level={2} variant="title">
-          Join or create an event
-        </Text>
-        <Column gap="lg">
-          <Text color="muted">Find a league near you, or run your own.</Text>
-          <Row isWrapping>
-            <Button
-              label="Discover"
-              icon="compass"
-              variant="ball"
-              isFlexible
-              onPress={() => router.navigate('/discover')}
-            />
-            <Button
-              label="Organize"
-              icon="clipboard-list-outline"
-              variant="onHero"
-              isFlexible
-              onPress={() => router.navigate('/organize')}
-            />
-          </Row>
-        </Column>
-      </Hero>
-      <SectionHeader title="How it works" />
-      <Card>
-        <ListRow
-          icon="map-marker-radius-outline"
-          title="Find your game"
-          subtitle="Browse nearby, or use an invite code"
-        />
-        <ListRow
-          icon="scoreboard-outline"
-          tone="warning"
-          title="Score at the court"
-          subtitle="It works with no signal, too"
-        />
-        <ListRow
-          icon="podium"
-          tone="success"
-          title="Climb the table"
-          subtitle="It moves as results come in"
-        />
-      </Card>
+      <UnsentScores />
+      <QueryBoundary query={query} skeleton={<SkeletonList heroHeight={216} />}>
+        {(data) => <HomeContent {...data} />}
+      </QueryBoundary>
     </TabScreen>
+  );
+}
+
+function HomeContent({ matches, eventIds }: { matches: Match[]; eventIds: string[] }) {
+  const [nextMatch, ...laterMatches] = matches.slice(0, SHOWN_MATCH_COUNT);
+  if (!nextMatch && eventIds.length === 0) {
+    return (
+      <>
+        <PendingActions />
+        <GettingStarted />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {nextMatch && <NextMatchHero key={nextMatch.id} match={nextMatch} />}
+      <PendingActions />
+      <SectionHeader
+        title="Coming up"
+        action={{ label: 'My schedule', onPress: () => router.push('/schedule') }}
+      />
+      {laterMatches.map((match) => (
+        <UpcomingMatchRow key={match.id} match={match} />
+      ))}
+      {laterMatches.length === 0 && (
+        <Card>
+          <ListRow
+            icon="calendar-blank-outline"
+            title={nextMatch ? 'Nothing after this one yet' : 'No matches scheduled'}
+            subtitle="We’ll tell you when a new one is published."
+          />
+        </Card>
+      )}
+      {eventIds.length > 0 && (
+        <>
+          <SectionHeader title="Your events" />
+          <Card>
+            {eventIds.map((eventId) => (
+              <MyEventRow key={eventId} eventId={eventId} />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
   );
 }

@@ -1,0 +1,1 @@
+export { ScoresScreen as default } from '@/screens/scores/ScoresScreen';

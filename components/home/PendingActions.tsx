@@ -1,0 +1,38 @@
+import { Fragment } from 'react';
+
+import { PendingPaymentRow } from '@/components/payment/PendingPaymentRow';
+import { PendingConfirmationRow } from '@/components/results/PendingConfirmationRow';
+import { TeamInviteRow } from '@/components/roster/TeamInviteRow';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { usePendingConfirmations } from '@/hooks/usePendingConfirmations';
+import { usePendingPayments } from '@/slices/paymentsApi';
+import { useMyTeamInvites } from '@/slices/rosterApi';
+
+/** Everything that waits on the user. Renders nothing when there is none. */
+export function PendingActions() {
+  const matches = usePendingConfirmations();
+  const balances = usePendingPayments().data ?? [];
+  const invitingTeams = useMyTeamInvites().data ?? [];
+  const rows = [
+    ...matches.map((match) => <PendingConfirmationRow key={match.id} match={match} />),
+    ...balances.map((balance) => <PendingPaymentRow key={balance.id} balance={balance} />),
+    ...invitingTeams.map((team) => <TeamInviteRow key={team.id} team={team} />),
+  ];
+  if (rows.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title="Needs you" />
+      <Card>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}
