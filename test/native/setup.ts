@@ -15,3 +15,15 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+// The library ships no mock of its Android dialog modules, and throws on import without them.
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { NativeModules } = jest.requireActual('react-native');
+  for (const dialogName of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+    NativeModules[`RNC${dialogName}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+  }
+  return jest.requireActual('@react-native-community/datetimepicker');
+});
+
+// Otherwise each icon loads its font and updates after the test has ended.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
