@@ -38,13 +38,27 @@ export function pickLineup(
   return findEvenStart(candidates, gameCounts) ?? getItem(candidates, 0);
 }
 
-/** Finds the first pair of an order of all `pairs` that keeps game counts within one throughout. */
-function findEvenStart(pairs: Pair[], gameCounts: GameCounts): Pair | undefined {
-  return pairs.find((pair) => {
+/**
+ * Finds the first pair of an order of all `pairs` that keeps game counts within one throughout.
+ * `failedKeys` memoizes the sets of pairs that have no such order. Without it the search would try
+ * every order, not every subset, when substitutes have made an even finish impossible.
+ */
+function findEvenStart(
+  pairs: Pair[],
+  gameCounts: GameCounts,
+  failedKeys = new Set<string>(),
+): Pair | undefined {
+  const key = JSON.stringify(pairs);
+  if (failedKeys.has(key)) return undefined;
+  const firstPair = pairs.find((pair) => {
     const nextCounts = new Map(gameCounts);
     for (const id of pair) nextCounts.set(id, (gameCounts.get(id) ?? 0) + 1);
     if (Math.max(...nextCounts.values()) - Math.min(...nextCounts.values()) > 1) return false;
-    const remainingPairs = pairs.filter((other) => other !== pair);
-    return remainingPairs.length === 0 || findEvenStart(remainingPairs, nextCounts) !== undefined;
+    const otherPairs = pairs.filter((other) => other !== pair);
+    return (
+      otherPairs.length === 0 || findEvenStart(otherPairs, nextCounts, failedKeys) !== undefined
+    );
   });
+  if (!firstPair) failedKeys.add(key);
+  return firstPair;
 }

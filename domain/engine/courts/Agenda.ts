@@ -48,7 +48,7 @@ export class Agenda {
     this.matches.pop();
   }
 
-  /** Entries are shifted in place: `splice` would allocate an array for every move of the search. */
+  /** Entries are shifted in place: `splice` would allocate an array for every search move. */
   private copyEntry(source: number, target: number): void {
     this.slots[target] = this.slots[source] ?? 0;
     this.matches[target] = this.matches[source] ?? null;

@@ -1,4 +1,5 @@
-import { getItem } from '../getItem';
+import { getItem } from '@/domain/engine/getItem';
+
 import { Agenda } from './Agenda';
 import {
   getCapacity,

@@ -23,7 +23,7 @@ export function computeMinSlots(problem: CourtProblem): number {
   return minSlots;
 }
 
-/** For each tail length t, the matches with a tail of at least t must end t slots before the end. */
+/** For each t, the matches with a tail of at least t must end t slots before the end. */
 function countSlotsNeeded(matches: MatchNode[], getSlotCapacity: (slot: number) => number): number {
   const sortedMatches = sortBy(matches, (match) => match.earliestSlot);
   const bounds = uniq(matches.map((match) => match.tailLength)).map((tailLength) => {

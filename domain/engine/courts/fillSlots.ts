@@ -17,7 +17,7 @@ const MAX_CANDIDATES_PER_COURT = 100;
 /** Circle-method order already spaces each team's matches evenly. */
 export const INPUT_ORDER_RULE: PriorityRule = () => 0;
 
-/** Prefers matches on the critical path to `minSlots`, then the entrants who have waited longest. */
+/** Prefers matches on the critical path to `minSlots`, then those who have waited longest. */
 export function createUrgencyRule(minSlots: number): PriorityRule {
   return (match, slot, { lastSlots, remainingCounts }) => {
     let slotsNeeded = match.tailLength + 1;
@@ -34,7 +34,7 @@ export function createUrgencyRule(minSlots: number): PriorityRule {
   };
 }
 
-/** List scheduling: fills one slot after another, and leaves no court idle that could be used. */
+/** List scheduling: fills one slot after another with the playable matches of highest priority. */
 export function fillSlots(problem: CourtProblem, getPriority: PriorityRule): Timetable {
   const timetable = new Timetable(problem);
   const lastSlots = problem.entrants.map(() => NOT_STARTED);

@@ -1,6 +1,7 @@
 import meanBy from 'lodash/meanBy';
 
-import type { SeededRandom } from '../SeededRandom';
+import type { SeededRandom } from '@/domain/engine/SeededRandom';
+
 import type { MatchNode } from './problem';
 import { getMinRestCost, getRestCost, getRestCostChange } from './restCost';
 import type { Timetable } from './Timetable';
@@ -9,9 +10,9 @@ import type { Timetable } from './Timetable';
 type Exchange = { firstSlot: number; secondSlot: number; matches: MatchNode[]; costChange: number };
 
 /** Per player of an average entrant, in the units of `getRestCost`. */
-const TEMPERATURES = [1.3, 1, 0.8, 0.65, 0.5, 0.2];
+const TEMPERATURES = [1.9, 1.5, 1.2, 1, 0.75, 0.3];
 /** The budget of each temperature. One step is one match considered for a move. */
-const STEPS_PER_MATCH = 100;
+const STEPS_PER_MATCH = 120;
 const MAX_STEPS = 30_000;
 const MAX_MOVE_DISTANCE = 3;
 

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
-import { getItem } from '../getItem';
+import { getItem } from '@/domain/engine/getItem';
 
 export type CourtRequest = {
   playerIds: readonly string[];

@@ -5,7 +5,7 @@ import type { Agenda } from './Agenda';
 import type { Entrant } from './problem';
 import type { Timetable } from './Timetable';
 
-const BACK_TO_BACK_COST = 4;
+const BACK_TO_BACK_COST = 6;
 /** A wait of up to this many idle slots costs nothing. Beyond it the cost grows cubically. */
 const MAX_FREE_WAIT = 2;
 

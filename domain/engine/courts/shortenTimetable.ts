@@ -1,5 +1,6 @@
-import { getItem } from '../getItem';
-import type { SeededRandom } from '../SeededRandom';
+import { getItem } from '@/domain/engine/getItem';
+import type { SeededRandom } from '@/domain/engine/SeededRandom';
+
 import { getCapacity, isSlotAllowed, type MatchNode } from './problem';
 import { UNASSIGNED, type Timetable } from './Timetable';
 

@@ -1,4 +1,5 @@
-import type { SeededRandom } from '../SeededRandom';
+import type { SeededRandom } from '@/domain/engine/SeededRandom';
+
 import { causesLongWait } from './causesLongWait';
 import { getPairKey, SEATS_PER_COURT, type Round } from './problem';
 import { areOnOneCourt, areOnOneSide, type SeatedRound, type Seating } from './Seating';

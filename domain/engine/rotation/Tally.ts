@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
-import { getItem } from '../getItem';
+import { getItem } from '@/domain/engine/getItem';
+
 import type { Orbits } from './symmetry';
 import type { Target } from './targets';
 

@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
-import type { SeededRandom } from '../SeededRandom';
+import type { SeededRandom } from '@/domain/engine/SeededRandom';
+
 import {
   countSeats,
   getPairKey,

@@ -1,10 +1,9 @@
-import { getItem } from '../getItem';
+import { getItem } from '@/domain/engine/getItem';
+
+import { getMaxWait } from './problem';
 import type { SeatedRound } from './Seating';
 
-/**
- * True if the player in `seat`, by sitting out this round, would sit out more consecutive rounds
- * than it takes for all who sit out together to get back on court.
- */
+/** True if the player in `seat`, by sitting out this round, would exceed `getMaxWait`. */
 export function causesLongWait(rounds: SeatedRound[], roundIndex: number, seat: number): boolean {
   const { players, seatCount } = getItem(rounds, roundIndex);
   const player = getItem(players, seat);
@@ -14,5 +13,5 @@ export function causesLongWait(rounds: SeatedRound[], roundIndex: number, seat: 
   let runLength = 1;
   for (let index = roundIndex - 1; sitsOut(rounds[index]); index--) runLength++;
   for (let index = roundIndex + 1; sitsOut(rounds[index]); index++) runLength++;
-  return runLength > Math.floor(players.length / seatCount);
+  return runLength > getMaxWait(players.length, seatCount);
 }

@@ -1,30 +1,63 @@
-import sumBy from 'lodash/sumBy';
+import type { SeededRandom } from '@/domain/engine/SeededRandom';
 
-import { getItem } from '../getItem';
-import { countSeats, type RotationProblem, type Round } from './problem';
+import { countSeats, getMaxWait, type RotationProblem, type Round } from './problem';
+
+/** One step is one player's round in one candidate order. */
+const MAX_STEPS = 1_500_000;
+const MOVES_PER_ROUND = 150;
+const LONG_WAIT_COST = 8;
 
 /**
- * Spreads each player's sit-outs over time. The next round is always the one that rests the players
- * with the most games so far, and of those, the fewest players who have just sat out. The rounds
- * must all have the same players present.
+ * Reorders rounds so that each player's sit-outs are spread over time, by hill climbing: a move
+ * takes a run of rounds elsewhere. Every player must be present in every round.
  */
-export function orderRounds({ courtCount, history }: RotationProblem, rounds: Round[]): Round[] {
-  const remaining = rounds.map((round) => ({
-    round,
-    sittingOut: round.slice(countSeats(round.length, courtCount)),
-  }));
-  // Games played minus rounds ordered, so that only a sit-out changes it.
-  const gameBalances = history.games.slice();
-  let justSatOut = new Set<number>();
-  const getRestPriority = (player: number) =>
-    2 * (gameBalances[player] ?? 0) - Number(justSatOut.has(player));
+export function orderRounds(
+  problem: RotationProblem,
+  rounds: Round[],
+  random: SeededRandom,
+): Round[] {
+  const { playerCount, courtCount } = problem;
+  if (countSeats(playerCount, courtCount) === playerCount) return rounds;
 
-  return rounds.map(() => {
-    const priorities = remaining.map(({ sittingOut }) => sumBy(sittingOut, getRestPriority));
-    const index = priorities.indexOf(Math.max(...priorities));
-    const { round, sittingOut } = getItem(remaining.splice(index, 1), 0);
-    for (const player of sittingOut) gameBalances[player] = (gameBalances[player] ?? 0) - 1;
-    justSatOut = new Set(sittingOut);
-    return round;
-  });
+  const moveCount = Math.min(
+    MOVES_PER_ROUND * rounds.length,
+    MAX_STEPS / (rounds.length * playerCount),
+  );
+  let best = { rounds, cost: getOrderCost(problem, rounds) };
+  for (let move = 0; move < moveCount; move++) {
+    const reordered = [...best.rounds];
+    const movedRounds = reordered.splice(
+      random.nextInteger(rounds.length),
+      1 + random.nextInteger(3),
+    );
+    reordered.splice(random.nextInteger(reordered.length + 1), 0, ...movedRounds);
+    const cost = getOrderCost(problem, reordered);
+    if (cost <= best.cost) best = { rounds: reordered, cost };
+  }
+  return best.rounds;
+}
+
+/** Sums, over all rounds, the spread of the games played so far and a charge for each long wait. */
+function getOrderCost(
+  { playerCount, courtCount, history }: RotationProblem,
+  rounds: Round[],
+): number {
+  const seatCount = countSeats(playerCount, courtCount);
+  const maxWait = getMaxWait(playerCount, seatCount);
+  const gameCounts = history.games.slice();
+  const waits = new Int32Array(playerCount);
+  let cost = 0;
+  for (const round of rounds) {
+    for (let seat = 0; seat < playerCount; seat++) {
+      const player = round[seat] ?? 0;
+      const isPlaying = seat < seatCount;
+      const gameCount = (gameCounts[player] ?? 0) + (isPlaying ? 1 : 0);
+      const wait = isPlaying ? 0 : (waits[player] ?? 0) + 1;
+      gameCounts[player] = gameCount;
+      waits[player] = wait;
+      // The total of games after a round is fixed, so their squares sum lowest when they are even.
+      cost += gameCount * gameCount + (wait > maxWait ? LONG_WAIT_COST : 0);
+    }
+  }
+  return cost;
 }

@@ -27,6 +27,11 @@ export function countSeats(presentCount: number, courtCount: number): number {
   return SEATS_PER_COURT * Math.min(courtCount, Math.floor(presentCount / SEATS_PER_COURT));
 }
 
+/** Returns the most consecutive sit-outs needed if the groups sitting out are to mix. */
+export function getMaxWait(presentCount: number, seatCount: number): number {
+  return Math.floor(presentCount / seatCount);
+}
+
 export function createEmptyCounts(playerCount: number): ByMeasure<Int32Array> {
   return {
     games: new Int32Array(playerCount),

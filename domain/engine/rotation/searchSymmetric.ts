@@ -1,7 +1,8 @@
 import range from 'lodash/range';
 import times from 'lodash/times';
 
-import type { SeededRandom } from '../SeededRandom';
+import type { SeededRandom } from '@/domain/engine/SeededRandom';
+
 import { orderRounds } from './orderRounds';
 import { getPairKey, type RotationProblem, type Round } from './problem';
 import { EQUAL_WEIGHTS, RANKED_WEIGHTS, Seating, type CostModel } from './Seating';
@@ -33,7 +34,10 @@ export function* searchSymmetric(
   const searchDesign = (design: Design, maxSteps: number) =>
     new TabuSearch(createSeating(design), random, { maxSteps, sitOuts: 'free' }).run();
   const expandDesign = ({ symmetry }: Design, baseRounds: Round[]) =>
-    orderRounds(problem, expandRounds(symmetry, baseRounds)).slice(0, problem.attendance.length);
+    orderRounds(problem, expandRounds(symmetry, baseRounds), random).slice(
+      0,
+      problem.attendance.length,
+    );
 
   const designs = listDesigns(problem).filter((design) => createSeating(design).isSatisfiable());
   const [smallestDesign] = designs;

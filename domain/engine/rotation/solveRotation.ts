@@ -1,4 +1,5 @@
-import type { SeededRandom } from '../SeededRandom';
+import type { SeededRandom } from '@/domain/engine/SeededRandom';
+
 import { buildGreedyRounds } from './buildGreedyRounds';
 import { orderRounds } from './orderRounds';
 import { countSeats, type ByMeasure, type RotationProblem, type Round } from './problem';
@@ -20,7 +21,7 @@ const FINAL_STAGES: Stage[] = [
 ];
 
 const MAX_RESTARTS = 6;
-/** Setting up a search costs players², so a larger problem gets only the first and final stages. */
+/** Setting up a search costs players², so larger problems skip the middle stages. */
 const MAX_PLAYERS_FOR_ALL_STAGES = 64;
 
 /**
@@ -52,14 +53,13 @@ export function solveRotation(problem: RotationProblem, random: SeededRandom): R
     if (solution.penalty < best.penalty) best = solution;
   };
   // Who sits out together limits who can meet, so try other groupings.
-  if (runsAllStages && hasSitOutGroups) {
-    for (let restart = 0; restart < MAX_RESTARTS && best.penalty > 0; restart++) {
-      improveFrom(buildGreedyRounds(problem, random), FIXED_STAGE);
-    }
-    if (best.penalty > 0) improveFrom(best.rounds, SPACED_STAGE);
+  const triesGroupings = runsAllStages && hasSitOutGroups;
+  for (let restart = 0; restart < MAX_RESTARTS && triesGroupings && best.penalty > 0; restart++) {
+    improveFrom(buildGreedyRounds(problem, random), FIXED_STAGE);
   }
-  const bestWithSpacedSitOuts = best;
+  if (best.penalty === 0) return best.rounds;
 
+  if (triesGroupings) improveFrom(best.rounds, SPACED_STAGE);
   if (best.penalty > 0 && runsAllStages && !hasAbsences && !hasHistory) {
     for (const rounds of searchSymmetric(problem, random)) {
       improveFrom(rounds, REPAIR_STAGE);
@@ -69,7 +69,5 @@ export function solveRotation(problem: RotationProblem, random: SeededRandom): R
   for (const stage of FINAL_STAGES) {
     if (best.penalty > 0) improveFrom(best.rounds, stage);
   }
-
-  const keepsOrder = hasAbsences || best === bestWithSpacedSitOuts;
-  return keepsOrder ? best.rounds : orderRounds(problem, best.rounds);
+  return hasAbsences ? best.rounds : orderRounds(problem, best.rounds, random);
 }
