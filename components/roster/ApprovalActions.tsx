@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { IconRow } from '@/components/ui/IconRow';
+import { spacing } from '@/constants/layout';
 import type { Competition } from '@/domain/events/competition';
 import { formatRatingRange } from '@/domain/format/rating';
 import { formatList } from '@/domain/format/text';
@@ -38,7 +41,7 @@ export function ApprovalActions({ competition, team }: { competition: Competitio
   }
 
   return (
-    <>
+    <Column gap="sm" style={styles.actions}>
       {isPlaced(team) && (
         <IconRow
           icon="account-plus-outline"
@@ -71,6 +74,10 @@ export function ApprovalActions({ competition, team }: { competition: Competitio
           onPress={approveTeam}
         />
       </Row>
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { paddingVertical: spacing.xs },
+});

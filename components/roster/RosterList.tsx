@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Flex';
 import { SearchField } from '@/components/ui/form/SearchField';
@@ -8,6 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScreenList } from '@/components/ui/screen/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/layout';
 import type { Competition } from '@/domain/events/competition';
 import { formatCount } from '@/domain/format/text';
 import { isRegistrationOpen } from '@/domain/roster/eligibility';
@@ -46,12 +49,20 @@ export function RosterList({
   return (
     <ScreenList
       data={items}
-      gap="sm"
+      gap="none"
       footer={footer}
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
       renderItem={({ item }) =>
-        item.type === 'team' ? renderTeam(item.team) : <SectionHeader title={item.title} />
+        item.type === 'team' ? (
+          <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+            {renderTeam(item.team)}
+          </CardSegment>
+        ) : (
+          <View style={styles.sectionHeader}>
+            <SectionHeader title={item.title} />
+          </View>
+        )
       }
       ListHeaderComponent={
         hasTeams ? (
@@ -91,3 +102,7 @@ function OccupancyCard({ competition, roster }: Pick<RosterListProps, 'competiti
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

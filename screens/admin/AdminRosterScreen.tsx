@@ -6,7 +6,6 @@ import { RosterList } from '@/components/roster/RosterList';
 import { TeamActionSheets } from '@/components/roster/TeamActionSheets';
 import { TeamRow } from '@/components/roster/TeamRow';
 import { TeamStatusPill } from '@/components/roster/TeamStatusPill';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
@@ -33,7 +32,7 @@ function AdminRoster({ roster }: { roster: Roster }) {
 
   function renderTeam(team: Team) {
     return (
-      <Card>
+      <>
         <TeamRow
           team={team}
           right={<TeamStatusPill roster={roster} team={team} />}
@@ -51,7 +50,7 @@ function AdminRoster({ roster }: { roster: Roster }) {
           // The list recycles rows, so the key keeps a running command with its own team.
           <ApprovalActions key={team.id} competition={competition} team={team} />
         )}
-      </Card>
+      </>
     );
   }
 

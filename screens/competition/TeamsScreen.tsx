@@ -4,7 +4,6 @@ import { RosterList } from '@/components/roster/RosterList';
 import { TeamRow } from '@/components/roster/TeamRow';
 import { TeamStatusPill } from '@/components/roster/TeamStatusPill';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
@@ -39,17 +38,15 @@ function Teams({ roster }: { roster: Roster }) {
       roster={roster}
       sections={SECTIONS}
       renderTeam={(team) => (
-        <Card>
-          <TeamRow
-            team={team}
-            right={
-              <Column gap="xs" align="flex-end">
-                {team === ownTeam && <Pill label="You" tone="info" />}
-                <TeamStatusPill roster={roster} team={team} />
-              </Column>
-            }
-          />
-        </Card>
+        <TeamRow
+          team={team}
+          right={
+            <Column gap="xs" align="flex-end">
+              {team === ownTeam && <Pill label="You" tone="info" />}
+              <TeamStatusPill roster={roster} team={team} />
+            </Column>
+          }
+        />
       )}
       emptyState={
         <EmptyState

@@ -15,7 +15,8 @@ const SECTION_TITLES = {
 export type RosterSection = keyof typeof SECTION_TITLES;
 
 export type RosterItem =
-  { type: 'header'; id: string; title: string } | { type: 'team'; id: string; team: Team };
+  | { type: 'header'; id: string; title: string }
+  | { type: 'team'; id: string; team: Team; isFirst: boolean; isLast: boolean };
 
 /** Flattens the teams that match `searchText` into `sections`. An empty section is omitted. */
 export function listRosterItems(
@@ -32,7 +33,13 @@ export function listRosterItems(
     if (teams.length === 0) return [];
     return [
       { type: 'header', id: section, title: `${SECTION_TITLES[section]} · ${teams.length}` },
-      ...teams.map((team) => ({ type: 'team' as const, id: team.id, team })),
+      ...teams.map((team, index) => ({
+        type: 'team' as const,
+        id: team.id,
+        team,
+        isFirst: index === 0,
+        isLast: index === teams.length - 1,
+      })),
     ];
   });
 }

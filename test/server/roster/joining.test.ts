@@ -7,9 +7,9 @@ import { rosterCollection } from '@/domain/roster/roster';
 import { teamCollection } from '@/domain/roster/team';
 import { runAtomically } from '@/functions/core/runAtomically';
 import { saveCompetition } from '@/functions/events/saveCompetition';
-import { enterSingles, enterTeam } from '@/test/fixtures/roster';
+import { enterSingles, enterTeam, loadRegistration } from '@/test/fixtures/roster';
 
-import { listNoticeTitles, loadRegistration, setUpLeague } from './rosterSetup';
+import { listNoticeTitles, setUpLeague } from './rosterSetup';
 
 async function setUpWaitlist() {
   const league = await setUpLeague({ capacity: 2 });

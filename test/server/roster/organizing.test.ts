@@ -6,10 +6,15 @@ import type { DivisionSettings } from '@/domain/events/tournamentSettings';
 import { rosterCommands } from '@/domain/roster/commands';
 import { teamCollection } from '@/domain/roster/team';
 import { createTournament } from '@/test/fixtures/events';
-import { enterSingles, enterTeam, loadTeamOfPlayer } from '@/test/fixtures/roster';
+import {
+  enterSingles,
+  enterTeam,
+  loadRegistration,
+  loadTeamOfPlayer,
+} from '@/test/fixtures/roster';
 import { createTestServer } from '@/test/support/testServer';
 
-import { listNoticeTitles, loadRegistration, setUpLeague } from './rosterSetup';
+import { listNoticeTitles, setUpLeague } from './rosterSetup';
 
 async function setUpApprovalRequest() {
   const league = await setUpLeague({ requiresApproval: true });

@@ -4,9 +4,14 @@ import { HOUR_MS } from '@/domain/core/durations';
 import type { LeagueSettings } from '@/domain/events/leagueSettings';
 import { notificationCollection } from '@/domain/notifications/notification';
 import { rosterCommands } from '@/domain/roster/commands';
-import { enterDoubles, enterTeam, loadTeamOfPlayer } from '@/test/fixtures/roster';
+import {
+  enterDoubles,
+  enterTeam,
+  loadRegistration,
+  loadTeamOfPlayer,
+} from '@/test/fixtures/roster';
 
-import { listNoticeTitles, loadRegistration, setUpLeague } from './rosterSetup';
+import { listNoticeTitles, setUpLeague } from './rosterSetup';
 
 /** Creates a doubles league in which Dana has invited Sam. */
 async function setUpInvite(settings: Partial<LeagueSettings> = {}) {

@@ -1,7 +1,6 @@
 import type { LocalServer } from '@/dev/LocalServer';
 import type { LeagueSettings } from '@/domain/events/leagueSettings';
 import { notificationCollection } from '@/domain/notifications/notification';
-import { getRegistrationId, registrationCollection } from '@/domain/roster/registration';
 import { createLeague } from '@/test/fixtures/events';
 import { createTestServer } from '@/test/support/testServer';
 
@@ -16,10 +15,6 @@ export async function setUpLeague(settings: Partial<LeagueSettings> = {}) {
   ]);
   const league = await createLeague(server, organizer.id, settings);
   return { server, organizer, dana, sam, lee, ...league, competitionId: league.competition.id };
-}
-
-export function loadRegistration(server: LocalServer, competitionId: string, userId: string) {
-  return server.get(registrationCollection.getKey(getRegistrationId(competitionId, userId)));
 }
 
 export async function listNoticeTitles(server: LocalServer, userId: string): Promise<string[]> {
