@@ -1,6 +1,7 @@
 import type { LeagueSettings } from '@/domain/events/leagueSettings';
 import { removePlayer } from '@/domain/roster/departures';
 import { enterPlayer } from '@/domain/roster/entries';
+import { getParticipation, type Participation } from '@/domain/roster/participation';
 import { invitePlayer, joinInvitingTeam } from '@/domain/roster/partners';
 import {
   createEmptyRoster,
@@ -91,7 +92,11 @@ export class RosterDriver {
     return playerIds.map((playerId) => findTeamOfPlayer(this.roster, playerId)?.status ?? null);
   }
 
-  getPlayer(playerId: string): Player {
+  getParticipation(playerId: string): Participation {
+    return getParticipation(this.context, this.roster, this.getPlayer(playerId));
+  }
+
+  private getPlayer(playerId: string): Player {
     return buildPlayer(playerId, { skillRating: this.ratingsById[playerId] ?? 3.5 });
   }
 }
