@@ -31,15 +31,11 @@ export function describeCalendar({ event, competition, now }: RosterContext): Ro
   };
 }
 
-export function describeMatchLength({ bestOf, pointsToWin }: ScoringRules): string {
-  return `${bestOf === 1 ? 'One game' : `Best of ${bestOf}`} to ${pointsToWin}`;
-}
-
-export function describeScoring(rules: ScoringRules): RowText {
+export function describeScoring({ bestOf, scoringSystem }: ScoringRules): RowText {
   return {
-    title: describeMatchLength(rules),
+    title: bestOf === 1 ? 'One game a match' : `Best of ${bestOf} games`,
     subtitle:
-      rules.scoringSystem === 'rally'
+      scoringSystem === 'rally'
         ? 'Rally scoring: every rally is a point'
         : 'Side-out scoring: score on your serve',
   };

@@ -11,8 +11,8 @@ import { formatRatingRange } from '@/domain/format/rating';
 import { joinDetails } from '@/domain/format/text';
 import { isOutsideSkillRange } from '@/domain/roster/eligibility';
 import type { Participation } from '@/domain/roster/participation';
-import type { ScoringRules } from '@/domain/scoring/scoringRules';
-import { describeMatchLength } from '@/utils/describeEventTerms';
+import type { Roster } from '@/domain/roster/roster';
+import { formatScoringRules } from '@/domain/scoring/describeScore';
 import { describeOccupancy } from '@/utils/roster/describeTeam';
 import { getNextStep } from '@/utils/roster/nextStep';
 
@@ -37,30 +37,29 @@ export function DivisionCard({ participation, onFinish }: DivisionCardProps) {
       <Row isWrapping>
         <Pill label={TEAM_FORMAT_LABELS[teamFormat]} />
         <Pill label={formatRatingRange(skillMin, skillMax)} />
-        <Pill label={describeOccupancy(competition, roster)} />
         {!isOutsideSkillRange(player, competition) && <Pill label="Your level" tone="ball" />}
       </Row>
-      {competition.type === 'division' && <StageRows division={competition} />}
+      {competition.type === 'division' && <FormatRows division={competition} roster={roster} />}
       <Divider />
       <StepBar step={getNextStep(participation)} competitionName={name} onFinish={onFinish} />
     </Card>
   );
 }
 
-function StageRows({ division }: { division: Division }) {
-  const { poolSize, advancePerPool, scoringRules, eliminationScoringRules } = division;
+function FormatRows({ division, roster }: { division: Division; roster: Roster }) {
+  const poolsText = `pools of ${division.poolSize}, top ${division.advancePerPool} advance`;
+  const poolRules = formatScoringRules(division.scoringRules);
+  const bracketRules = formatScoringRules(division.eliminationScoringRules);
   return (
     <>
-      <IconRow icon="table" text={describeStage(`Pools of ${poolSize}`, scoringRules)} />
       <IconRow
-        icon="tournament"
-        text={describeStage(`Top ${advancePerPool} to the bracket`, eliminationScoringRules)}
+        icon="account-group-outline"
+        text={joinDetails(describeOccupancy(division, roster), poolsText)}
       />
+      <IconRow icon="scoreboard-outline" text={poolRules} />
+      {bracketRules !== poolRules && (
+        <IconRow icon="tournament" text={`Bracket: ${bracketRules}`} />
+      )}
     </>
   );
-}
-
-function describeStage(stageText: string, rules: ScoringRules): string {
-  const isRallyScoring = rules.scoringSystem === 'rally';
-  return joinDetails(stageText, describeMatchLength(rules), isRallyScoring && 'Rally scoring');
 }

@@ -12,6 +12,10 @@ export function EventInfoCard({ participations }: Pick<EventParticipations, 'par
   const [context] = participations;
   const { event, competition } = context;
   const distanceMiles = useDistanceMiles(event);
+  const venueDetails = joinDetails(
+    distanceMiles === null ? event.placeName : formatMiles(distanceMiles),
+    formatCount(event.courtCount, 'court'),
+  );
   const paidParticipation =
     participations.find(({ team }) => team && team.feeCents > 0) ??
     participations.find((participation) => participation.competition.feeCents > 0);
@@ -22,11 +26,7 @@ export function EventInfoCard({ participations }: Pick<EventParticipations, 'par
       <ListRow
         icon="map-marker-outline"
         title={event.venueName}
-        subtitle={joinDetails(
-          event.address,
-          distanceMiles === null ? event.placeName : formatMiles(distanceMiles),
-          formatCount(event.courtCount, 'court'),
-        )}
+        subtitle={event.address ? `${event.address}\n${venueDetails}` : venueDetails}
         action={
           <Button
             label="Directions"

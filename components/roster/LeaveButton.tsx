@@ -4,6 +4,7 @@ import type { Participation } from '@/domain/roster/participation';
 import type { Team } from '@/domain/roster/team';
 import { useCommand } from '@/hooks/useCommand';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useExitPrivateEvent } from '@/hooks/useExitPrivateEvent';
 import { showSuccessToast } from '@/lib/toast';
 import { describeLeaving } from '@/utils/roster/describeConsequences';
 
@@ -11,6 +12,7 @@ export function LeaveButton({ participation, team }: { participation: Participat
   const { event, competition } = participation;
   const confirm = useConfirm();
   const { run, isRunning } = useCommand(rosterCommands.leave);
+  const exitPrivateEvent = useExitPrivateEvent(event, team.id);
   const entryName = competition.type === 'division' ? competition.name : event.name;
 
   async function leaveCompetition() {
@@ -23,7 +25,9 @@ export function LeaveButton({ participation, team }: { participation: Participat
     });
     if (!isConfirmed) return;
     const { ok } = await run({ competitionId: competition.id });
-    if (ok) showSuccessToast(`You left ${entryName}.`);
+    if (!ok) return;
+    showSuccessToast(`You left ${entryName}.`);
+    exitPrivateEvent();
   }
 
   return (

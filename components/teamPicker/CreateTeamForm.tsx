@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormOptionCardsField, FormTextField } from '@/components/ui/form/boundFields';
+import { ListRow } from '@/components/ui/ListRow';
 import { ScreenBody } from '@/components/ui/screen/ScreenBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
 import { rosterCommands } from '@/domain/roster/commands';
 import type { Participation } from '@/domain/roster/participation';
 import { useCommand } from '@/hooks/useCommand';
@@ -46,6 +46,23 @@ export function CreateTeamForm({
       }
     >
       {children}
+      <Card>
+        <ListRow
+          icon="hand-wave-outline"
+          title="No partner yet?"
+          subtitle="Let others find you"
+          action={
+            <Button
+              label="List me"
+              accessibilityLabel="List me as needing a partner"
+              variant="outline"
+              size="small"
+              isLoading={isJoining}
+              onPress={() => joinCompetition(competitionId)}
+            />
+          }
+        />
+      </Card>
       <SectionHeader title={hasInvites ? 'Or start your own team' : 'Start a team'} />
       <FormTextField control={form.control} {...PARTNER_USERNAME_FIELD} />
       <FormTextField control={form.control} {...TEAM_NAME_FIELD} />
@@ -54,19 +71,6 @@ export function CreateTeamForm({
         participation={participation}
         onInvite={(partnerUsername) => run({ ...form.getValues(), partnerUsername })}
       />
-      <SectionHeader title="No partner yet?" />
-      <Card>
-        <Text variant="secondary">
-          Add your name to the list. Other players can ask you, and the organizer can pair you up.
-        </Text>
-        <Button
-          label="I need a partner"
-          icon="hand-wave-outline"
-          variant="outline"
-          isLoading={isJoining}
-          onPress={() => joinCompetition(competitionId)}
-        />
-      </Card>
     </ScreenBody>
   );
 }

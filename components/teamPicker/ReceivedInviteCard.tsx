@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
-
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { Hero } from '@/components/ui/Hero';
+import { IconRow } from '@/components/ui/IconRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/domain/format/money';
@@ -12,6 +11,7 @@ import type { Participation } from '@/domain/roster/participation';
 import type { Team } from '@/domain/roster/team';
 import { useCommand } from '@/hooks/useCommand';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useExitPrivateEvent } from '@/hooks/useExitPrivateEvent';
 import { describeEventSchedule } from '@/utils/describeEventSchedule';
 import { getEventHue } from '@/utils/getEventHue';
 import {
@@ -26,11 +26,12 @@ interface ReceivedInviteCardProps {
 }
 
 export function ReceivedInviteCard({ participation, invitingTeam }: ReceivedInviteCardProps) {
-  const { event, team, invitingTeams, now } = participation;
+  const { event, now } = participation;
   const { id: teamId, competitionId, members, feeCents, currency } = invitingTeam;
   const confirm = useConfirm();
   const accept = useCommand(rosterCommands.acceptInvite);
   const decline = useCommand(rosterCommands.declineInvite);
+  const exitPrivateEvent = useExitPrivateEvent(event, teamId);
   const inviterNames = formatFirstNames(members);
 
   async function declineInvite() {
@@ -40,9 +41,7 @@ export function ReceivedInviteCard({ participation, invitingTeam }: ReceivedInvi
       confirmLabel: 'Decline',
       isDestructive: true,
     });
-    if (!isConfirmed || !(await decline.run({ competitionId, teamId })).ok) return;
-    const mayHaveLostAccess = event.visibility === 'invite' && !team && invitingTeams.length === 1;
-    if (mayHaveLostAccess) router.dismissTo('/');
+    if (isConfirmed && (await decline.run({ competitionId, teamId })).ok) exitPrivateEvent();
   }
 
   return (
@@ -55,10 +54,9 @@ export function ReceivedInviteCard({ participation, invitingTeam }: ReceivedInvi
         {inviterNames} invited you to{' '}
         {invitingTeam.hasGeneratedName ? 'team up' : invitingTeam.name}
       </Text>
-      <Text>{joinDetails(...members.map(formatNameWithRating))}</Text>
-      <Text variant="secondary">
-        {joinDetails(describeEventSchedule(event, now), event.venueName)}
-      </Text>
+      <IconRow icon="account-outline" text={joinDetails(...members.map(formatNameWithRating))} />
+      <IconRow icon="calendar-blank-outline" text={describeEventSchedule(event, now)} />
+      <IconRow icon="map-marker-outline" text={event.venueName} />
       <Row>
         <Button
           label="Accept"

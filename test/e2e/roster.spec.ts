@@ -129,3 +129,27 @@ test('an organizer approves a player rated outside the range', async ({ server, 
 
   await expect(page.getByText('Playing · 1')).toBeVisible();
 });
+
+test('declining the only invite to a private event returns Home', async ({
+  server,
+  openDevice,
+}) => {
+  const [organizer, invitee] = await server.createUsers(2);
+  const { competition } = await createLeague(server, organizer.id, {
+    format: 'doubles',
+    visibility: 'invite',
+  });
+  await server.run(organizer.id, rosterCommands.createTeam, {
+    competitionId: competition.id,
+    name: '',
+    mode: 'fixed',
+    partnerUsername: invitee.username,
+  });
+
+  const page = await openDevice(invitee);
+  await pressButton(page, /^Answer the invite/);
+  await pressButton(page, /^Decline the invite/);
+  await pressDialogButton(page, 'Decline this invite?', 'Decline');
+
+  await expect(page.getByText('Join or create an event')).toBeVisible();
+});
