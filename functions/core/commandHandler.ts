@@ -22,6 +22,12 @@ export interface CommandHandler {
   execute(server: ServerContext, call: CommandCall): Promise<unknown>;
 }
 
+type WorkRunner<Input> = <Result>(
+  server: ServerContext,
+  work: (unit: UnitOfWork) => Promise<Result>,
+  input: Input,
+) => Promise<Result>;
+
 /** Exceeds the longest time that a phone plausibly keeps a command queued offline. */
 const RECEIPT_RETENTION_MS = 30 * DAY_MS;
 
@@ -34,26 +40,30 @@ export const commandReceiptCollection = defineCollection(
 /**
  * Implements a command as one atomic commit. The commit includes a receipt, so a repeated
  * `commandId` returns the first output and changes nothing. Outputs are stored, so they must not
- * hold personal data.
+ * hold personal data. `runWork` replaces `runAtomically`, for example to queue contended commands.
  */
 export function defineAtomicHandler<C extends Command>(
   command: C,
   handle: (unit: UnitOfWork, call: CommandCall<ParsedCommandInput<C>>) => Promise<CommandOutput<C>>,
+  runWork: WorkRunner<ParsedCommandInput<C>> = runAtomically,
 ): CommandHandler {
   return defineHandler(command, async (server, call) => {
     const receiptKey = commandReceiptCollection.getKey(
       deriveId(call.callerId, command.area, command.name, call.commandId),
     );
-    try {
-      return await runAtomically(server, async (unit) => {
-        const receipt = await unit.get(receiptKey);
-        if (receipt) return receipt.output as CommandOutput<C>;
 
-        const output = await handle(unit, call);
-        const expiresAt = new Date(unit.now + RECEIPT_RETENTION_MS);
-        unit.set(receiptKey, { callerId: call.callerId, output: output ?? null, expiresAt });
-        return output;
-      });
+    async function handleOnce(unit: UnitOfWork): Promise<CommandOutput<C>> {
+      const receipt = await unit.get(receiptKey);
+      if (receipt) return receipt.output as CommandOutput<C>;
+
+      const output = await handle(unit, call);
+      const expiresAt = new Date(unit.now + RECEIPT_RETENTION_MS);
+      unit.set(receiptKey, { callerId: call.callerId, output: output ?? null, expiresAt });
+      return output;
+    }
+
+    try {
+      return await runWork(server, handleOnce, call.input);
     } catch (error) {
       if (!(error instanceof CommandError)) throw error;
       // A concurrent duplicate may have committed after the receipt read and caused the refusal.

@@ -3,7 +3,6 @@ import type { z } from 'zod';
 import type { Command, CommandOutput, ParsedCommandInput } from '@/domain/core/commands';
 import {
   defineAtomicHandler,
-  parseOrRefuse,
   type CommandCall,
   type CommandHandler,
 } from '@/functions/core/commandHandler';
@@ -11,7 +10,7 @@ import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import type { CompetitionScope, EventRole } from '@/functions/events/loadEvent';
 
 import { loadRosterScopeAs } from './loadRoster';
-import { enqueueRosterTask } from './rosterQueue';
+import { runInRosterQueue } from './rosterQueue';
 
 type RosterCommand = Command<z.ZodType<{ competitionId: string }>>;
 
@@ -25,16 +24,12 @@ export function defineRosterHandler<C extends RosterCommand>(
     call: CommandCall<ParsedCommandInput<C>>,
   ) => Promise<CommandOutput<C>>,
 ): CommandHandler {
-  const atomicHandler = defineAtomicHandler(command, async (unit, call) => {
-    const scope = await loadRosterScopeAs(unit, role, call.callerId, call.input.competitionId);
-    return handle(unit, scope, call);
-  });
-
-  return {
+  return defineAtomicHandler(
     command,
-    async execute(server, call) {
-      const { competitionId } = parseOrRefuse(command.input, call.input);
-      return enqueueRosterTask(server, competitionId, () => atomicHandler.execute(server, call));
+    async (unit, call) => {
+      const scope = await loadRosterScopeAs(unit, role, call.callerId, call.input.competitionId);
+      return handle(unit, scope, call);
     },
-  };
+    (server, work, { competitionId }) => runInRosterQueue(server, competitionId, work),
+  );
 }

@@ -1,24 +1,65 @@
+import { runAtomically } from '@/functions/core/runAtomically';
 import type { ServerContext } from '@/functions/core/serverContext';
+import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 
-const queuesByServer = new WeakMap<ServerContext, Map<string, Promise<unknown>>>();
+const MAX_TASKS_PER_COMMIT = 25;
+
+interface QueuedTask {
+  /** Stages the task's writes, and returns the function that resolves its promise. */
+  stage(unit: UnitOfWork): Promise<() => void>;
+  reject(error: unknown): void;
+}
+
+const queuesByServer = new WeakMap<ServerContext, Map<string, QueuedTask[]>>();
 
 /**
- * Runs one server instance's tasks for a roster in arrival order. This only avoids retries:
+ * Like `runAtomically`, but runs one server instance's work on a roster in arrival order, and work
+ * that waited together shares one commit. This only saves retries and writes of the roster:
  * between instances, the roster document's precondition keeps concurrent changes correct.
  */
-export async function enqueueRosterTask<Result>(
+export function runInRosterQueue<Result>(
   server: ServerContext,
   competitionId: string,
-  runTask: () => Promise<Result>,
+  work: (unit: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
-  const lastTasksById = queuesByServer.get(server) ?? new Map<string, Promise<unknown>>();
-  queuesByServer.set(server, lastTasksById);
+  return new Promise((resolve, reject) => {
+    async function stage(unit: UnitOfWork) {
+      const result = await work(unit);
+      return () => resolve(result);
+    }
+    void enqueueTask(server, competitionId, { stage, reject });
+  });
+}
 
-  const task = lastTasksById.get(competitionId)?.then(runTask, runTask) ?? runTask();
-  lastTasksById.set(competitionId, task);
+/** The call that creates a queue also drains it. Never rejects. */
+async function enqueueTask(server: ServerContext, competitionId: string, task: QueuedTask) {
+  const queuesById = queuesByServer.get(server) ?? new Map<string, QueuedTask[]>();
+  queuesByServer.set(server, queuesById);
+  const runningQueue = queuesById.get(competitionId);
+  if (runningQueue) {
+    runningQueue.push(task);
+    return;
+  }
+
+  const queue = [task];
+  queuesById.set(competitionId, queue);
+  while (queue.length > 0) await commitTasks(server, queue.splice(0, MAX_TASKS_PER_COMMIT));
+  queuesById.delete(competitionId);
+}
+
+/** If a shared commit fails, each task runs again alone, so that a refusal affects only its own. */
+async function commitTasks(server: ServerContext, tasks: QueuedTask[]): Promise<void> {
   try {
-    return await task;
-  } finally {
-    if (lastTasksById.get(competitionId) === task) lastTasksById.delete(competitionId);
+    const resolvers = await runAtomically(server, async (unit) => {
+      const stagedResolvers = [];
+      for (const task of tasks) stagedResolvers.push(await task.stage(unit));
+      return stagedResolvers;
+    });
+    for (const resolve of resolvers) resolve();
+  } catch (error) {
+    for (const task of tasks) {
+      if (tasks.length === 1) task.reject(error);
+      else await commitTasks(server, [task]);
+    }
   }
 }

@@ -49,6 +49,21 @@ describe('simultaneous commands', { timeout: 120_000 }, () => {
     });
   });
 
+  it('are unaffected by a refusal among them', async () => {
+    const { server, competitionId, organizer, dana, sam, lee } = await setUpLeague();
+    const outcomes = await Promise.allSettled(
+      [dana, sam, sam, lee, organizer].map(({ id }) =>
+        server.run(id, rosterCommands.join, { competitionId }),
+      ),
+    );
+
+    expect(countBy(outcomes, 'status')).toEqual({ fulfilled: 4, rejected: 1 });
+    expect(await summarizeEntries(server, competitionId)).toMatchObject({
+      registrationCounts: { confirmed: 4 },
+      spotsTaken: 4,
+    });
+  });
+
   it('oversell nothing without the queue', async () => {
     const { server, competitionId } = await setUpLeague({ capacity: 8 });
     const players = await server.createUsers(24);
