@@ -43,15 +43,3 @@ export const useMyTeamInvites = defineLiveQuery(
     ),
   'essential',
 );
-
-/** Withdrawn teams are absent from their roster, but payment records still refer to them. */
-export const useWithdrawnTeams = defineLiveQuery(
-  'getWithdrawnTeams',
-  ({ firestore }, eventId: string) =>
-    observeQuery(
-      firestore,
-      teamCollection,
-      where('eventId', '==', eventId),
-      where('status', '==', 'withdrawn'),
-    ),
-);

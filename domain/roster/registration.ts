@@ -10,11 +10,11 @@ import type { TeamStatus } from './team';
 
 const ACTIVE_AFTER_END_MS = 30 * DAY_MS;
 
-export const paymentStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'refunded']);
+const paymentStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'refunded']);
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
 /** One player's entry in one competition. */
-export const registrationSchema = z.object({
+const registrationSchema = z.object({
   id: idSchema,
   userId: idSchema,
   teamId: idSchema.nullable(),

@@ -11,7 +11,7 @@ import { holdsSpot, teamSchema, type Team } from './team';
  * The current teams of one competition, keyed by competition id. It is the source of truth for
  * spots and the waitlist: every change writes it, so its version serializes registrations.
  */
-export const rosterSchema = z.object({
+const rosterSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   /** Incremented by every change, because a write of equal data keeps the Firestore version. */

@@ -17,7 +17,7 @@ import { getWaitlistPosition } from './roster';
 import type { RosterCause, RosterUpdate, TeamChange } from './rosterUpdate';
 import { getPlayersAwaitingApproval, holdsSpot, isPlaced, type Player, type Team } from './team';
 
-export interface RosterNotice extends NotificationPayload {
+interface RosterNotice extends NotificationPayload {
   userIds: string[];
   kind: NotificationKind;
   mentionedUserIds: string[];

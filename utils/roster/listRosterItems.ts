@@ -14,7 +14,7 @@ const SECTION_TITLES = {
 
 export type RosterSection = keyof typeof SECTION_TITLES;
 
-export type RosterItem =
+type RosterItem =
   | { type: 'header'; id: string; title: string }
   | { type: 'team'; id: string; team: Team; isFirst: boolean; isLast: boolean };
 
