@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+
+import { HOUR_MS } from '@/domain/core/durations';
+import { getAdminPath, getCompetitionPath, getMatchPath } from '@/domain/core/routes';
+import { buildGames } from '@/test/fixtures/matchDocuments';
+import {
+  createPublishedMatch,
+  publishMatch,
+  reloadMatch,
+  submitScore,
+} from '@/test/fixtures/matches';
+import { expect, test } from '@/test/support/e2e/fixtures';
+
+const DOUBLES = { teamFormat: 'doubles' } as const;
+
+function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function fillScore(page: Page, lobCityPoints: number, netGainsPoints: number) {
+  await page.getByLabel('Game 1, Lob City').fill(String(lobCityPoints));
+  await page.getByLabel('Game 1, Net Gains').fill(String(netGainsPoints));
+}
+
+function getLeaderRow(page: Page) {
+  const name = '1st, Lob City, 1 win, 0 losses, 1 game won, point difference +4';
+  return page.getByRole('group', { name });
+}
+
+test('acceptance 4: the organizer settles a dispute and the standings update', async ({
+  server,
+  openDevice,
+}) => {
+  const { organizer, event, match, players } = await createPublishedMatch(server, DOUBLES);
+  await submitScore(server, match, buildGames([11, 2]));
+
+  const opponentPage = await openDevice(players.B[0], getMatchPath(match.id));
+  await clickButton(opponentPage, 'Dispute');
+  await fillScore(opponentPage, 11, 9);
+  await opponentPage.getByLabel('Note (optional)').fill('It was much closer.');
+  await clickButton(opponentPage, 'Send dispute');
+  await expect(opponentPage.getByText('Disputed', { exact: true })).toBeVisible();
+  await opponentPage.getByRole('button', { name: /^Standings/ }).click();
+
+  const organizerPage = await openDevice(organizer, getAdminPath(event.id, 'disputes'));
+  await expect(organizerPage.getByRole('group', { name: 'From Lob City' })).toContainText('11–2');
+  await expect(organizerPage.getByRole('group', { name: 'From Net Gains' })).toContainText('11–9');
+  await expect(organizerPage.getByText('It was much closer.')).toBeVisible();
+  await clickButton(organizerPage, 'Set final score');
+  await fillScore(organizerPage, 11, 7);
+  await clickButton(organizerPage, 'Save final score');
+
+  await expect(organizerPage.getByText('No disputes')).toBeVisible();
+  await expect(getLeaderRow(opponentPage)).toBeVisible();
+  expect((await reloadMatch(server, match)).status).toBe('final');
+});
+
+test('a result typed offline is sent, confirmed and counted', async ({ server, openDevice }) => {
+  const { event, match, players } = await createPublishedMatch(server, DOUBLES);
+  const opponentPage = await openDevice(players.B[0], getMatchPath(match.id));
+  const page = await openDevice(players.A[0], getCompetitionPath(event.id, 'matches'));
+  const matchRow = page.getByRole('button', { name: /^Lob City vs Net Gains/ });
+  await matchRow.waitFor();
+
+  await page.context().setOffline(true);
+  await matchRow.click();
+  await clickButton(page, 'Enter result');
+  await fillScore(page, 11, 10);
+  await clickButton(page, 'Submit result');
+  await expect(page.getByText('11–10 isn’t finished. Play to 11, win by 2.')).toBeVisible();
+  await fillScore(page, 11, 7);
+  await clickButton(page, 'Submit result');
+  await expect(page.getByText('Not sent yet')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(opponentPage.getByText('You lost 7–11?')).toBeVisible();
+  await clickButton(opponentPage, 'Confirm');
+  await expect(page.getByText(`Confirmed by ${players.B[0].displayName}`)).toBeVisible();
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Standings' }).click();
+  await expect(getLeaderRow(page)).toBeVisible();
+});
+
+test('the Matches tab loads later pages while scrolling', async ({ server, openDevice }) => {
+  const league = await createPublishedMatch(server, DOUBLES);
+  await Promise.all(
+    Array.from({ length: 69 }, (_, index) =>
+      publishMatch(server, league, league.teams.A, league.teams.B, {
+        round: index + 2,
+        scheduledAt: league.match.scheduledAt + (index + 1) * HOUR_MS,
+      }),
+    ),
+  );
+  const page = await openDevice(league.organizer, getCompetitionPath(league.event.id, 'matches'));
+  await page.getByRole('button', { name: /Round 1$/ }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByRole('button', { name: /Round 70$/ })).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+});
