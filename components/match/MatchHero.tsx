@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { Hero } from '@/components/ui/Hero';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/layout';
 import { formatRelativeDay } from '@/domain/format/instant';
 import { joinDetails } from '@/domain/format/text';
 import type { Match } from '@/domain/matches/match';
@@ -11,6 +12,7 @@ import { describeResult } from '@/domain/results/describeResult';
 import { getResultWinner, type MatchResult } from '@/domain/results/matchResult';
 import { getLeadingSide } from '@/domain/scoring/checkResult';
 import { getPoints, SIDES, type Side } from '@/domain/scoring/scoringRules';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNow } from '@/hooks/useNow';
 import { formatCourt, getStatusBadge } from '@/utils/describeMatch';
 import { formatVenueTime } from '@/utils/formatVenueTime';
@@ -27,9 +29,12 @@ export function UnplayedMatchHero({ match }: { match: Match }) {
           formatRelativeDay(scheduledAt, timeZone, now),
         )}
       />
-      <Text variant="score">
-        {joinDetails(formatVenueTime(scheduledAt, timeZone), formatCourt(match))}
-      </Text>
+      <Row gap="none" isWrapping style={styles.timeAndCourt}>
+        <Text variant="score">{formatVenueTime(scheduledAt, timeZone)}</Text>
+        <Text variant="score" color="ball">
+          {formatCourt(match)}
+        </Text>
+      </Row>
       <Column gap="none">
         <Text variant="heading">{lineups.A.name}</Text>
         <Text variant="heading">
@@ -51,7 +56,7 @@ interface ResultHeroProps {
 
 export function ResultHero({ match, result, isQueued = false }: ResultHeroProps) {
   return (
-    <Hero>
+    <Hero hasCourtLines={result.games.length < 2}>
       {isQueued ? <Pill label="Not sent yet" /> : <Pill {...getStatusBadge(match)} />}
       <Column accessible role="group" aria-label={describeResult(match, result)} gap="sm">
         {SIDES.map((side) => (
@@ -63,34 +68,48 @@ export function ResultHero({ match, result, isQueued = false }: ResultHeroProps)
 }
 
 function ResultLine({ match, result, side }: ResultHeroProps & { side: Side }) {
-  const hasConceded = result.concession !== null && getResultWinner(result) !== side;
+  const { colors } = useAppTheme();
+  const outcome = describeSideOutcome(match, result, side);
   return (
-    <Row gap="md" style={styles.line}>
-      <Row isFlexible isWrapping style={styles.names}>
-        <Text variant="heading" style={styles.name}>
+    <Row style={styles.line}>
+      <Column gap="none" isFlexible>
+        <Text variant="heading" numberOfLines={3}>
           {match.lineups[side].name}
         </Text>
-        {match.winnerSide === side && <Pill label="Won" tone="ball" icon="trophy" />}
-        {hasConceded && <Pill label={result.games.length > 0 ? 'Retired' : 'Forfeited'} />}
-      </Row>
-      {result.games.map((game, index) => (
-        <Text
-          key={index}
-          variant="score"
-          color={getLeadingSide(game) === side ? 'ball' : 'text'}
-          align="right"
-          style={styles.points}
-        >
-          {getPoints(game, side)}
-        </Text>
-      ))}
+        {outcome !== null && (
+          <Text variant="label" color={match.winnerSide === side ? 'ball' : 'muted'}>
+            {outcome}
+          </Text>
+        )}
+      </Column>
+      {result.games.map((game, index) => {
+        const isWon = getLeadingSide(game) === side;
+        const backgroundColor = isWon ? colors.ball : colors.heroOverlay;
+        return (
+          <View key={index} style={[styles.scoreBox, { backgroundColor }]}>
+            <Text variant="scoreSmall" color={isWon ? 'onBall' : 'text'} align="center">
+              {getPoints(game, side)}
+            </Text>
+          </View>
+        );
+      })}
     </Row>
   );
 }
 
+function describeSideOutcome(match: Match, result: MatchResult, side: Side): string | null {
+  if (match.winnerSide === side) return 'Winner';
+  if (result.concession === null || getResultWinner(result) === side) return null;
+  return result.concession.kind === 'retirement' ? 'Retired' : 'Forfeited';
+}
+
 const styles = StyleSheet.create({
-  line: { minHeight: 44 },
-  names: { rowGap: 2 },
-  name: { flexShrink: 1 },
-  points: { minWidth: 36 },
+  timeAndCourt: { columnGap: spacing.lg },
+  line: { gap: 6, minHeight: 48 },
+  scoreBox: {
+    minWidth: 44,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.row,
+  },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { getMatchPath } from '@/domain/core/routes';
@@ -45,16 +45,14 @@ export const MatchRow = memo(function MatchRow({
       accessibilityLabel={joinDetails(describeMatchScore(match), badge.label, details, eventName)}
       onPress={() => onPress(match)}
     >
+      {hasEventName && (
+        <Text variant="chip" color="muted" numberOfLines={1}>
+          {match.eventName}
+        </Text>
+      )}
       <ScoreLines match={match} />
-      <Row>
-        <Column gap="none" isFlexible>
-          <Text variant="caption">{details}</Text>
-          {hasEventName && (
-            <Text variant="caption" numberOfLines={1}>
-              {match.eventName}
-            </Text>
-          )}
-        </Column>
+      <Row justify="space-between" isWrapping>
+        <Text variant="caption">{details}</Text>
         {badge.tone !== 'info' && <Pill {...badge} />}
       </Row>
     </Card>

@@ -27,6 +27,7 @@ export function GameScoresField({
   error,
 }: GameScoresFieldProps) {
   function renderInput(gameIndex: number, side: Side) {
+    const isUnplayed = gameIndex > 0 && !games[gameIndex]?.A && !games[gameIndex]?.B;
     const setText = (text: string) =>
       onChange(
         games.map((game, index) => (index === gameIndex ? { ...game, [side]: text } : game)),
@@ -35,7 +36,7 @@ export function GameScoresField({
       <PointsInput
         label={`Game ${gameIndex + 1}, ${lineups[side].name}`}
         value={games[gameIndex]?.[side] ?? ''}
-        error={error}
+        error={isUnplayed ? null : error}
         onChange={setText}
       />
     );

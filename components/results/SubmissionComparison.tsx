@@ -62,7 +62,7 @@ function SideClaim({ match, side, onSelect }: SubmissionComparisonProps & { side
     >
       <Column gap="none">
         <Text variant="label" numberOfLines={1}>
-          From {name}
+          {name}
         </Text>
         {submission?.games.map((game, index) => (
           <Text
@@ -74,7 +74,7 @@ function SideClaim({ match, side, onSelect }: SubmissionComparisonProps & { side
           </Text>
         ))}
         <Text variant="caption">
-          {submission ? describeOutcome(match, submission) : 'No score given'}
+          {submission ? describeClaim(submission, side) : 'No score given'}
         </Text>
       </Column>
       {submission && onSelect && (
@@ -100,10 +100,9 @@ function DisputeNote({ match, side }: { match: Match; side: Side }) {
   return <IconRow icon="message-text-outline" text={text} />;
 }
 
-function describeOutcome({ lineups }: Match, result: MatchResult): string {
-  const winner = getResultWinner(result);
-  if (winner === null) return 'Both forfeited';
-  return `${lineups[winner].name} won${result.concession ? ` by ${result.concession.kind}` : ''}`;
+function describeClaim(result: MatchResult, side: Side): string {
+  const outcome = getResultWinner(result) === side ? 'won' : 'lost';
+  return `Says they ${outcome}${result.concession ? ` by ${result.concession.kind}` : ''}`;
 }
 
 const styles = StyleSheet.create({

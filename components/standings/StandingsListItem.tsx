@@ -14,7 +14,7 @@ import { RANK_BADGE_SIZE, RankBadge } from './RankBadge';
 
 /** Larger text would leave the names no room beside three columns of figures. */
 const MAX_FONT_SCALE = 1.3;
-const COLUMN_WIDTHS = { record: 50, games: 48, pointDiff: 44 };
+const COLUMN_WIDTHS = { record: 44, games: 54, pointDiff: 44 };
 
 /** One slice of a standings table. Consecutive items join up into a card. */
 export function StandingsListItem({ item }: { item: StandingsItem }) {

@@ -2,7 +2,7 @@ import { useState, type ComponentProps } from 'react';
 
 import { PagedMatchList } from '@/components/match/PagedMatchList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SegmentedField } from '@/components/ui/form/SegmentedField';
+import { ViewSwitch } from '@/components/competition/ViewSwitch';
 import { useCompetitionScope } from '@/context/CompetitionScopeContext';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
 import type { MatchListQuery } from '@/slices/matchPagesApi';
@@ -44,9 +44,8 @@ export function MatchesScreen() {
       query={{ eventId: event.id, competitionId: competition.id, filter }}
       emptyState={<EmptyState {...EMPTY_STATES[filter]} />}
       header={
-        <SegmentedField<MatchFilter>
+        <ViewSwitch
           label="Matches to show"
-          isLabelHidden
           options={FILTER_OPTIONS}
           value={filter}
           onChange={setFilter}

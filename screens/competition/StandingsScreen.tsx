@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LiveMatchCard } from '@/components/match/LiveMatchCard';
 import { StandingsListItem } from '@/components/standings/StandingsListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SegmentedField } from '@/components/ui/form/SegmentedField';
+import { ViewSwitch } from '@/components/competition/ViewSwitch';
 import { IconRow } from '@/components/ui/IconRow';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { ScreenList } from '@/components/ui/screen/ScreenList';
@@ -53,9 +53,8 @@ function StandingsList({ standings }: { standings: Standings }) {
 
   const rankingSwitch = (
     <View style={styles.rankingSwitch}>
-      <SegmentedField<Standings['rankedBy']>
+      <ViewSwitch
         label="Ranking"
-        isLabelHidden
         options={RANKING_OPTIONS}
         value={ranking}
         onChange={setChosenRanking}

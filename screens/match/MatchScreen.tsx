@@ -5,7 +5,7 @@ import { MatchDetails } from '@/components/match/MatchDetails';
 import { MatchLineups } from '@/components/match/MatchLineups';
 import { MatchScore } from '@/components/match/MatchScore';
 import { MatchActionButtons, MatchActionList } from '@/components/results/MatchActionControls';
-import { MatchActionSheets } from '@/components/results/MatchActionSheets';
+import { MatchActionSheet, type FormAction } from '@/components/results/MatchActionSheet';
 import { ResultLog } from '@/components/results/ResultLog';
 import { ResultStatus } from '@/components/results/ResultStatus';
 import { OutboxNotice } from '@/components/scoring/OutboxNotice';
@@ -48,7 +48,7 @@ function MatchContent({ match }: { match: Match }) {
   const competition = useCompetition(isEventOrganizer ? match.competitionId : null).data ?? null;
   const { queuedResult, hasQueuedCommand, queueConfirmation } = usePlayerResults(match);
   const { saveFinal, confirmAndVoid, isSaving } = useOrganizerResults(match);
-  const [openAction, setOpenAction] = useState<MatchAction | null>(null);
+  const [sheet, setSheet] = useState<{ action: FormAction; isOpen: boolean } | null>(null);
 
   const actions = getMatchActions(match, {
     userId,
@@ -56,12 +56,18 @@ function MatchContent({ match }: { match: Match }) {
     hasQueuedResult: queuedResult !== null,
   });
 
+  function openScoreboard() {
+    // This screen stays mounted under the scoreboard, where a form would re-render on each point.
+    setSheet(null);
+    router.push(getScoreboardPath(match.id));
+  }
+
   function startAction(action: MatchAction) {
-    if (action === 'keep_score') router.push(getScoreboardPath(match.id));
+    if (action === 'keep_score') openScoreboard();
     else if (action === 'confirm') queueConfirmation();
     else if (action === 'accept') void saveFinal(getShownResult(match));
     else if (action === 'void') void confirmAndVoid();
-    else setOpenAction(action);
+    else setSheet({ action, isOpen: true });
   }
 
   const footer = actions.primary.length > 0 && (
@@ -81,12 +87,14 @@ function MatchContent({ match }: { match: Match }) {
       <MatchLineups match={match} />
       <MatchActionList actions={actions.secondary} onSelect={startAction} />
       <ResultLog match={match} />
-      <MatchActionSheets
-        key={match.attempt}
-        match={match}
-        openAction={openAction}
-        onClose={() => setOpenAction(null)}
-      />
+      {sheet && (
+        <MatchActionSheet
+          key={sheet.action}
+          {...sheet}
+          match={match}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
     </ScreenBody>
   );
 }
