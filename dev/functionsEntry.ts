@@ -10,7 +10,8 @@ import { runSweeps } from '@/functions/runSweeps';
 import { createStandInAdapters } from './serverStandIns';
 import { getRunningStack } from './stack/stackEnvironment';
 
-// The emulator sets K_SERVICE, which makes Google's auth library probe the cloud metadata server.
+// Both keep Google's auth library from probing the cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
 delete process.env.K_SERVICE;
 
 const app = initializeApp();

@@ -16,7 +16,7 @@ import { createStandInAdapters } from './serverStandIns';
 import { printRelevantOutput } from './stack/emulatorOutput';
 import { startEmulators, type StopFunction } from './stack/emulators';
 import { findStartupProblems } from './stack/prerequisites';
-import { setStackEnvironment } from './stack/stackEnvironment';
+import { getStackDefines, setStackEnvironment } from './stack/stackEnvironment';
 import { startStandInServers } from './stack/standInServers';
 import {
   DEV_STACK,
@@ -69,7 +69,11 @@ function getLanAddress(): string {
 async function startBackend(stack: StackAddress): Promise<void> {
   console.log('Starting the Firebase emulators…');
   await mkdir(EMULATOR_DATA_DIRECTORY, { recursive: true });
-  const bundler = await createFunctionsBundler('dev/functionsEntry.ts', FUNCTIONS_DIRECTORY);
+  const bundler = await createFunctionsBundler(
+    'dev/functionsEntry.ts',
+    FUNCTIONS_DIRECTORY,
+    getStackDefines(stack),
+  );
   await bundler.rebuild();
   await bundler.watch();
 

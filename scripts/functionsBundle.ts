@@ -12,6 +12,7 @@ const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'];
 export async function createFunctionsBundler(
   entryPoint: string,
   outputDirectory: string,
+  define: Record<string, string> = {},
 ): Promise<BuildContext> {
   const manifest = {
     name: 'dinkwell-functions',
@@ -29,11 +30,14 @@ export async function createFunctionsBundler(
     target: 'node20',
     sourcemap: true,
     external: EXTERNAL_PACKAGES,
+    define,
   });
 }
 
-export async function bundleFunctions(entryPoint: string, outputDirectory: string): Promise<void> {
-  const bundler = await createFunctionsBundler(entryPoint, outputDirectory);
+export async function bundleFunctions(
+  ...bundlerArguments: Parameters<typeof createFunctionsBundler>
+): Promise<void> {
+  const bundler = await createFunctionsBundler(...bundlerArguments);
   try {
     await bundler.rebuild();
   } finally {

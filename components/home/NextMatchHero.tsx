@@ -27,6 +27,7 @@ export function NextMatchHero({ match }: { match: Match }) {
   const userId = useUserId();
   const now = useNow();
   const [isEnteringResult, setIsEnteringResult] = useState(false);
+  const unbrokenCourt = formatCourt(match)?.replace(' ', '\u00a0');
 
   return (
     <>
@@ -35,7 +36,7 @@ export function NextMatchHero({ match }: { match: Match }) {
           <Column gap="xs">
             <Pill label={describeTiming(match, userId, now)} />
             <Text variant="score">
-              {joinDetails(formatVenueTime(match.scheduledAt, match.timeZone), formatCourt(match))}
+              {joinDetails(formatVenueTime(match.scheduledAt, match.timeZone), unbrokenCourt)}
             </Text>
             <Column gap="none">
               <Text variant="value">{formatOpponent(match, userId)}</Text>
@@ -57,6 +58,7 @@ export function NextMatchHero({ match }: { match: Match }) {
             <Button
               label="Enter result"
               variant="onHero"
+              isFlexible
               onPress={() => setIsEnteringResult(true)}
             />
           </Row>

@@ -20,3 +20,8 @@ export function getRunningStack(): StackAddress {
   if (!stackJson) throw new Error('DINKWELL_STACK is unset: start this through an npm script');
   return JSON.parse(stackJson) as StackAddress;
 }
+
+/** Constants for the dev functions bundle. Function discovery does not inherit the environment. */
+export function getStackDefines(stack: StackAddress): Record<string, string> {
+  return { 'process.env.DINKWELL_STACK': JSON.stringify(JSON.stringify(stack)) };
+}

@@ -4,7 +4,7 @@ import getPort, { portNumbers } from 'get-port';
 import random from 'lodash/random';
 
 import { startEmulators } from '@/dev/stack/emulators';
-import { setStackEnvironment } from '@/dev/stack/stackEnvironment';
+import { getStackDefines, setStackEnvironment } from '@/dev/stack/stackEnvironment';
 import { startStandInServers } from '@/dev/stack/standInServers';
 import { DEV_STACK, LOOPBACK_HOST } from '@/dev/stackAddress';
 import { bundleFunctions } from '@/scripts/functionsBundle';
@@ -36,7 +36,7 @@ export async function startDatabaseStack() {
 export async function startFullStack() {
   const stack = await allocateStack();
   const functionsDirectory = path.join(CACHE_DIRECTORY, 'test-functions');
-  await bundleFunctions('dev/functionsEntry.ts', functionsDirectory);
+  await bundleFunctions('dev/functionsEntry.ts', functionsDirectory, getStackDefines(stack));
   const stopFunctions = await Promise.all([
     startEmulators(stack, { functionsDirectory }),
     startStandInServers(stack, null),
