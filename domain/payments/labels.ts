@@ -4,7 +4,6 @@ export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
   left: 'Player withdrew',
   removed: 'Removed by the organizer',
   released: 'Spot released',
-  waitlisted: 'Moved to the waitlist',
   cancelled: 'Event cancelled',
   late: 'Paid after the spot was gone',
   overpaid: 'Paid more than the fee',

@@ -27,16 +27,7 @@ export type Transfer = z.infer<typeof transferSchema>;
 const refundSchema = transferSchema.extend({
   /** `unfunded`: the money was paid out, and must first come back from the organizer. */
   status: z.enum(['unfunded', 'pending', 'succeeded']),
-  reason: z.enum([
-    'left',
-    'removed',
-    'released',
-    'waitlisted',
-    'cancelled',
-    'late',
-    'overpaid',
-    'organizer',
-  ]),
+  reason: z.enum(['left', 'removed', 'released', 'cancelled', 'late', 'overpaid', 'organizer']),
 });
 export type Refund = z.infer<typeof refundSchema>;
 export type RefundReason = Refund['reason'];

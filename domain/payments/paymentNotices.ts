@@ -85,8 +85,7 @@ function listTeamNotices(event: NoticeEvent, before: Balance, after: Balance): P
     const path = getEventPath(event.id);
     return before.isOwing ? [{ userIds: after.memberIds, title: 'You’re in', body, path }] : [];
   }
-  // The roster announces a spot that is taken anew.
-  if (after.holdExpiresAt !== before.holdExpiresAt && before.closedAt === null) {
+  if (after.holdExpiresAt !== before.holdExpiresAt) {
     const title = before.holdExpiresAt === null ? 'Entry fee due' : 'New payment deadline';
     return listOwingNotices(event, after, title);
   }

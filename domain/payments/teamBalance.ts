@@ -43,8 +43,7 @@ export function applyTeamChange(
   now: number,
 ): Balance {
   const reason = getDepartureRefundReason(balance, cause, now);
-  if (team.status === 'withdrawn') return closeBalance(balance, reason, now);
-  if (!holdsSpot(team)) return closeBalance(balance, 'waitlisted', now);
+  if (!holdsSpot(team)) return closeBalance(balance, reason, now);
 
   const { competitionId, memberIds, feeCents, refundUntil, holdExpiresAt } = team;
   const refundedBalance = difference(balance.memberIds, memberIds).reduce(
@@ -59,7 +58,6 @@ export function applyTeamChange(
     feeCents,
     refundUntil,
     holdExpiresAt,
-    closedAt: null,
     nextReminderAt: hasNewHold ? getFirstReminderAt(holdExpiresAt, now) : balance.nextReminderAt,
   };
 }

@@ -1,0 +1,125 @@
+import { TEST_CARDS } from '@/dev/payments/testCards';
+import { DAY_MS } from '@/domain/core/durations';
+import { getAdminPath, RECEIPTS_PATH } from '@/domain/core/routes';
+import { paymentCommands } from '@/domain/payments/commands';
+import { rosterCommands } from '@/domain/roster/commands';
+import { createLeague, createTournament } from '@/test/fixtures/events';
+import { createPaidEntry } from '@/test/fixtures/paidEntry';
+import {
+  createPaidOrganizer,
+  payInFull,
+  payShare,
+  settleWithCredit,
+  updatePayoutAccount,
+} from '@/test/fixtures/payments';
+import { enterDoubles, enterTeam } from '@/test/fixtures/roster';
+import { captureScreen } from '@/test/support/e2e/captureScreen';
+import { test } from '@/test/support/e2e/fixtures';
+import {
+  getHostedPage,
+  getPlayerPaymentPath,
+  payOnHostedPage,
+} from '@/test/support/e2e/hostedCheckout';
+
+const LONG_NAME = 'The Unreasonably Competitive Kitchen Line Appreciation Club';
+
+async function captureWithText(page, text: string, name: string) {
+  await page.getByText(text).last().waitFor();
+  await captureScreen(page, `payments/${name}`);
+}
+
+test('payments: paying a split fee', async ({ server, openDevice }) => {
+  const { dana, sam, team, competition } = await createPaidEntry(server);
+  const page = await openDevice(dana, getPlayerPaymentPath(competition, dana));
+  await captureWithText(page, 'Split 50/50', 'pay');
+
+  await page.getByRole('button', { name: 'Pay $20.00' }).click();
+  await getHostedPage(page).getByRole('button', { name: 'Declines' }).click();
+  await captureScreen(page, 'payments/hosted-checkout');
+  await getHostedPage(page).getByRole('button', { name: 'Pay' }).click();
+  await captureWithText(page, 'Your card was declined', 'pay-declined');
+
+  await payOnHostedPage(page, '$20.00');
+  await captureWithText(page, 'Partial', 'pay-partial');
+  await payShare(server, team, sam.id);
+  await captureWithText(page, 'You’re in', 'pay-done');
+});
+
+test('payments: a rotating team with a hanging card', async ({ server, openDevice }) => {
+  const { competition } = await createPaidEntry(server, { name: LONG_NAME, feeCents: 100_000 });
+  const players = [
+    await server.createUser(),
+    await server.createUser({ displayName: LONG_NAME }),
+    await server.createUser(),
+  ];
+  await enterTeam(server, competition.id, players, { name: LONG_NAME });
+  const page = await openDevice(players[0], getPlayerPaymentPath(competition, players[0]));
+  await payOnHostedPage(page, '$333.34', TEST_CARDS.hangs);
+  await captureWithText(page, 'no need to pay again', 'pay-processing');
+  await page.goto(RECEIPTS_PATH);
+  await captureWithText(page, 'No receipts yet', 'receipts-empty');
+});
+
+test('payments: the Payouts tab', async ({ server, openDevice }) => {
+  const organizer = await createPaidOrganizer(server);
+  const { event, competition } = await createTournament(server, organizer.id, {
+    divisions: [{ teamFormat: 'doubles', feeCents: 4000 }],
+  });
+  const teamNames = ['Dink Twice', 'Lob City', 'Soft Hands', 'Paddle Pals', LONG_NAME];
+  const teams = await enterDoubles(server, competition.id, await server.createUsers(10), teamNames);
+  await payShare(server, teams[0], teams[0].memberIds[0]);
+  await settleWithCredit(server, organizer.id, teams[2], 'cash');
+  for (const index of [1, 3, 4]) await payInFull(server, teams[index]);
+  await server.run(organizer.id, rosterCommands.removeTeam, {
+    competitionId: competition.id,
+    teamId: teams[3].id,
+  });
+
+  const page = await openDevice(organizer, getAdminPath(event.id, 'payouts'));
+  await captureWithText(page, 'Dink Twice', 'payouts');
+  await page.getByText('Paddle Pals').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'payments/payouts-list');
+  await page.getByRole('button', { name: 'Dink Twice' }).click();
+  await captureWithText(page, 'Extend the hold', 'team-fee-sheet');
+  await page.getByRole('dialog').getByRole('button', { name: 'Refund' }).click();
+  await captureWithText(page, 'Amount to refund', 'refund-sheet');
+});
+
+test('payments: a refund that the organizer owes', async ({ server, openDevice }) => {
+  const { organizer, dana, team: upcomingTeam } = await createPaidEntry(server);
+  await payShare(server, upcomingTeam, dana.id);
+  await server.run(dana.id, rosterCommands.leave, { competitionId: upcomingTeam.competitionId });
+  server.setNow(Date.now() - 10 * DAY_MS);
+  const { event, competition } = await createLeague(server, organizer.id, {
+    name: LONG_NAME,
+    feeCents: 2500,
+  });
+  server.setNow(null);
+  const { id: paymentId, teamId } = await payInFull(
+    server,
+    await enterTeam(server, competition.id, [dana]),
+  );
+  await server.runSweeps();
+  await updatePayoutAccount(server, organizer.id, { status: 'needs_attention', hasFunds: false });
+  await server.run(organizer.id, paymentCommands.refundPayment, {
+    teamId,
+    paymentId,
+    amountCents: 1000,
+  });
+  await payInFull(server, await enterTeam(server, competition.id, await server.createUsers(1)));
+  await server.runSweeps();
+
+  await captureWithText(await openDevice(dana, RECEIPTS_PATH), 'owed by the organizer', 'receipts');
+  const page = await openDevice(organizer, getAdminPath(event.id, 'payouts'));
+  await captureWithText(page, 'The last payout failed', 'payouts-attention');
+  await page.getByText('Sent', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'payments/payouts-history');
+});
+
+test('payments: a free event without a payout account', async ({ server, openDevice }) => {
+  const organizer = await server.createUser();
+  await server.auth.updateUser(organizer.id, { emailVerified: false });
+  const { event } = await createLeague(server, organizer.id);
+  const page = await openDevice(organizer, getAdminPath(event.id, 'payouts'));
+  await captureWithText(page, 'Verify your e-mail first', 'payouts-free');
+});
