@@ -1,11 +1,16 @@
 import type { LocalServer } from '@/dev/LocalServer';
 
 import { seedResults } from './results';
+import { seedPaidLeagues } from './payments';
 import { seedOpenLeagues } from './roster';
 import { createSampleTown, type SampleTown } from './sampleTown';
 
 /** A seeder may set the server's clock to the past to create history. */
-const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [seedResults, seedOpenLeagues];
+const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [
+  seedResults,
+  seedOpenLeagues,
+  seedPaidLeagues,
+];
 
 /** Fills an empty project through the real commands, with dates relative to today. */
 export async function seedSampleData(server: LocalServer): Promise<SampleTown> {
