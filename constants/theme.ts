@@ -53,7 +53,8 @@ const lightColors = {
   card: '#FFFFFF',
   field: '#F1F5F9',
   line: '#E2E8F0',
-  /** The border of a control, at 3:1 against the page. */
+  buttonBorder: '#CBD5E1',
+  /** The border of an input, at 3:1 against the page. */
   outline: '#8492A6',
   text: '#0F172A',
   muted: '#55637A',
@@ -79,6 +80,7 @@ const darkColors: typeof lightColors = {
   card: '#181A20',
   field: '#20232B',
   line: '#262932',
+  buttonBorder: '#3A404E',
   outline: '#5F6A7D',
   text: '#F8FAFC',
   muted: '#94A3B8',

@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 
+import { DISCARD_CHANGES_CONFIRMATION } from '@/constants/confirmations';
+
 import { useConfirm } from './useConfirm';
 
 /**
@@ -17,15 +19,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   }, [hasUnsavedChanges]);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const shouldLeave =
-      isLeavingAllowed.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const shouldLeave = isLeavingAllowed.current || (await confirm(DISCARD_CHANGES_CONFIRMATION));
     if (shouldLeave) navigation.dispatch(data.action);
   });
 

@@ -51,5 +51,5 @@ export function AvatarStack({ names, maxCount = 3 }: AvatarStackProps) {
 
 const styles = StyleSheet.create({
   ring: { borderWidth: 2, borderRadius: radii.full },
-  overlapping: { marginLeft: -9 },
+  overlapping: { marginLeft: -7 },
 });

@@ -95,7 +95,7 @@ function getSurfaceStyle(variant: ButtonVariant, { colors, tones }: AppTheme): V
     case 'onHero':
       return { backgroundColor: colors.heroOverlay };
     case 'outline':
-      return { borderWidth: 1.5, borderColor: colors.line };
+      return { borderWidth: 1, borderColor: colors.buttonBorder };
     case 'text':
       return { paddingHorizontal: spacing.sm };
   }
@@ -110,12 +110,12 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: 20,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: CONTROL_HEIGHT / 2,
   },
-  small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
-  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+  small: { minHeight: MIN_TOUCH_SIZE },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 });

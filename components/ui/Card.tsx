@@ -33,6 +33,7 @@ export function Card({
     { backgroundColor: colors.card, borderColor: colors.line, boxShadow: shadows.card },
     isPadded && styles.padded,
     railTone && styles.withRail,
+    railTone && isPadded && styles.compact,
     style,
   ];
   const content = (
@@ -64,5 +65,6 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: radii.card, overflow: 'hidden' },
   padded: { padding: 14, gap: spacing.sm },
   withRail: { borderRadius: radii.row },
+  compact: { paddingVertical: 10 },
   rail: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
 });

@@ -38,7 +38,7 @@ export function IconButton({
         style={[
           styles.button,
           variant === 'filled' && { backgroundColor: fillColor, borderRadius: radii.row },
-          variant === 'outline' && { borderWidth: 1.5, borderColor: colors.line },
+          variant === 'outline' && { borderWidth: 1, borderColor: colors.buttonBorder },
           isDisabled && styles.disabled,
         ]}
       >

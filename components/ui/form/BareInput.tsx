@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ComponentType, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { InSheetContext } from '@/components/ui/overlay/sheetContexts';
+import { SheetContext } from '@/components/ui/overlay/sheetContexts';
 import { spacing } from '@/constants/layout';
 import { inputTextStyle } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -19,7 +19,7 @@ const SheetInput = (
 /** A themed text input without a box. The enclosing box shows the focus state. */
 export function BareInput({ style, ...inputProps }: BareInputProps) {
   const { colors } = useAppTheme();
-  const Input = useContext(InSheetContext) ? SheetInput : TextInput;
+  const Input = useContext(SheetContext) ? SheetInput : TextInput;
   return (
     <Input
       placeholderTextColor={colors.muted}

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconRow } from '@/components/ui/IconRow';
+import { ScrollIntoViewContext } from '@/components/ui/screen/useScrollIntoView';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
@@ -14,9 +15,17 @@ interface FieldFrameProps extends FieldLabels {
 
 /** Puts a label above a control, and its error or hint below. */
 export function FieldFrame({ label, error, hint, isLabelHidden, children }: FieldFrameProps) {
+  const frameRef = useRef<View>(null);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
   useAnnouncement(error);
+
+  // A form's button is docked, so the field that failed may be off screen.
+  useEffect(() => {
+    if (error && frameRef.current) scrollIntoView?.(frameRef.current);
+  }, [error, scrollIntoView]);
+
   return (
-    <View style={styles.frame}>
+    <View ref={frameRef} style={styles.frame}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       {error ? (

@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { useSheetEditTracking } from '@/components/ui/overlay/sheetContexts';
 import { spacing } from '@/constants/layout';
 
 import { BareInput, type BareInputProps } from './BareInput';
@@ -48,6 +49,7 @@ export function TextField({
   const hasError = Boolean(error);
   const boxStyle = useFieldBoxStyle({ hasError, isFocused, isDisabled });
   const isPassword = kind === 'password' || kind === 'newPassword';
+  useSheetEditTracking(inputProps.value);
 
   return (
     <FieldFrame label={label} error={error} hint={hint}>

@@ -1,17 +1,19 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { DISCARD_CHANGES_CONFIRMATION } from '@/constants/confirmations';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useConfirm } from '@/hooks/useConfirm';
 
 import { Layer } from './Layer';
-import { InSheetContext, useIsTopSheet } from './sheetContexts';
+import { SheetContext, useIsTopSheet } from './sheetContexts';
 import { useDismissKey } from './useDismissKey';
 
 export const SHEET_ANIMATION_MS = 220;
@@ -35,21 +37,30 @@ export interface SheetProps {
 
 export function SheetPanel({
   isOpen,
+  onClose,
   isTall = false,
   isContentDraggable = true,
   ...contentProps
 }: SheetProps) {
-  const { onClose } = contentProps;
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
   const sheetRef = useRef<BottomSheet>(null);
   const backdropOpacity = useSharedValue(0);
   const isTopSheet = useIsTopSheet(isOpen);
-  useDismissKey(isTopSheet, onClose);
+  const confirm = useConfirm();
+  const [sheetState] = useState(() => ({ editedInputIds: new Set<string>() }));
+
+  async function dismissSheet() {
+    const hasEdits = sheetState.editedInputIds.size > 0;
+    if (!hasEdits || (await confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
+    // A swipe has already moved the sheet off screen.
+    else sheetRef.current?.snapToIndex(0);
+  }
+
+  useDismissKey(isTopSheet, dismissSheet);
 
   useEffect(() => {
-    Keyboard.dismiss();
     backdropOpacity.set(withTiming(isOpen ? 1 : 0, ANIMATION_CONFIG));
     if (isOpen) sheetRef.current?.snapToIndex(0);
     else sheetRef.current?.close();
@@ -63,7 +74,12 @@ export function SheetPanel({
           { backgroundColor: colors.backdrop, opacity: backdropOpacity },
         ]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={dismissSheet}
+        />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}
@@ -78,14 +94,19 @@ export function SheetPanel({
         snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
         topInset={insets.top + spacing.xl}
         enablePanDownToClose
+        // Over-drag adds padding below the sheet, which a browser can scroll into view.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={isContentDraggable}
         keyboardBehavior={isTall ? 'extend' : 'interactive'}
         keyboardBlurBehavior="restore"
-        onClose={isOpen ? onClose : undefined}
+        onClose={isOpen ? dismissSheet : undefined}
         style={[styles.sheet, { backgroundColor: colors.card, marginHorizontal: sideMargin }]}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <SheetContent {...contentProps} />
+          <SheetContext value={sheetState}>
+            <SheetContent {...contentProps} onClose={dismissSheet} />
+          </SheetContext>
         </BottomSheetScrollView>
       </BottomSheet>
     </Layer>
@@ -104,30 +125,23 @@ function SheetHandle() {
 function SheetContent({ title, subtitle, footer, onClose, children }: Omit<SheetProps, 'isOpen'>) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
-    <InSheetContext value>
-      <Column
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={[styles.content, { paddingBottom }]}
-      >
-        <Row align="flex-start" style={styles.header}>
-          <Column gap="none" isFlexible style={styles.titles}>
-            <Text role="heading" aria-level={2} variant="heading">
-              {title}
-            </Text>
-            {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-          </Column>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </Row>
-        {children}
-        {footer ? (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
-        ) : null}
-      </Column>
-    </InSheetContext>
+    <Column role="dialog" aria-modal aria-label={title} style={[styles.content, { paddingBottom }]}>
+      <Row align="flex-start" style={styles.header}>
+        <Column gap="none" isFlexible style={styles.titles}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        </Column>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </Row>
+      {children}
+      {footer ? (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      ) : null}
+    </Column>
   );
 }
 

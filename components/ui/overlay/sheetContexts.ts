@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useId } from 'react';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
 
 interface SheetStack {
   topSheetId: string | undefined;
@@ -8,8 +8,24 @@ interface SheetStack {
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
 
-/** True inside a sheet, where a text input must report its focus to the sheet. */
-export const InSheetContext = createContext(false);
+/** Null outside a sheet. `editedInputIds` holds the inputs whose text would be lost on dismissal. */
+export const SheetContext = createContext<{ editedInputIds: Set<string> } | null>(null);
+
+/** Makes the enclosing sheet, if any, ask before a dismissal while `text` has been edited. */
+export function useSheetEditTracking(text: string): void {
+  const sheet = useContext(SheetContext);
+  const inputId = useId();
+  const [initialText] = useState(text);
+  const isEdited = text !== '' && text !== initialText;
+
+  useEffect(() => {
+    if (!sheet || !isEdited) return;
+    sheet.editedInputIds.add(inputId);
+    return () => {
+      sheet.editedInputIds.delete(inputId);
+    };
+  }, [sheet, isEdited, inputId]);
+}
 
 /** Keeps the calling sheet on the stack while `isOpen`, and returns whether it is on top. */
 export function useIsTopSheet(isOpen: boolean): boolean {

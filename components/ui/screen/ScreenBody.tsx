@@ -6,6 +6,7 @@ import { spacing } from '@/constants/layout';
 
 import { ActionBar } from './ActionBar';
 import { PaddedContentContext, useScrollContentPadding } from './screenLayout';
+import { ScrollIntoViewContext, useScrollIntoView } from './useScrollIntoView';
 
 interface ScreenBodyProps {
   children: ReactNode;
@@ -16,16 +17,19 @@ interface ScreenBodyProps {
 export function ScreenBody({ children, footer }: ScreenBodyProps) {
   const scrollRef = useRef<ScrollView>(null);
   const padding = useScrollContentPadding(Boolean(footer));
+  const { scrollIntoView, handleScroll } = useScrollIntoView(scrollRef);
   useScrollToTop(scrollRef);
 
   return (
     <PaddedContentContext value>
       <ScrollView
         ref={scrollRef}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, padding]}
       >
-        {children}
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </ScrollView>
       <ActionBar>{footer}</ActionBar>
     </PaddedContentContext>
