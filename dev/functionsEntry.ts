@@ -2,7 +2,6 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/v2/https';
-import once from 'lodash/once';
 
 import { createFunctions } from '@/functions/createFunctions';
 import { runSweeps } from '@/functions/runSweeps';
@@ -16,19 +15,11 @@ delete process.env.K_SERVICE;
 
 const app = initializeApp();
 
-// Deferred, because the emulator discovers functions in a process without DINKWELL_STACK.
-const getAdapters = once(() => createStandInAdapters(getRunningStack()));
-
 const server = {
   firestore: getFirestore(app),
   auth: getAuth(app),
   getNow: Date.now,
-  get paymentProvider() {
-    return getAdapters().paymentProvider;
-  },
-  get pushSender() {
-    return getAdapters().pushSender;
-  },
+  ...createStandInAdapters(getRunningStack()),
 };
 
 module.exports = {
