@@ -4,7 +4,8 @@ import { useAdminScope } from '@/context/AdminScopeContext';
 import type { EventOverview } from '@/domain/events/eventOverview';
 import type { LiveQueryResult } from '@/slices/defineLiveQuery';
 import { useDisputedMatches, useSubmittedMatches } from '@/slices/matchesApi';
-import { useHasMatches, useMatchCounts, useRosters } from '@/slices/organizerApi';
+import { useHasMatches, useMatchCounts } from '@/slices/organizerApi';
+import { useRosters } from '@/slices/rosterApi';
 
 import { combineQueries } from './combineQueries';
 

@@ -1,12 +1,10 @@
-import { limit, where, type Firestore } from 'firebase/firestore';
+import { limit, where } from 'firebase/firestore';
 
 import { userCollection } from '@/domain/account/user';
-import type { Collection } from '@/domain/core/collections';
 import { leagueCollection, tournamentCollection, type SportEvent } from '@/domain/events/event';
 import { matchCollection } from '@/domain/matches/match';
-import { rosterCollection } from '@/domain/roster/roster';
 import { standingsCollection } from '@/domain/standings/standings';
-import { concatSources, mapSource, observeDocument, observeQuery } from '@/lib/firebase/liveSource';
+import { concatSources, mapSource, observeDocuments, observeQuery } from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery } from './defineLiveQuery';
 
@@ -33,10 +31,6 @@ export const useUsers = defineLiveQuery('getUsers', ({ firestore }, userIds: str
   observeDocuments(firestore, userCollection, userIds),
 );
 
-export const useRosters = defineLiveQuery('getRosters', ({ firestore }, competitionIds: string[]) =>
-  observeDocuments(firestore, rosterCollection, competitionIds),
-);
-
 /** The played and total match counts of each competition that has standings. */
 export const useMatchCounts = defineLiveQuery(
   'getMatchCounts',
@@ -60,11 +54,3 @@ export const useHasMatches = defineLiveQuery(
     return mapSource(matches, ({ length }) => length > 0);
   },
 );
-
-/** Emits the documents that exist, in the order of `ids`. */
-function observeDocuments<Data>(firestore: Firestore, collection: Collection<Data>, ids: string[]) {
-  const sources = ids.map((id) =>
-    mapSource(observeDocument(firestore, collection.getKey(id)), (data) => (data ? [data] : [])),
-  );
-  return concatSources<Data>(...sources);
-}

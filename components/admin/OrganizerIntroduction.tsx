@@ -15,7 +15,7 @@ export function OrganizerIntroduction({ onCreate }: { onCreate(): void }) {
             <Text role="heading" aria-level={2} variant="title">
               Run your own league or tournament
             </Text>
-            <Text>Set it up in about a minute, then share one code.</Text>
+            <Text>Three short steps, then share one code.</Text>
           </Column>
           <Button label="Create event" icon="plus" variant="ball" onPress={onCreate} />
         </Column>

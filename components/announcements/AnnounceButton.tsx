@@ -11,7 +11,6 @@ import { useCommand } from '@/hooks/useCommand';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 import { showSuccessToast } from '@/lib/toast';
 
-/** Opens the announcement composer. An unsent draft survives closing the sheet. */
 export function AnnounceButton({ event }: { event: SportEvent }) {
   const [isOpen, setIsOpen] = useState(false);
   const { run, isRunning } = useCommand(eventCommands.postAnnouncement);
@@ -20,10 +19,14 @@ export function AnnounceButton({ event }: { event: SportEvent }) {
     defaultValues: { eventId: event.id, message: '' },
   });
 
+  function openSheet() {
+    form.reset();
+    setIsOpen(true);
+  }
+
   const sendAnnouncement = form.handleSubmit(async (input) => {
     if (!(await run(input, routeFailureToForm(form))).ok) return;
     setIsOpen(false);
-    form.reset();
     showSuccessToast('Announcement sent');
   });
 
@@ -33,7 +36,7 @@ export function AnnounceButton({ event }: { event: SportEvent }) {
         label="Send an announcement"
         icon="bullhorn-outline"
         variant="outline"
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <Sheet
         isOpen={isOpen}

@@ -29,7 +29,7 @@ export function AccessFields() {
         control={control}
         name="requiresApproval"
         label="Approve each sign-up"
-        hint="Ratings outside the range always wait for you."
+        hint="Players outside the rating range always need your approval."
       />
     </>
   );

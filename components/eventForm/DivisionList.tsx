@@ -13,7 +13,6 @@ import { divisionSettingsSchema, type DivisionSettings } from '@/domain/events/t
 import { formatFee } from '@/domain/format/money';
 import { formatCount, joinDetails } from '@/domain/format/text';
 import type { CommandFailure } from '@/hooks/useCommand';
-import { useConfirm } from '@/hooks/useConfirm';
 import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 
@@ -42,29 +41,14 @@ export function DivisionList<Item extends ListedDivision>({
   saveDivision,
   onRemove,
 }: DivisionListProps<Item>) {
-  const confirm = useConfirm();
   const [editor, setEditor] = useState<{ original: Item | null } | null>(null);
   const form = useSettingsForm(divisionSettingsSchema, DEFAULT_DIVISION_SETTINGS);
-  const { isDirty } = form.formState;
 
   function openEditor(original: Item | null) {
     // Divisions usually differ only in format and skill, so a new one starts from the last.
     const template = divisions.at(-1) ?? DEFAULT_DIVISION_SETTINGS;
     form.reset(original ?? { ...template, name: suggestDivisionName(template) });
     setEditor({ original });
-  }
-
-  async function closeEditor() {
-    const shouldClose =
-      !isDirty ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'This division has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (shouldClose) setEditor(null);
   }
 
   const submitForm = form.handleSubmit(async (settings) => {
@@ -109,7 +93,7 @@ export function DivisionList<Item extends ListedDivision>({
       )}
       <Sheet
         isOpen={editor !== null}
-        onClose={closeEditor}
+        onClose={() => setEditor(null)}
         title={editor?.original ? 'Edit division' : 'New division'}
         isTall
         footer={<FormFooter control={form.control} label="Save division" onPress={submitForm} />}

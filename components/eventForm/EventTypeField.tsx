@@ -5,13 +5,13 @@ const OPTIONS: CardOption<SportEvent['type']>[] = [
   {
     value: 'league',
     label: 'League',
-    description: 'Regular play over a season, with standings',
+    description: 'A season of regular matches',
     icon: 'calendar-sync-outline',
   },
   {
     value: 'tournament',
     label: 'Tournament',
-    description: 'One day of pools and brackets, by division',
+    description: 'One day of pools and brackets',
     icon: 'trophy-outline',
   },
 ];

@@ -29,7 +29,7 @@ export function FeeFields({ ownerId }: { ownerId: string }) {
         label="Charge an entry fee"
         hint={
           needsPayoutAccount
-            ? 'Needs a payout account. Free events don’t.'
+            ? 'Unavailable without a payout account.'
             : 'Players pay by card in the app.'
         }
         value={hasFee}

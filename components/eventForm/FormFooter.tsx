@@ -7,14 +7,14 @@ import { formatCount } from '@/domain/format/text';
 interface FormFooterProps<Values extends FieldValues> {
   control: Control<Values>;
   label: string;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
 /** The form's main button, under a count of the invalid fields, which may be scrolled away. */
 export function FormFooter<Values extends FieldValues>({
   control,
-  label,
-  onPress,
+  ...buttonProps
 }: FormFooterProps<Values>) {
   const { errors, isSubmitting } = useFormState({ control });
   const errorCount = Object.keys(errors).length;
@@ -27,7 +27,7 @@ export function FormFooter<Values extends FieldValues>({
           text={`Fix ${formatCount(errorCount, 'marked field')} to continue.`}
         />
       )}
-      <Button label={label} isLoading={isSubmitting} onPress={onPress} />
+      <Button {...buttonProps} isLoading={isSubmitting} />
     </>
   );
 }

@@ -33,6 +33,7 @@ export function VenueFields() {
         label="Location"
         placeName={placeName.field.value || null}
         onSelect={selectPlace}
+        helperText="A ZIP code gives players a more exact distance."
         errorMessage={placeName.fieldState.error?.message}
       />
       <FormTextField

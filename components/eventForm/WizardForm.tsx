@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
 
@@ -9,6 +9,8 @@ import { joinDetails } from '@/domain/format/text';
 
 import { FormFooter } from './FormFooter';
 import { usePagedForm, type PagedFormProps } from './usePagedForm';
+
+const DOUBLE_TAP_MS = 500;
 
 interface WizardFormProps<Values extends FieldValues, Output> extends PagedFormProps<
   Values,
@@ -29,6 +31,7 @@ export function WizardForm<Values extends FieldValues, Output>({
 }: WizardFormProps<Values, Output>) {
   const { form, pages } = pagedFormProps;
   const { page, pageIndex, setPageIndex, submitForm } = usePagedForm(pagedFormProps);
+  const [isSubmitDelayed, setIsSubmitDelayed] = useState(false);
   const isLastPage = pageIndex === pages.length - 1;
   const stepLabel = `Step ${pageIndex + 1} of ${pages.length}`;
 
@@ -41,9 +44,19 @@ export function WizardForm<Values extends FieldValues, Output>({
     return () => subscription.remove();
   }, [pageIndex, setPageIndex]);
 
+  useEffect(() => {
+    if (!isSubmitDelayed) return;
+    const timer = setTimeout(() => setIsSubmitDelayed(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isSubmitDelayed]);
+
   async function showNextPage() {
     const isValid = await form.trigger(page?.fieldNames, { shouldFocus: true });
-    if (isValid) setPageIndex(pageIndex + 1);
+    if (!isValid) return;
+    const nextIndex = pageIndex + 1;
+    setPageIndex(nextIndex);
+    // The submit button replaces Next, so a double tap on Next would otherwise submit the form.
+    setIsSubmitDelayed(nextIndex === pages.length - 1);
   }
 
   return (
@@ -58,6 +71,7 @@ export function WizardForm<Values extends FieldValues, Output>({
           <FormFooter
             control={form.control}
             label={isLastPage ? submitLabel : 'Next'}
+            isDisabled={isSubmitDelayed}
             onPress={isLastPage ? submitForm : showNextPage}
           />
         }

@@ -21,7 +21,11 @@ export function CancelEventCard({ event }: { event: SportEvent }) {
     resolver: zodResolver(eventCommands.cancelEvent.input),
     defaultValues: { eventId: event.id, message: '' },
   });
-  const closeSheet = () => setIsOpen(false);
+
+  function closeSheet() {
+    setIsOpen(false);
+    form.reset();
+  }
 
   const cancelEvent = form.handleSubmit(async (input) => {
     if (!(await run(input)).ok) return;
@@ -58,7 +62,7 @@ export function CancelEventCard({ event }: { event: SportEvent }) {
         <Notice
           tone="warning"
           title="This can’t be undone"
-          message="Everyone who signed up is told, unplayed matches are called off, and every fee paid in the app is refunded."
+          message="Everyone who signed up is told, unplayed matches are called off, and every fee paid in the app is refunded, even if it was already paid out to you."
         />
         <FormTextField
           control={form.control}

@@ -12,7 +12,9 @@ import { SkeletonList } from '@/components/ui/Skeleton';
 import { getAdminPath } from '@/domain/core/routes';
 import type { SportEvent } from '@/domain/events/event';
 import { groupOrganizedEvents } from '@/domain/events/groupOrganizedEvents';
+import { formatCount } from '@/domain/format/text';
 import { useUserId } from '@/hooks/useSession';
+import { useDisputedMatches } from '@/slices/matchesApi';
 import { useOrganizedEvents } from '@/slices/organizerApi';
 
 export function OrganizeScreen() {
@@ -49,7 +51,6 @@ export function OrganizeScreen() {
 }
 
 function OrganizedEventList({ events }: { events: SportEvent[] }) {
-  const userId = useUserId();
   const items = groupOrganizedEvents(events).flatMap((group) => [group.title, ...group.events]);
   return (
     <ScreenList
@@ -60,13 +61,22 @@ function OrganizedEventList({ events }: { events: SportEvent[] }) {
         typeof item === 'string' ? (
           <SectionHeader title={item} />
         ) : (
-          <EventCard
-            event={item}
-            statusLabel={item.organizerId === userId ? undefined : 'Co-organizer'}
-            onPress={() => router.push(getAdminPath(item.id, 'overview'))}
-          />
+          <OrganizedEventCard event={item} />
         )
       }
+    />
+  );
+}
+
+function OrganizedEventCard({ event }: { event: SportEvent }) {
+  const roleLabel = useUserId() === event.organizerId ? undefined : 'Co-organizer';
+  const disputeCount = useDisputedMatches(event.id).data?.length ?? 0;
+  return (
+    <EventCard
+      event={event}
+      statusLabel={disputeCount > 0 ? formatCount(disputeCount, 'dispute') : roleLabel}
+      statusTone={disputeCount > 0 ? 'danger' : 'info'}
+      onPress={() => router.push(getAdminPath(event.id, 'overview'))}
     />
   );
 }

@@ -1,0 +1,127 @@
+import type { Page } from '@playwright/test';
+
+import { getAdminPath } from '@/domain/core/routes';
+import { eventCommands } from '@/domain/events/commands';
+import { resultCommands } from '@/domain/results/commands';
+import { createLeague, createTournament } from '@/test/fixtures/events';
+import { publishMatch, submitScore } from '@/test/fixtures/matches';
+import { createPaidOrganizer } from '@/test/fixtures/payments';
+import { enterDoubles, enterSingles } from '@/test/fixtures/roster';
+import { captureScreen } from '@/test/support/e2e/captureScreen';
+import { fillVenue } from '@/test/support/e2e/eventWizard';
+import { expect, test } from '@/test/support/e2e/fixtures';
+import { pressButton } from '@/test/support/e2e/pressButton';
+
+const LONG_NAME = 'The Greater Hill Country Invitational Pickleball Tournament';
+
+/** Captures the screen with `text` scrolled to the top. */
+async function captureAt(page: Page, text: string, name: string) {
+  const element = page.getByText(text).filter({ visible: true }).last();
+  await element.evaluate((node) => node.scrollIntoView());
+  await captureScreen(page, `organizing/${name}`);
+}
+
+async function captureWith(page: Page, text: string, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  await captureScreen(page, `organizing/${name}`);
+}
+
+test('the Create Event wizard', async ({ server, openDevice }) => {
+  const page = await openDevice(await server.createUser(), '/organize');
+  await captureWith(page, 'Run your own league', 'organize-empty');
+
+  await pressButton(page, 'Create event');
+  await captureWith(page, 'What are you running?', 'wizard-basics');
+  await page.getByLabel('Event name').fill('Tuesday Night Doubles');
+  await pressButton(page, 'Next');
+  await captureWith(page, 'How you play', 'wizard-setup');
+  await pressButton(page, 'Next');
+  await captureAt(page, 'Where you play', 'wizard-errors');
+  await fillVenue(page, 'Riverside Park', 'Austin, TX');
+  await captureAt(page, 'Who can join', 'wizard-entry');
+  await pressButton(page, 'Next');
+  await captureWith(page, 'Season name', 'wizard-season');
+  await page.getByLabel('Skip a date').selectOption({ index: 3 });
+  await captureAt(page, 'When you play', 'wizard-scoring');
+  await pressButton(page, 'Create league');
+  await captureWith(page, 'Invite code', 'wizard-created');
+  await pressButton(page, 'Manage league');
+  await captureWith(page, 'No schedule yet', 'overview-new');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Create event');
+  await page.getByRole('radio', { name: /^Tournament/ }).click();
+  await page.getByLabel('Event name').fill('Spring Open');
+  await pressButton(page, 'Next');
+  await captureWith(page, 'Austin, TX', 'wizard-tournament-setup');
+  await pressButton(page, 'Next');
+  await captureWith(page, 'Match day', 'wizard-divisions');
+  await pressButton(page, 'Add division');
+  await captureWith(page, 'Division name', 'wizard-division');
+  await captureAt(page, 'Pool play', 'wizard-division-pools');
+});
+
+test('a league’s admin screens', async ({ server, openDevice }) => {
+  const [organizer, ...players] = await server.createUsers(12);
+  const league = await createLeague(server, organizer.id, { teamFormat: 'doubles' });
+  const teams = await enterDoubles(server, league.competition.id, players.slice(0, 8));
+  await enterSingles(server, league.competition.id, players.slice(8));
+  await submitScore(server, await publishMatch(server, league, teams[0], teams[1]));
+  const match = await submitScore(server, await publishMatch(server, league, teams[2], teams[3]));
+  await server.run(teams[3].memberIds[0], resultCommands.disputeResult, { matchId: match.id });
+  await createTournament(server, organizer.id, { name: LONG_NAME, visibility: 'invite' });
+
+  const page = await openDevice(organizer, '/organize');
+  await captureWith(page, LONG_NAME, 'organize');
+  await pressButton(page, /Tuesday Night League/);
+  await captureWith(page, '1 disputed score', 'overview');
+  await captureAt(page, 'Invite players', 'overview-invite');
+
+  await pressButton(page, 'News');
+  await captureWith(page, 'No news yet', 'news-empty');
+  await pressButton(page, 'Send an announcement');
+  const message = 'The lights on court 3 are out, so we play on 1, 2 and 4 tonight.';
+  await page.getByRole('textbox', { name: 'Message' }).fill(message);
+  await captureWith(page, 'Send to everyone', 'announcement');
+  await pressButton(page, 'Send to everyone');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureWith(page, organizer.displayName, 'news');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Event settings');
+  await pressButton(page, /^Edit league/);
+  await captureWith(page, 'Event name', 'edit');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Cancel league/);
+  await captureWith(page, 'This can’t be undone', 'cancel');
+  await pressButton(page, 'Cancel for everyone');
+  await captureWith(page, 'its players have been told', 'overview-cancelled');
+});
+
+test('a tournament’s admin screens', async ({ server, openDevice }) => {
+  const organizer = await createPaidOrganizer(server);
+  const [coOrganizer, ...players] = await server.createUsers(6);
+  const { event, divisions } = await createTournament(server, organizer.id, {
+    name: LONG_NAME,
+    divisions: [
+      { name: 'Doubles 3.5', teamFormat: 'doubles', feeCents: 4000 },
+      { name: 'Senior Singles for Experienced Tournament Players over Sixty', skillMin: 4 },
+    ],
+  });
+  await enterDoubles(server, divisions[0].id, players.slice(0, 4));
+  await enterSingles(server, divisions[1].id, players.slice(4));
+  const coOrganizerInput = { eventId: event.id, username: coOrganizer.username };
+  await server.run(organizer.id, eventCommands.addCoOrganizer, coOrganizerInput);
+
+  const page = await openDevice(organizer, getAdminPath(event.id, 'overview'));
+  await captureWith(page, '2 unpaid entry fees', 'overview-tournament');
+  await pressButton(page, 'Event settings');
+  await captureWith(page, coOrganizer.displayName, 'settings');
+  await pressButton(page, 'Add a co-organizer');
+  await page.getByLabel('Username').fill('nobody');
+  await pressButton(page, 'Add co-organizer');
+  await captureWith(page, 'Nobody has that username.', 'co-organizer');
+
+  const playerPage = await openDevice(players[0], getAdminPath(event.id, 'overview'));
+  await captureWith(playerPage, 'Organizers only', 'organizers-only');
+});
