@@ -4,7 +4,12 @@ import { userCollection } from '@/domain/account/user';
 import { leagueCollection, tournamentCollection, type SportEvent } from '@/domain/events/event';
 import { matchCollection } from '@/domain/matches/match';
 import { standingsCollection } from '@/domain/standings/standings';
-import { concatSources, mapSource, observeDocuments, observeQuery } from '@/lib/firebase/liveSource';
+import {
+  concatSources,
+  mapSource,
+  observeDocuments,
+  observeQuery,
+} from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery } from './defineLiveQuery';
 

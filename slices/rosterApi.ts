@@ -3,7 +3,12 @@ import { where } from 'firebase/firestore';
 import { registrationCollection } from '@/domain/roster/registration';
 import { rosterCollection } from '@/domain/roster/roster';
 import { teamCollection } from '@/domain/roster/team';
-import { concatSources, mapSource, observeDocument, observeQuery } from '@/lib/firebase/liveSource';
+import {
+  mapSource,
+  observeDocument,
+  observeDocuments,
+  observeQuery,
+} from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery } from './defineLiveQuery';
 
@@ -12,13 +17,7 @@ export const useRoster = defineLiveQuery('getRoster', ({ firestore }, competitio
 );
 
 export const useRosters = defineLiveQuery('getRosters', ({ firestore }, competitionIds: string[]) =>
-  concatSources(
-    ...competitionIds.map((competitionId) =>
-      mapSource(observeDocument(firestore, rosterCollection.getKey(competitionId)), (roster) =>
-        roster ? [roster] : [],
-      ),
-    ),
-  ),
+  observeDocuments(firestore, rosterCollection, competitionIds),
 );
 
 export const useMyRegistrations = defineLiveQuery(

@@ -1,6 +1,7 @@
 import type { LocalServer } from '@/dev/LocalServer';
 
 import { seedResults } from './results';
+import { seedEvents } from './events';
 import { seedPaidLeagues } from './payments';
 import { seedOpenLeagues } from './roster';
 import { createSampleTown, type SampleTown } from './sampleTown';
@@ -10,6 +11,7 @@ const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [
   seedResults,
   seedOpenLeagues,
   seedPaidLeagues,
+  seedEvents,
 ];
 
 /** Fills an empty project through the real commands, with dates relative to today. */

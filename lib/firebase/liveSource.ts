@@ -99,3 +99,15 @@ export function concatSources<Item>(...sources: LiveSource<Item[]>[]): LiveSourc
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   };
 }
+
+/** Emits the documents that exist, in the order of `ids`. */
+export function observeDocuments<Data>(
+  firestore: Firestore,
+  collection: Collection<Data>,
+  ids: string[],
+): LiveSource<Data[]> {
+  const sources = ids.map((id) =>
+    mapSource(observeDocument(firestore, collection.getKey(id)), (data) => (data ? [data] : [])),
+  );
+  return concatSources<Data>(...sources);
+}
