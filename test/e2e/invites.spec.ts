@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { LOCAL_PASSWORD } from '@/dev/LocalServer';
 import { getAdminPath, getEventPath, getInvitePath } from '@/domain/core/routes';
 import { createLeague } from '@/test/fixtures/events';
 import { expect, test } from '@/test/support/e2e/fixtures';
+import { completeFirstRun, signUp } from '@/test/support/e2e/signUp';
 
 const LEAGUE_NAME = 'Members’ Night';
 
@@ -40,18 +39,10 @@ test('an invite link opens the event from a cold start, through sign-up', async 
   openDevice,
 }) => {
   const { event, inviteCode } = await createPrivateLeague(server);
-  const username = `noor${randomUUID().slice(0, 8)}`;
   const page = await openDevice(null, getInvitePath(inviteCode));
 
-  await page.getByRole('button', { name: 'Create an account' }).click();
-  await expect(page.getByRole('heading', { name: 'Create your account' })).toBeVisible();
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(`${username}@example.com`);
-  await page.getByRole('textbox', { name: 'Password' }).fill(LOCAL_PASSWORD);
-  await page.getByRole('button', { name: 'Create account' }).click();
-  await page.getByLabel('Your name').fill('Noor Haddad');
-  await page.getByLabel('Username').fill(username);
-  await page.getByLabel('Skill rating').selectOption({ index: 3 });
-  await page.getByRole('button', { name: 'Start playing' }).click();
+  await signUp(page);
+  await completeFirstRun(page, 'Noor Haddad');
 
   await expect(page).toHaveURL(getEventPath(event.id));
   await expect(page.getByRole('button', { name: 'Join league' })).toBeVisible();
