@@ -1,12 +1,10 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SearchField } from '@/components/ui/form/SearchField';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
-import { SHEET_ANIMATION_MS } from '@/components/ui/overlay/SheetPanel';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { Coordinates, Place } from '@/domain/places/place';
@@ -47,13 +45,6 @@ function PlaceSearch({ onSelect, shortcuts }: PlaceSearchProps) {
   const [text, setText] = useState('');
   const { placeIndex, hasFailed, retry } = usePlaceIndex();
   const suggestions = placeIndex ? suggestPlaces(placeIndex, text) : [];
-  const inputRef = useRef<TextInput>(null);
-
-  // An opening sheet dismisses the keyboard, which would undo `autoFocus`.
-  useEffect(() => {
-    const timer = setTimeout(() => inputRef.current?.focus(), SHEET_ANIMATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   // A listed place replaces the exact position, because a form may publish it as a venue.
   function selectNearestPlace(index: PlaceIndex, coordinates: Coordinates) {
@@ -94,12 +85,12 @@ function PlaceSearch({ onSelect, shortcuts }: PlaceSearchProps) {
   return (
     <>
       <SearchField
-        ref={inputRef}
         label="Town or ZIP code"
         value={text}
         onChange={setText}
         onSubmitEditing={() => suggestions[0] && onSelect(suggestions[0].place)}
         maxLength={100}
+        autoFocus
       />
       {renderResults()}
       <Text variant="caption" align="center">
