@@ -5,6 +5,10 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.dinkwell';
 
+// The installed app opens https links to the hosted web build, such as invite links.
+const webUrl = process.env.EXPO_PUBLIC_WEB_URL;
+const linkHosts = webUrl ? [new URL(webUrl).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Dinkwell',
   slug: 'dinkwell',
@@ -16,11 +20,18 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host },
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

@@ -1,5 +1,6 @@
 import type { LocalServer } from '@/dev/LocalServer';
 
+import { seedOtherCities } from './discover';
 import { seedResults } from './results';
 import { seedEvents } from './events';
 import { seedPaidLeagues } from './payments';
@@ -12,6 +13,7 @@ const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [
   seedOpenLeagues,
   seedPaidLeagues,
   seedEvents,
+  seedOtherCities,
 ];
 
 /** Fills an empty project through the real commands, with dates relative to today. */
