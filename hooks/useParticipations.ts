@@ -5,7 +5,7 @@ import { toPlayer } from '@/domain/roster/team';
 import { useMyProfile } from '@/slices/accountApi';
 import type { LiveQueryResult } from '@/slices/defineLiveQuery';
 import { useCompetitions, useEvent } from '@/slices/eventsApi';
-import { useRosters } from '@/slices/rosterApi';
+import { useMyRegistrations, useRosters } from '@/slices/rosterApi';
 
 import { combineQueries } from './combineQueries';
 import { useNow } from './useNow';
@@ -21,6 +21,7 @@ export interface EventParticipations {
 /** Follows an event and the viewer's relation to each of its current competitions. */
 export function useParticipations(eventId: string): LiveQueryResult<EventParticipations | null> {
   const now = useNow();
+  const registrations = useMyRegistrations().data;
   const eventQuery = useEvent(eventId);
   const query = combineQueries({
     event: eventQuery,
@@ -33,7 +34,8 @@ export function useParticipations(eventId: string): LiveQueryResult<EventPartici
   const { event, competitions, rosters, profile } = query.data;
   const [first, ...others] = competitions.flatMap((competition) => {
     const roster = rosters.find(({ id }) => id === competition.id);
-    return roster ? getParticipation({ event, competition, now }, roster, toPlayer(profile)) : [];
+    const context = { event, competition, now };
+    return roster ? getParticipation(context, roster, toPlayer(profile), registrations) : [];
   });
   return { ...query, data: first && { event, competitions, participations: [first, ...others] } };
 }

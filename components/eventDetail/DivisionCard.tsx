@@ -9,7 +9,7 @@ import { getEntrantNoun, TEAM_FORMAT_LABELS } from '@/domain/events/labels';
 import { formatFee } from '@/domain/format/money';
 import { formatRatingRange } from '@/domain/format/rating';
 import { joinDetails } from '@/domain/format/text';
-import { isOutsideSkillRange } from '@/domain/roster/eligibility';
+import { isOutsideSkillRange, requiresApproval } from '@/domain/roster/eligibility';
 import type { Participation } from '@/domain/roster/participation';
 import type { Roster } from '@/domain/roster/roster';
 import { formatScoringRules } from '@/domain/scoring/describeScore';
@@ -24,7 +24,7 @@ interface DivisionCardProps {
 }
 
 export function DivisionCard({ participation, onFinish }: DivisionCardProps) {
-  const { competition, roster, player } = participation;
+  const { competition, roster, player, team } = participation;
   const { name, teamFormat, feeCents, currency, skillMin, skillMax } = competition;
   const feeUnit = feeCents > 0 ? ` / ${getEntrantNoun(teamFormat)}` : '';
 
@@ -38,6 +38,9 @@ export function DivisionCard({ participation, onFinish }: DivisionCardProps) {
         <Pill label={TEAM_FORMAT_LABELS[teamFormat]} />
         <Pill label={formatRatingRange(skillMin, skillMax)} />
         {!isOutsideSkillRange(player, competition) && <Pill label="Your level" tone="ball" />}
+        {!team && requiresApproval(player, participation) && (
+          <Pill label="Needs approval" tone="warning" />
+        )}
       </Row>
       {competition.type === 'division' && <FormatRows division={competition} roster={roster} />}
       <Divider />

@@ -20,7 +20,7 @@ export function EventFacts({ participations }: Pick<EventParticipations, 'partic
           { label: 'Games', value: `To ${pointsToWin}, win\u00a0by\u00a0${winBy}` },
         ]
       : [
-          { label: 'Entries', value: occupancy },
+          { label: 'Spots taken', value: occupancy },
           { label: 'Divisions', value: String(participations.length) },
         ];
 

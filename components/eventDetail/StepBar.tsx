@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useJoin } from '@/hooks/useJoin';
 import type { NextStep } from '@/utils/roster/nextStep';
+
+/** At a large font scale, the button wraps below the text rather than narrowing it further. */
+const MIN_TEXT_WIDTH = 110;
 
 interface StepBarProps {
   step: NextStep;
@@ -20,6 +23,7 @@ interface StepBarProps {
 export function StepBar({ step, competitionName, onChooseDivision, onFinish }: StepBarProps) {
   const { title, detail, label, action, isPrimary } = step;
   const { joinCompetition, isJoining } = useJoin();
+  const minWidth = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
 
   async function runAction() {
     if (action.type === 'choose_division') return onChooseDivision?.();
@@ -29,8 +33,8 @@ export function StepBar({ step, competitionName, onChooseDivision, onFinish }: S
   }
 
   return (
-    <Row gap="md">
-      <Column gap="none" isFlexible aria-live="polite">
+    <Row gap="md" isWrapping>
+      <Column gap="none" isFlexible aria-live="polite" style={{ minWidth }}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="secondary">{detail}</Text>
       </Column>
@@ -41,13 +45,12 @@ export function StepBar({ step, competitionName, onChooseDivision, onFinish }: S
         size={competitionName ? 'small' : 'regular'}
         isLoading={isJoining}
         onPress={runAction}
-        style={competitionName ? styles.compactButton : styles.button}
+        style={!competitionName && styles.dockedButton}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: '50%' },
-  compactButton: { maxWidth: '55%' },
+  dockedButton: { minWidth: '50%' },
 });

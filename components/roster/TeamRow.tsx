@@ -5,7 +5,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { Team } from '@/domain/roster/team';
 import { describeMembers } from '@/utils/roster/describeTeam';
 
-type RowProps = Pick<ComponentProps<typeof ListRow>, 'right' | 'action' | 'onPress'>;
+type RowProps = Pick<
+  ComponentProps<typeof ListRow>,
+  'right' | 'action' | 'onPress' | 'accessibilityLabel'
+>;
 
 export function TeamRow({ team, ...rowProps }: { team: Team } & RowProps) {
   return (

@@ -13,7 +13,6 @@ import { routeFailureToForm } from '@/lib/routeFailureToForm';
 
 import { TEAM_MODE_FIELD, TEAM_NAME_FIELD } from './teamFields';
 
-/** The form outlives its sheet, so that dismissing the sheet keeps what was typed. */
 export function EditTeamButton({ team }: { team: Team }) {
   const { competitionId, name, hasGeneratedName, mode } = team;
   const [isOpen, setIsOpen] = useState(false);
@@ -26,9 +25,14 @@ export function EditTeamButton({ team }: { team: Team }) {
     if ((await run(input, routeFailureToForm(form))).ok) setIsOpen(false);
   });
 
+  function openSheet() {
+    form.reset();
+    setIsOpen(true);
+  }
+
   return (
     <>
-      <IconButton icon="pencil-outline" label="Edit team" onPress={() => setIsOpen(true)} />
+      <IconButton icon="pencil-outline" label="Edit team" onPress={openSheet} />
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

@@ -15,10 +15,11 @@ import { PARTNER_USERNAME_FIELD } from './teamFields';
 
 interface InvitePartnerFormProps {
   participation: Participation;
-  title: string;
+  /** True while the viewer has neither a partner nor an open invite. */
+  isFirstInvite: boolean;
 }
 
-export function InvitePartnerForm({ participation, title }: InvitePartnerFormProps) {
+export function InvitePartnerForm({ participation, isFirstInvite }: InvitePartnerFormProps) {
   const competitionId = participation.competition.id;
   const { run } = useCommand(rosterCommands.invitePartner);
   const form = useForm({
@@ -32,7 +33,7 @@ export function InvitePartnerForm({ participation, title }: InvitePartnerFormPro
 
   return (
     <>
-      <SectionHeader title={title} />
+      <SectionHeader title={isFirstInvite ? 'Invite a partner' : 'Invite another player'} />
       <FormTextField
         control={form.control}
         {...PARTNER_USERNAME_FIELD}
@@ -42,7 +43,7 @@ export function InvitePartnerForm({ participation, title }: InvitePartnerFormPro
       <Button
         label="Send invite"
         icon="send-outline"
-        variant="outline"
+        variant={isFirstInvite ? 'primary' : 'outline'}
         isLoading={form.formState.isSubmitting}
         onPress={submitForm}
       />

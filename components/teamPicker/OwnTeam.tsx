@@ -40,7 +40,11 @@ export function OwnTeam({ participation, team, children }: PropsWithChildren<Own
         team.status === 'awaiting_payment' ? (
           <Button label="Go to payment" onPress={() => router.push(paymentPath)} />
         ) : (
-          <Button label="Done" onPress={() => router.dismissTo(getEventPath(event.id))} />
+          <Button
+            label="Done"
+            variant={isAlone && canInvite ? 'outline' : 'primary'}
+            onPress={() => router.dismissTo(getEventPath(event.id))}
+          />
         )
       }
     >
@@ -59,12 +63,7 @@ export function OwnTeam({ participation, team, children }: PropsWithChildren<Own
         </Text>
       </Hero>
       <TeamMembersCard team={team} />
-      {canInvite && (
-        <InvitePartnerForm
-          participation={participation}
-          title={isAlone ? 'Invite a partner' : 'Invite another player'}
-        />
-      )}
+      {canInvite && <InvitePartnerForm participation={participation} isFirstInvite={isAlone} />}
     </ScreenBody>
   );
 }
@@ -74,10 +73,10 @@ function describeOutlook(participation: Participation, team: Team): string {
     formatVenueDateTime(deadline, participation.event.timeZone, participation.now);
   if (needsApproval(team)) return 'We’ll tell you as soon as the organizer decides.';
   if (team.partnerDueAt !== null) {
-    return `Find a partner to stay in. Deadline: ${formatDeadline(team.partnerDueAt)}.`;
+    return `Find a partner to stay in.\nDeadline: ${formatDeadline(team.partnerDueAt)}.`;
   }
   if (team.holdExpiresAt !== null) {
-    return `Pay the fee to keep your spot. Deadline: ${formatDeadline(team.holdExpiresAt)}.`;
+    return `Pay the fee to keep your spot.\nDeadline: ${formatDeadline(team.holdExpiresAt)}.`;
   }
   if (team.status === 'waitlist') return 'We’ll tell you as soon as a spot opens.';
   if (team.status === 'confirmed') return 'Your team has its spot. See you on the court!';

@@ -1,5 +1,6 @@
 import partition from 'lodash/partition';
 
+import type { Registration } from './registration';
 import { findTeamOfPlayer, type Roster } from './roster';
 import type { RosterContext } from './rosterUpdate';
 import type { Player, Team } from './team';
@@ -13,19 +14,24 @@ export interface Participation extends RosterContext {
   invitingTeams: Team[];
   /** The team that the player joins if an organizer approves. */
   appliedTeam: Team | null;
+  isPartlyPaid: boolean;
 }
 
 export function getParticipation(
   context: RosterContext,
   roster: Roster,
   player: Player,
+  registrations: Pick<Registration, 'teamId' | 'paymentStatus'>[] = [],
 ): Participation {
   const [[appliedTeam = null], invitingTeams] = partition(
     roster.teams.filter(({ inviteeIds }) => inviteeIds.includes(player.id)),
     ({ applicantIds }) => applicantIds.includes(player.id),
   );
   const team = findTeamOfPlayer(roster, player.id);
-  return { ...context, roster, player, team, invitingTeams, appliedTeam };
+  const isPartlyPaid = registrations.some(
+    ({ teamId, paymentStatus }) => teamId === team?.id && paymentStatus === 'partial',
+  );
+  return { ...context, roster, player, team, invitingTeams, appliedTeam, isPartlyPaid };
 }
 
 export function isInvolved({ team, invitingTeams, appliedTeam }: Participation): boolean {

@@ -5,16 +5,17 @@ import { ApprovalActions } from '@/components/roster/ApprovalActions';
 import { RosterList } from '@/components/roster/RosterList';
 import { TeamActionSheets } from '@/components/roster/TeamActionSheets';
 import { TeamRow } from '@/components/roster/TeamRow';
-import { TeamStatusPill } from '@/components/roster/TeamStatusPill';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
-import { IconButton } from '@/components/ui/IconButton';
+import { Pill } from '@/components/ui/Pill';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useAdminScope } from '@/context/AdminScopeContext';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
+import { joinDetails } from '@/domain/format/text';
 import { findTeam, needsApproval, type Roster } from '@/domain/roster/roster';
 import type { Team } from '@/domain/roster/team';
 import { useRoster } from '@/slices/rosterApi';
+import { describeMembers, getRosterBadge } from '@/utils/roster/describeTeam';
 
 const SECTIONS = ['approval', 'partner', 'spot', 'waitlist'] as const;
 
@@ -31,20 +32,18 @@ function AdminRoster({ roster }: { roster: Roster }) {
   const isEditable = !isCompetitionReadOnly(competition);
 
   function renderTeam(team: Team) {
+    const badge = getRosterBadge(roster, team);
     return (
       <>
         <TeamRow
           team={team}
-          right={<TeamStatusPill roster={roster} team={team} />}
-          action={
-            isEditable && (
-              <IconButton
-                icon="dots-vertical"
-                label={`Manage ${team.name}`}
-                onPress={() => setSelectedTeamId(team.id)}
-              />
-            )
-          }
+          right={badge && <Pill {...badge} />}
+          accessibilityLabel={joinDetails(
+            `Manage ${team.name}`,
+            describeMembers(team),
+            badge?.label,
+          )}
+          onPress={isEditable ? () => setSelectedTeamId(team.id) : undefined}
         />
         {isEditable && needsApproval(team) && (
           // The list recycles rows, so the key keeps a running command with its own team.

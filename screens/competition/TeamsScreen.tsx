@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { RosterList } from '@/components/roster/RosterList';
 import { TeamRow } from '@/components/roster/TeamRow';
-import { TeamStatusPill } from '@/components/roster/TeamStatusPill';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
@@ -12,9 +11,11 @@ import { useCompetitionScope } from '@/context/CompetitionScopeContext';
 import { getEventPath, getTeamPickerPath } from '@/domain/core/routes';
 import { canTeamUp } from '@/domain/roster/partners';
 import { findTeamOfPlayer, needsPartner, type Roster } from '@/domain/roster/roster';
+import type { Team } from '@/domain/roster/team';
 import { useNow } from '@/hooks/useNow';
 import { useUserId } from '@/hooks/useSession';
 import { useRoster } from '@/slices/rosterApi';
+import { getRosterBadge } from '@/utils/roster/describeTeam';
 
 const SECTIONS = ['partner', 'spot', 'waitlist', 'approval'] as const;
 
@@ -32,22 +33,23 @@ function Teams({ roster }: { roster: Roster }) {
     canTeamUp({ event, competition, now }, ownTeam) &&
     roster.teams.some((team) => team !== ownTeam && needsPartner(team));
 
+  function renderTeam(team: Team) {
+    const badge = getRosterBadge(roster, team);
+    const pills = (
+      <Column gap="xs" align="flex-end">
+        {team === ownTeam && <Pill label="You" tone="info" />}
+        {badge && <Pill {...badge} />}
+      </Column>
+    );
+    return <TeamRow team={team} right={pills} />;
+  }
+
   return (
     <RosterList
       competition={competition}
       roster={roster}
       sections={SECTIONS}
-      renderTeam={(team) => (
-        <TeamRow
-          team={team}
-          right={
-            <Column gap="xs" align="flex-end">
-              {team === ownTeam && <Pill label="You" tone="info" />}
-              <TeamStatusPill roster={roster} team={team} />
-            </Column>
-          }
-        />
-      )}
+      renderTeam={renderTeam}
       emptyState={
         <EmptyState
           icon="account-group-outline"

@@ -104,7 +104,7 @@ test('an organizer pairs two players, then moves their team', async ({ server, o
   await enterSingles(server, divisions[0].id, [first, second]);
 
   const page = await openDevice(organizer, getAdminPath(event.id, 'roster', divisions[0].id));
-  await pressButton(page, `Manage ${first.displayName}`);
+  await pressButton(page, new RegExp(`^Manage ${first.displayName}`));
   await pressDialogButton(page, first.displayName, 'Pair up');
   await pressDialogButton(page, 'Choose a partner', second.displayName);
   await pressDialogButton(page, 'Pair up', 'Pair up');
@@ -128,6 +128,37 @@ test('an organizer approves a player rated outside the range', async ({ server, 
   await pressButton(page, `Approve ${expert.displayName}`);
 
   await expect(page.getByText('Playing · 1')).toBeVisible();
+});
+
+test('an organizer finds a player by name and removes them', async ({ server, openDevice }) => {
+  const [organizer, ...players] = await server.createUsers(4);
+  const { event, competition } = await createLeague(server, organizer.id);
+  await enterSingles(server, competition.id, players);
+
+  const page = await openDevice(organizer, getAdminPath(event.id, 'roster'));
+  await page
+    .getByLabel('Search by name', { exact: true })
+    .pressSequentially(players[1].displayName);
+  await pressButton(page, /^Manage /);
+  await pressButton(page, `Remove ${players[1].displayName}`);
+  await pressDialogButton(page, 'Remove', 'Remove');
+
+  await expect(page.getByText('2 of 16 players')).toBeVisible();
+  expect((await loadRegistration(server, competition.id, players[1].id)).status).toBe('withdrawn');
+});
+
+test('a player who needs a partner names their team', async ({ server, openDevice }) => {
+  const [organizer, player] = await server.createUsers(2);
+  const { event, competition } = await createLeague(server, organizer.id, { format: 'doubles' });
+
+  const page = await openDevice(player, getTeamPickerPath(event.id, competition.id));
+  await pressButton(page, 'List me as needing a partner');
+  await pressButton(page, 'Edit team');
+  await page.getByLabel('Team name').fill('Lob City');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Done');
+
+  await expect(page.getByRole('group', { name: 'Your entry' })).toContainText('Lob City');
 });
 
 test('declining the only invite to a private event returns Home', async ({

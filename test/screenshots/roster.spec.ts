@@ -122,6 +122,8 @@ test('the organizer’s roster', async ({ server, openDevice }) => {
   await captureScreen(page, 'roster/admin');
 
   await page.getByLabel('Search by name').fill('lob');
+  await captureScreen(page, 'roster/admin-search');
+
   await page.getByRole('button', { name: 'Manage Lob City' }).click();
   await captureScreen(page, 'roster/admin-team-actions');
 

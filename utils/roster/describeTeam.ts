@@ -2,7 +2,13 @@ import type { Tone } from '@/constants/theme';
 import type { Competition } from '@/domain/events/competition';
 import { getEntrantNoun } from '@/domain/events/labels';
 import { formatRating } from '@/domain/format/rating';
-import { formatCount, formatList, getFirstName, joinDetails } from '@/domain/format/text';
+import {
+  formatCount,
+  formatList,
+  formatOrdinal,
+  getFirstName,
+  joinDetails,
+} from '@/domain/format/text';
 import {
   countSpotsTaken,
   getWaitlistPosition,
@@ -11,6 +17,11 @@ import {
   type Roster,
 } from '@/domain/roster/roster';
 import type { Player, Team, TeamMode } from '@/domain/roster/team';
+
+interface Badge {
+  label: string;
+  tone: Tone;
+}
 
 export const TEAM_MODE_LABELS: Record<TeamMode, string> = {
   fixed: 'Fixed partners',
@@ -44,7 +55,7 @@ export function formatNameWithRating({ displayName, skillRating }: Player): stri
   return skillRating === null ? displayName : `${displayName}\u00a0${formatRating(skillRating)}`;
 }
 
-export function describeTeamStatus(roster: Roster, team: Team): { label: string; tone: Tone } {
+export function describeTeamStatus(roster: Roster, team: Team): Badge {
   if (needsApproval(team)) return { label: 'Needs approval', tone: 'warning' };
   if (team.status === 'waitlist') {
     return { label: `Waitlist #${getWaitlistPosition(roster, team.id)}`, tone: 'warning' };
@@ -52,4 +63,14 @@ export function describeTeamStatus(roster: Roster, team: Team): { label: string;
   if (needsPartner(team)) return { label: 'Needs a partner', tone: 'info' };
   if (team.status === 'awaiting_payment') return { label: 'Spot held', tone: 'warning' };
   return { label: 'Confirmed', tone: 'success' };
+}
+
+/** Returns what the title of its roster section does not already say about a team, if anything. */
+export function getRosterBadge(roster: Roster, team: Team): Badge | null {
+  if (team.status === 'waitlist') {
+    const position = formatOrdinal(getWaitlistPosition(roster, team.id));
+    return { label: `${position} in line`, tone: 'neutral' };
+  }
+  const isHeld = team.holdExpiresAt !== null || team.partnerDueAt !== null;
+  return isHeld ? { label: 'Spot held', tone: 'warning' } : null;
 }

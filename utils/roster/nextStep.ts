@@ -119,7 +119,9 @@ function getPlacedStep(participation: Participation, team: Team): NextStep {
   if (team.holdExpiresAt !== null) {
     const path = getPaymentPath(getRegistrationId(competition.id, player.id));
     const detail = formatTimeLeft(team.holdExpiresAt, now);
-    return { title: 'Spot held until paid', detail, ...createPrimaryLink('Pay', path) };
+    return participation.isPartlyPaid
+      ? { title: 'Partly paid', detail, ...createPrimaryLink('Pay the rest', path) }
+      : { title: 'Your spot is held', detail, ...createPrimaryLink('Pay', path) };
   }
   if (team.status === 'waitlist') {
     const title = `Number ${getWaitlistPosition(roster, team.id)} on the waitlist`;

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { DAY_MS, HOUR_MS } from '@/domain/core/durations';
+import { getParticipation } from '@/domain/roster/participation';
+import { buildPlayer } from '@/test/fixtures/rosterDocuments';
 import { describeLeaving } from '@/utils/roster/describeConsequences';
 import { getMainStep } from '@/utils/roster/nextStep';
 
@@ -32,7 +34,7 @@ describe('the main action of a singles league', () => {
   it('asks an organizer who plays for their fee before offering Manage', () => {
     const driver = new RosterDriver({ feeCents: 4000 });
     driver.enterPlayer('organizer');
-    expect(getStepTexts(driver, 'organizer')).toEqual(['Spot held until paid', 'Pay']);
+    expect(getStepTexts(driver, 'organizer')).toEqual(['Your spot is held', 'Pay']);
   });
 
   it('offers no entry after the closing date', () => {
@@ -62,6 +64,15 @@ describe('the main action of a doubles league', () => {
     driver.enterPair('abandoned', 'leaver');
     driver.removePlayer('leaver');
     expect(getStepTexts(driver, viewerId)).toEqual(expectedTexts);
+  });
+
+  it('offers the rest of a partly paid fee', () => {
+    const driver = new RosterDriver({ teamFormat: 'doubles', feeCents: 4000 });
+    driver.enterPair('a', 'b');
+    const participation = getParticipation(driver.context, driver.roster, buildPlayer('a'), [
+      { teamId: driver.getTeam('a').id, paymentStatus: 'partial' },
+    ]);
+    expect(getMainStep([participation]).label).toBe('Pay the rest');
   });
 });
 
