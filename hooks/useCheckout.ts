@@ -6,6 +6,8 @@ import type { HostedPage } from '@/domain/payments/hostedPage';
 
 import { useCommand } from './useCommand';
 
+const EXPIRED_MESSAGE = 'That checkout expired, and you weren’t charged. Please try again.';
+
 /** Drives the hosted checkout. Only the balance, which the server writes, reports its outcome. */
 export function useCheckout(registrationId: string, balance: Balance) {
   const createPayment = useCommand(paymentCommands.createPayment);
@@ -32,9 +34,9 @@ export function useCheckout(registrationId: string, balance: Balance) {
   }
 
   return {
-    page: checkout && isAwaitingCard ? checkout.page : null,
+    page: checkout && isAwaitingCard && balance.isOwing ? checkout.page : null,
     isBusy: createPayment.isRunning || cancelPayment.isRunning,
-    errorMessage,
+    errorMessage: payment?.failureReason === 'cancelled' ? EXPIRED_MESSAGE : errorMessage,
     openCheckout,
     closeCheckout,
   };

@@ -5,13 +5,19 @@ import { useUserId } from '@/hooks/useSession';
 
 interface CheckoutNoticeProps {
   balance: Balance;
-  /** Why checkout could not be opened. */
+  /** Why checkout did not open, or closed without a result. */
   errorMessage: string | null;
   canPay: boolean;
+  isOwnSharePaid: boolean;
 }
 
 /** Reports the outcome of the viewer's last attempt, or why they cannot pay now. */
-export function CheckoutNotice({ balance, errorMessage, canPay }: CheckoutNoticeProps) {
+export function CheckoutNotice({
+  balance,
+  errorMessage,
+  canPay,
+  isOwnSharePaid,
+}: CheckoutNoticeProps) {
   const userId = useUserId();
   const wasDeclined = balance.payments.some(
     ({ payerId, failureReason }) => payerId === userId && failureReason === 'declined',
@@ -39,14 +45,22 @@ export function CheckoutNotice({ balance, errorMessage, canPay }: CheckoutNotice
       />
     );
   }
-  if (errorMessage)
-    return <Notice tone="danger" title="Checkout didn’t open" message={errorMessage} />;
-  if (!wasDeclined) return null;
+  if (errorMessage) return <Notice tone="warning" message={errorMessage} />;
+  if (wasDeclined) {
+    return (
+      <Notice
+        tone="danger"
+        title="Your card was declined"
+        message="You weren’t charged, and your spot is still held. Try again or use another card."
+      />
+    );
+  }
+  if (!isOwnSharePaid) return null;
   return (
     <Notice
-      tone="danger"
-      title="Your card was declined"
-      message="You weren’t charged, and your spot is still held. Try again or use another card."
+      tone="success"
+      title="Your share is paid"
+      message="Your team is confirmed as soon as the rest is in."
     />
   );
 }

@@ -10,7 +10,12 @@ import { formatExactMoney } from '@/domain/format/money';
 import type { Balance } from '@/domain/payments/balance';
 import { findPendingPayment } from '@/domain/payments/checkout';
 import { isCollected } from '@/domain/payments/payment';
-import { getPaymentOptions, getShares, type PaymentOption } from '@/domain/payments/shares';
+import {
+  getPaymentOptions,
+  getShares,
+  isSharePaid,
+  type PaymentOption,
+} from '@/domain/payments/shares';
 import type { Registration } from '@/domain/roster/registration';
 import type { Team } from '@/domain/roster/team';
 import { useCheckout } from '@/hooks/useCheckout';
@@ -45,25 +50,34 @@ export function PaymentForm({ registration, team, balance, timeZone }: PaymentFo
   const isProcessing = findPendingPayment(balance, userId)?.isProcessing ?? false;
   const hasReceipt = balance.payments.filter(isCollected).some(({ payerId }) => payerId === userId);
 
-  const isForOthers = option?.coverage.every(({ playerId }) => playerId !== userId);
-  const payButton = option && (
-    <Button
-      icon="lock-outline"
-      label={`${isForOthers ? 'Pay the rest:' : 'Pay'} ${formatExactMoney(option.amountCents, balance.currency)}`}
-      variant={isForOthers ? 'outline' : 'primary'}
-      isLoading={checkout.isBusy}
-      isDisabled={!isOnline || isProcessing}
-      onPress={() => checkout.openCheckout(option.amountCents)}
-    />
+  const shares = getShares(balance, userId, now);
+  const isOwnSharePaid = shares.some((share) => share.playerId === userId && isSharePaid(share));
+  const amount = formatExactMoney(option?.amountCents ?? 0, balance.currency);
+
+  const footer = (
+    <>
+      {option && !isProcessing && (
+        <Button
+          icon="lock-outline"
+          label={isOwnSharePaid ? `Pay the rest: ${amount}` : `Pay ${amount}`}
+          variant={isOwnSharePaid ? 'outline' : 'primary'}
+          isLoading={checkout.isBusy}
+          isDisabled={!isOnline}
+          onPress={() => checkout.openCheckout(option.amountCents)}
+        />
+      )}
+      {(isOwnSharePaid || isProcessing || !option) && <ExitActions hasReceipt={hasReceipt} />}
+    </>
   );
 
   return (
-    <ScreenBody footer={balance.isOwing ? payButton : <PaidActions hasReceipt={hasReceipt} />}>
+    <ScreenBody footer={footer}>
       <FeeHero balance={balance} team={team} timeZone={timeZone} now={now} />
       <CheckoutNotice
         balance={balance}
         errorMessage={checkout.errorMessage}
         canPay={option !== undefined}
+        isOwnSharePaid={isOwnSharePaid}
       />
       {options.length > 1 && !isProcessing && (
         <PaymentOptionField
@@ -74,16 +88,14 @@ export function PaymentForm({ registration, team, balance, timeZone }: PaymentFo
           onChange={setPreferredKind}
         />
       )}
-      {partners.length > 0 && (
-        <ShareList team={team} shares={getShares(balance, userId, now)} selectedOption={option} />
-      )}
+      {partners.length > 0 && <ShareList team={team} shares={shares} selectedOption={option} />}
       <IconRow icon="cash-refund" text={describeRefundTerms(balance, timeZone, now)} />
       {balance.isOwing && (
         <IconRow
           icon="timer-sand"
           text={
             partners.length > 0
-              ? 'If the fee isn’t paid in time, the spot is released and any paid share comes back by itself.'
+              ? 'We’ll remind whoever owes. If time runs out, the spot is released and any share paid by card is refunded.'
               : 'If the fee isn’t paid in time, your spot is released.'
           }
         />
@@ -98,7 +110,7 @@ export function PaymentForm({ registration, team, balance, timeZone }: PaymentFo
   );
 }
 
-function PaidActions({ hasReceipt }: { hasReceipt: boolean }) {
+function ExitActions({ hasReceipt }: { hasReceipt: boolean }) {
   return (
     <Row>
       {hasReceipt && (

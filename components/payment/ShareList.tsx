@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { formatExactMoney } from '@/domain/format/money';
 import type { PaymentOption, Share } from '@/domain/payments/shares';
-import { isGuestId, type Team } from '@/domain/roster/team';
+import type { Team } from '@/domain/roster/team';
 import { useUserId } from '@/hooks/useSession';
 
 interface ShareListProps {
@@ -45,5 +45,5 @@ function getShareBadge(share: Share, isBeingPaid: boolean): ComponentProps<typeo
   if (share.reservedCents > 0) return { label: 'At checkout', tone: 'warning' };
   if (share.owedCents === 0) return { label: 'Paid', tone: 'success' };
   if (isBeingPaid) return { label: 'Paying now', tone: 'info' };
-  return { label: isGuestId(share.playerId) ? 'Unpaid' : 'We’ll remind' };
+  return { label: 'Unpaid' };
 }

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ActionSheet } from '@/components/ui/overlay/ActionSheet';
 import { formatMoney } from '@/domain/format/money';
 import { getCreditCoverage } from '@/domain/payments/adjustments';
-import { getOwedCents, type Balance } from '@/domain/payments/balance';
+import { getOwedCents } from '@/domain/payments/balance';
 import { paymentCommands } from '@/domain/payments/commands';
 import { useCommand } from '@/hooks/useCommand';
 import { useNow } from '@/hooks/useNow';

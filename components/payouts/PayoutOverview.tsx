@@ -30,6 +30,7 @@ export function PayoutOverview({ event, summary, currency }: PayoutOverviewProps
   const formatAmount = (cents: number) => formatExactMoney(cents, currency);
   const { nextPayoutAt, owedByOrganizerCents } = summary;
   const nextPayoutDate = nextPayoutAt && formatDate(Math.max(nextPayoutAt, now), event.timeZone);
+  const isAllPaidOut = summary.upcomingPayoutCents === 0 && summary.paidOutCents > 0;
   const retryAction = {
     label: retryPayout.isRunning ? 'Retrying…' : 'Retry now',
     onPress: () => retryPayout.run({ eventId: event.id }),
@@ -38,8 +39,12 @@ export function PayoutOverview({ event, summary, currency }: PayoutOverviewProps
   return (
     <>
       <Hero>
-        <Text variant="secondary">On its way to {isOwner ? 'you' : event.organizerName}</Text>
-        <Text variant="money">{formatAmount(summary.upcomingPayoutCents)}</Text>
+        <Text variant="secondary">
+          {isAllPaidOut ? 'Paid out' : 'On its way'} to {isOwner ? 'you' : event.organizerName}
+        </Text>
+        <Text variant="money">
+          {formatAmount(isAllPaidOut ? summary.paidOutCents : summary.upcomingPayoutCents)}
+        </Text>
         <Row isWrapping>
           {isOwner && accountStatus === 'active' && (
             <Pill icon="bank-outline" label="Account connected" />

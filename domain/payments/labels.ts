@@ -7,5 +7,5 @@ export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
   cancelled: 'Event cancelled',
   late: 'Paid after the spot was gone',
   overpaid: 'Paid more than the fee',
-  organizer: 'Refunded by the organizer',
+  organizer: 'Organizer’s decision',
 };

@@ -42,6 +42,10 @@ export function getUnreservedShares(balance: Balance): Share[] {
   return computeShares(balance, balance.memberIds, []);
 }
 
+export function isSharePaid({ owedCents, reservedCents }: Share): boolean {
+  return owedCents + reservedCents === 0;
+}
+
 export function getOwingPlayerIds(balance: Balance): string[] {
   return getOwedCoverage(getUnreservedShares(balance)).map(({ playerId }) => playerId);
 }

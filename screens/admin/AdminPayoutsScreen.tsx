@@ -2,7 +2,9 @@ import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { PayoutAccountCard } from '@/components/payouts/PayoutAccountCard';
 import { PayoutHistory } from '@/components/payouts/PayoutHistory';
 import { PayoutOverview } from '@/components/payouts/PayoutOverview';
 import { RemindButton } from '@/components/payouts/RemindButton';
@@ -13,9 +15,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { ScreenBody } from '@/components/ui/screen/ScreenBody';
 import { ScreenList } from '@/components/ui/screen/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import { spacing } from '@/constants/layout';
 import { useAdminScope } from '@/context/AdminScopeContext';
 import { joinDetails } from '@/domain/format/text';
 import type { Balance } from '@/domain/payments/balance';
@@ -27,6 +31,7 @@ import type { Team } from '@/domain/roster/team';
 import { combineQueries } from '@/hooks/combineQueries';
 import { useNow } from '@/hooks/useNow';
 import { usePayerNames } from '@/hooks/usePayerNames';
+import { useUserId } from '@/hooks/useSession';
 import { shareCsv } from '@/services/shareCsv';
 import { useAllTeams, useBalances, usePayouts } from '@/slices/paymentsApi';
 import { describeBalance, getBalanceBadge } from '@/utils/describeBalance';
@@ -45,7 +50,7 @@ export function AdminPayoutsScreen() {
   });
   return (
     <QueryBoundary query={query} skeleton={<SkeletonList heroHeight={148} />}>
-      {(data) => <PayoutsContent {...data} />}
+      {(data) => (data.balances.length > 0 ? <PayoutsContent {...data} /> : <NoPayments />)}
     </QueryBoundary>
   );
 }
@@ -91,6 +96,7 @@ function PayoutsContent({ balances, teams, payouts }: PayoutsContentProps) {
         data={rows}
         gap="none"
         keyExtractor={({ balance }) => balance.id}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
             <PayoutOverview
@@ -98,7 +104,7 @@ function PayoutsContent({ balances, teams, payouts }: PayoutsContentProps) {
               summary={summarizeBalances(balances)}
               currency={balances[0]?.currency ?? competition.currency}
             />
-            {rows.length > 0 && <SectionHeader title="Payments" action={exportAction} />}
+            <SectionHeader title="Payments" action={exportAction} />
           </>
         }
         renderItem={({ item: { balance, teamName, competitionName }, index }) => (
@@ -115,9 +121,7 @@ function PayoutsContent({ balances, teams, payouts }: PayoutsContentProps) {
             />
           </CardSegment>
         )}
-        ListEmptyComponent={
-          <NoPayments hasFee={event.summary.competitions.some(({ feeCents }) => feeCents > 0)} />
-        }
+        ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           <PayoutHistory
             payouts={payouts.filter(({ teamIds }) => teamIds.some((id) => id in teamsById))}
@@ -136,16 +140,28 @@ function PayoutsContent({ balances, teams, payouts }: PayoutsContentProps) {
   );
 }
 
-function NoPayments({ hasFee }: { hasFee: boolean }) {
+function NoPayments() {
+  const { event, competition, competitions } = useAdminScope();
+  const isOwner = useUserId() === event.organizerId;
+  const shownCompetitions = event.type === 'league' ? [competition] : competitions;
+  const hasFee = shownCompetitions.some(({ feeCents }) => feeCents > 0);
   return (
-    <EmptyState
-      icon="cash-multiple"
-      title={hasFee ? 'No payments yet' : 'This event is free'}
-      message={
-        hasFee
-          ? 'Share your invite code. Players pay as soon as they have a spot.'
-          : 'To collect entry fees here, add a fee in the event’s settings.'
-      }
-    />
+    <ScreenBody>
+      <EmptyState
+        icon="cash-multiple"
+        title={hasFee ? 'No payments yet' : 'This event is free'}
+        message={
+          hasFee
+            ? 'Share your invite code. Players pay as soon as they have a spot.'
+            : 'With a payout account, you can add a fee in the event’s settings.'
+        }
+      />
+      {isOwner && <PayoutAccountCard />}
+    </ScreenBody>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+});

@@ -51,7 +51,9 @@ for (const [eventKind, createEvent] of Object.entries(EVENT_FACTORIES)) {
       paymentStatus: 'partial',
     });
 
-    const secondPage = await openDevice(second, getPlayerPaymentPath(competition, second));
+    const secondPage = await openDevice(second);
+    await expect(secondPage.getByText('Your half: $20')).toBeVisible();
+    await secondPage.getByRole('button', { name: 'Pay the fee' }).click();
     await payOnHostedPage(secondPage, '$20.00');
     for (const page of [secondPage, firstPage]) {
       await expect(page.getByText('Your spot is confirmed.')).toBeVisible();
@@ -123,6 +125,18 @@ test('an organizer records cash and finds it in the CSV', async ({ server, openD
   expect(csv).toContain('Cash payment,Season 1,Dink Twice,Sam Okafor,,20.00,,USD');
 });
 
+test('an organizer reminds a team and extends its hold', async ({ server, openDevice }) => {
+  const { organizer, event } = await createPaidEntry(server);
+  const page = await openDevice(organizer, getAdminPath(event.id, 'payouts'));
+  await page.getByRole('button', { name: 'Remind 2 players who owe' }).click();
+  await expect(page.getByText('Reminded 2 players')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Dink Twice' }).click();
+  await page.getByRole('button', { name: 'Extend the hold' }).click();
+  await page.getByRole('button', { name: '1 more week' }).click();
+  await expect(page.getByRole('dialog', { name: 'Dink Twice' })).toContainText(/[89] days left/);
+});
+
 test('a failed payout is shown, and its retry pays the organizer', async ({
   server,
   openDevice,
@@ -158,7 +172,7 @@ test('connecting a payout account waits for a verified e-mail', async ({ server,
   await page.getByRole('button', { name: 'I’ve verified it' }).click();
   await page.getByRole('button', { name: 'Connect payout account' }).click();
   await getHostedPage(page, 'Payout setup').getByRole('button', { name: 'Agree' }).click();
-  await expect(page.getByText('Account connected')).toBeVisible();
+  await expect(page.getByText('Payout account connected')).toBeVisible();
 });
 
 test('the webhook function answers 400 to a forged signature', async ({ server }) => {
