@@ -136,6 +136,20 @@ service cloud.firestore {
       allow read: if canViewEvent(resource.data.eventId);
     }
 
+    // Schedules. A query of absences must filter on viewerIds or eventId.
+
+    match /byeLists/{seasonId} {
+      allow get: if isAbsent() || canViewEvent(resource.data.eventId);
+    }
+
+    match /schedules/{seasonId} {
+      allow get: if isAbsent() || isEventOrganizer(resource.data.eventId);
+    }
+
+    match /absences/{absenceId} {
+      allow read: if isAmong(resource.data.viewerIds) || isEventOrganizer(resource.data.eventId);
+    }
+
     // Registration
 
     match /teams/{teamId} {

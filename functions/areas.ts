@@ -5,6 +5,7 @@ import { invitesArea } from './invites/area';
 import { paymentsArea } from './payments/area';
 import { resultsArea } from './results/area';
 import { rosterArea } from './roster/area';
+import { scheduleArea } from './schedule/area';
 import { scoringArea } from './scoring/area';
 
 export const SERVER_AREAS: ServerArea[] = [
@@ -14,5 +15,6 @@ export const SERVER_AREAS: ServerArea[] = [
   paymentsArea,
   resultsArea,
   rosterArea,
+  scheduleArea,
   scoringArea,
 ];

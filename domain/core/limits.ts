@@ -2,6 +2,8 @@
 export const LIMITS = {
   teamsPerCompetition: 256,
   teamsPerRoundRobin: 64,
+  /** A double round robin of the largest size. */
+  matchesPerSeason: 4032,
   divisionsPerTournament: 32,
   courtsPerEvent: 64,
   rotatingTeamSize: 6,

@@ -2,6 +2,7 @@ export type AdminTab = 'overview' | 'roster' | 'schedule' | 'bracket' | 'dispute
 
 export type CompetitionTab = 'standings' | 'matches' | 'teams' | 'news' | 'bracket' | 'courts';
 
+export const MY_SCHEDULE_PATH = '/schedule';
 export const RECEIPTS_PATH = '/receipts';
 
 // Paths of the app's parameterized screens. Navigation and notification payloads share them.

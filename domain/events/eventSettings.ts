@@ -48,10 +48,12 @@ export const deadlineSettingsSchema = z.object({
 });
 export type DeadlineSettings = z.infer<typeof deadlineSettingsSchema>;
 
+export const MAX_SLOT_MINUTES = 180;
+
 export const slotMinutesSchema = z
   .int('Choose the time for each match.')
   .min(10, 'Allow at least 10 minutes for a match.')
-  .max(180, 'Allow at most 3 hours for a match.');
+  .max(MAX_SLOT_MINUTES, 'Allow at most 3 hours for a match.');
 
 export function addFieldIssue(context: z.RefinementCtx, field: string, message: string): void {
   context.addIssue({ code: 'custom', path: [field], message });

@@ -71,8 +71,12 @@ export function isValidDateRange({
   return (
     [startDate, endDate].every((date) => eventDateSchema.safeParse(date).success) &&
     startDate <= endDate &&
-    endDate <= addDays(startDate, MAX_SEASON_DAYS)
+    endDate <= getLatestEndDate(startDate)
   );
+}
+
+export function getLatestEndDate(startDate: string): string {
+  return addDays(startDate, MAX_SEASON_DAYS);
 }
 
 function checkPlayingTimes(settings: SeasonSettings, context: z.RefinementCtx): void {

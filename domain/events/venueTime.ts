@@ -15,6 +15,11 @@ export function getVenueDate(instant: number, timeZone: string): string {
   return formatIsoDate(DateTime.fromMillis(instant, { zone: timeZone }));
 }
 
+/** Returns the wall-clock time (HH:mm) of `instant` in `timeZone`. */
+export function getVenueTime(instant: number, timeZone: string): string {
+  return DateTime.fromMillis(instant, { zone: timeZone, locale: 'en-US' }).toFormat('HH:mm');
+}
+
 export function addDays(date: string, dayCount: number): string {
   return formatIsoDate(DateTime.fromISO(date, { zone: 'utc' }).plus({ days: dayCount }));
 }

@@ -112,7 +112,7 @@ export function getPlayersAwaitingApproval(team: Team): Player[] {
 }
 
 /** Returns "Dana Reyes", "Dana & Sam" or "Dana, Sam & Lee". */
-function generateTeamName(members: Pick<Player, 'displayName'>[]): string {
+export function generateTeamName(members: Pick<Player, 'displayName'>[]): string {
   if (members.length <= 1) return members[0]?.displayName ?? '';
   const firstNames = members.map(({ displayName }) => getFirstName(displayName));
   return `${firstNames.slice(0, -1).join(', ')} & ${firstNames.at(-1)}`;

@@ -1,4 +1,5 @@
 import { syncBalances } from '@/functions/payments/syncBalances';
+import { applyRosterToSchedule } from '@/functions/schedule/applyRosterToSchedule';
 import { applyRosterToStandings } from '@/functions/standings/standingsObservers';
 import type { RosterChange, RosterUpdate } from '@/domain/roster/rosterUpdate';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
@@ -6,4 +7,8 @@ import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 /** Reacts to a roster change in the same unit. A returned change is applied after all observers. */
 type RosterObserver = (unit: UnitOfWork, update: RosterUpdate) => Promise<RosterChange | void>;
 
-export const ROSTER_OBSERVERS: RosterObserver[] = [applyRosterToStandings, syncBalances];
+export const ROSTER_OBSERVERS: RosterObserver[] = [
+  applyRosterToStandings,
+  applyRosterToSchedule,
+  syncBalances,
+];

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { IconRow } from '@/components/ui/IconRow';
+import { Sheet } from '@/components/ui/overlay/Sheet';
+import { getVenueTime } from '@/domain/events/venueTime';
+import { formatMatchTitle } from '@/domain/results/describeResult';
+import { scheduleCommands } from '@/domain/schedule/commands';
+import { getMatchDate } from '@/domain/schedule/matchTimes';
+import { useCommand } from '@/hooks/useCommand';
+import { routeFailureToForm } from '@/lib/routeFailureToForm';
+import { showSuccessToast } from '@/lib/toast';
+
+import type { MatchSheetProps } from './matchSheetProps';
+import { SlotFields } from './SlotFields';
+
+export function RescheduleSheet({ match, event, ...sheetProps }: MatchSheetProps) {
+  const { run, isRunning } = useCommand(scheduleCommands.rescheduleMatch);
+  const form = useForm({
+    resolver: zodResolver(scheduleCommands.rescheduleMatch.input),
+    defaultValues: {
+      matchId: match.id,
+      date: getMatchDate(match),
+      time: getVenueTime(match.scheduledAt, match.timeZone),
+      court: match.court ?? 1,
+    },
+  });
+
+  const save = form.handleSubmit(async (input) => {
+    if (!(await run(input, routeFailureToForm(form))).ok) return;
+    showSuccessToast('Match saved.');
+    sheetProps.onClose();
+  });
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title="Move this match"
+      subtitle={formatMatchTitle(match)}
+      footer={<Button label="Save" isLoading={isRunning} onPress={save} />}
+    >
+      <FormProvider {...form}>
+        <SlotFields courtCount={event.courtCount} />
+      </FormProvider>
+      {match.published && <IconRow icon="bell-outline" text="We’ll tell its players." />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import range from 'lodash/range';
+
+import { CommandError } from '@/domain/core/CommandError';
+import { LIMITS } from '@/domain/core/limits';
+import { getItem } from '@/domain/engine/getItem';
+import { SEATS_PER_COURT } from '@/domain/engine/rotation/problem';
+import type { Season, TeamFormat } from '@/domain/events/competition';
+import { getEntrantNoun } from '@/domain/events/labels';
+import { getLatestEndDate } from '@/domain/events/leagueSettings';
+
+import { layOutRoundRobin } from './layOutRoundRobin';
+import { layOutShuffle } from './layOutShuffle';
+import type { Layout, LayoutRequest, SeasonPlan, Shortfall } from './seasonPlan';
+import { listSessions, type Session } from './sessions';
+
+export interface PlanRequest extends Omit<LayoutRequest, 'sessions'> {
+  season: Season;
+  timeZone: string;
+  now: number;
+}
+
+type PlanOutcome = { plan: SeasonPlan; shortfall: null } | { plan: null; shortfall: Shortfall };
+
+/** Explains why `teamCount` confirmed teams cannot be scheduled. Returns null if they can. */
+export function findTeamCountError(teamFormat: TeamFormat, teamCount: number): string | null {
+  const noun = getEntrantNoun(teamFormat);
+  const minCount = teamFormat === 'shuffle' ? SEATS_PER_COURT : 2;
+  if (teamCount < minCount) return `A schedule needs at least ${minCount} confirmed ${noun}s.`;
+  if (teamCount <= LIMITS.teamsPerRoundRobin) return null;
+  return `A round robin holds up to ${LIMITS.teamsPerRoundRobin} ${noun}s, and this one has ${teamCount}. Add its matches by hand, or split the league.`;
+}
+
+/** Plans the rest of a season around its kept matches, or reports by how much it does not fit. */
+export function planSeason({ season, timeZone, now, ...options }: PlanRequest): PlanOutcome {
+  const teamCountError = findTeamCountError(season.teamFormat, options.teams.length);
+  if (teamCountError) throw new CommandError('failed-precondition', teamCountError);
+
+  const layOut = season.teamFormat === 'shuffle' ? layOutShuffle : layOutRoundRobin;
+  const listSessionsUntil = (endDate: string) =>
+    listSessions({ ...season, endDate }, timeZone, options.keptMatches, now);
+  const request = { ...options, sessions: listSessionsUntil(season.endDate) };
+  const { buildPlan, ...counts } = layOut(request);
+
+  if (counts.matchCount === 0) {
+    throw new CommandError(
+      'failed-precondition',
+      options.length === 'fill'
+        ? 'There’s no time left for another round. Add dates in the league’s settings.'
+        : 'All of those matches have been played. Choose more rounds.',
+    );
+  }
+  if (counts.overflowCount === 0) return { plan: buildPlan(), shortfall: null };
+
+  const possibleSessions = listSessionsUntil(getLatestEndDate(season.startDate));
+  const remedies = findRemedies(layOut, request, possibleSessions);
+  return { plan: null, shortfall: { ...counts, remedies } };
+}
+
+/** Finds the smallest change to the courts, the dates or the rounds that makes `request` fit. */
+function findRemedies(
+  layOut: (request: LayoutRequest) => Layout,
+  request: LayoutRequest,
+  possibleSessions: Session[],
+): Shortfall['remedies'] {
+  const fitsWith = (overrides: Partial<LayoutRequest>) =>
+    layOut({ ...request, ...overrides }).overflowCount === 0;
+
+  const maxUsefulCourts = Math.floor(request.teams.length / 2);
+  const courtCount = range(request.courtCount + 1, maxUsefulCourts + 1, 1).find((count) =>
+    fitsWith({ courtCount: count }),
+  );
+  const sessionCount = range(request.sessions.length + 1, possibleSessions.length + 1, 1).find(
+    (count) => fitsWith({ sessions: possibleSessions.slice(0, count) }),
+  );
+  const shortenedLayout = layOut({ ...request, length: 'fill' });
+
+  return {
+    courtCount: courtCount ?? null,
+    extension: sessionCount
+      ? {
+          endDate: getItem(possibleSessions, sessionCount - 1).date,
+          addedDateCount: sessionCount - request.sessions.length,
+        }
+      : null,
+    roundCount: shortenedLayout.matchCount > 0 ? shortenedLayout.roundCount : null,
+  };
+}
