@@ -81,6 +81,34 @@ test('a result typed offline is sent, confirmed and counted', async ({ server, o
   await expect(getLeaderRow(page)).toBeVisible();
 });
 
+test('an opponent confirms a score from Home', async ({ server, openDevice }) => {
+  const { match, players } = await createPublishedMatch(server, DOUBLES);
+  await submitScore(server, match);
+  const page = await openDevice(players.B[0]);
+  await clickButton(page, 'Review the score from Lob City');
+  await clickButton(page, 'Confirm');
+  await expect.poll(async () => (await reloadMatch(server, match)).status).toBe('final');
+});
+
+test('the organizer confirms the submitted scores, then corrects one', async ({
+  server,
+  openDevice,
+}) => {
+  const { organizer, event, match } = await createPublishedMatch(server, DOUBLES);
+  await submitScore(server, match);
+  const page = await openDevice(organizer, getAdminPath(event.id, 'disputes'));
+  await clickButton(page, 'Confirm 1 submitted score');
+  await clickButton(page, 'Make final');
+  await expect(page.getByText('1 score confirmed')).toBeVisible();
+
+  await page.goto(getMatchPath(match.id));
+  await clickButton(page, 'Correct the score');
+  await fillScore(page, 9, 11);
+  await clickButton(page, 'Save final score');
+  await expect(page.getByText('Corrected by the organizer')).toBeVisible();
+  await expect(page.getByText('Net Gains beat Lob City 11–9')).toBeVisible();
+});
+
 test('the Matches tab loads later pages while scrolling', async ({ server, openDevice }) => {
   const league = await createPublishedMatch(server, DOUBLES);
   await Promise.all(

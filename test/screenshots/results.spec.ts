@@ -76,6 +76,9 @@ test('a league in play', async ({ server, openDevice }) => {
   await capturePath(page, 'match-disputed', getPath(3, 1), 'With the organizer');
   await capturePath(page, 'match-final', getPath(2, 0), 'Riverside Park');
   await captureWithText(page, 'match-log', 'Submitted by');
+  await page.goto('/');
+  await page.getByRole('button', { name: /^Review the score/ }).click();
+  await captureWithText(page, 'review-from-home', 'With no answer');
 
   const organizerPage = await openDevice(organizer, getAdminPath(event.id, 'disputes'));
   await captureWithText(organizerPage, 'disputes', 'Needs your decision');
