@@ -20,7 +20,11 @@ interface ListItem {
 
 interface MatchListProps extends Pick<
   FlashListProps<ListItem>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'onEndReached'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'onEndReached'
+  | 'onViewableItemsChanged'
 > {
   /** Sorted by time, in either direction. */
   matches: Match[];

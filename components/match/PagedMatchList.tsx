@@ -26,14 +26,15 @@ interface PagedMatchListProps {
   emptyState: ReactElement;
 }
 
-/** Loads a page at a time while the user scrolls, and keeps every loaded page live. */
+/** Loads a page at a time while the user scrolls, and keeps the pages near the viewport live. */
 export function PagedMatchList({ query, header, emptyState }: PagedMatchListProps) {
   const [earlierPages, setEarlierPages] = useState<LoadedPage[]>([]);
+  const [visiblePageIndex, setVisiblePageIndex] = useState(0);
   const lastPage = { ...query, after: earlierPages.at(-1)?.page.through ?? null, through: null };
   const lastPageQuery = useMatchPage(lastPage);
   const lastMatches = lastPageQuery.data;
 
-  // A rescheduled match is briefly in two pages.
+  // A rescheduled match can be in two pages until both are refreshed.
   const matches = useMemo(
     () => uniqBy([...earlierPages.flatMap((page) => page.matches), ...(lastMatches ?? [])], 'id'),
     [earlierPages, lastMatches],
@@ -42,6 +43,13 @@ export function PagedMatchList({ query, header, emptyState }: PagedMatchListProp
   const updatePage = useCallback((updated: LoadedPage) => {
     setEarlierPages((pages) => pages.map((each) => (each.page === updated.page ? updated : each)));
   }, []);
+
+  function trackVisiblePage(visibleMatchId: string) {
+    const index = earlierPages.findIndex((page) =>
+      page.matches.some(({ id }) => id === visibleMatchId),
+    );
+    setVisiblePageIndex(index === -1 ? earlierPages.length : index);
+  }
 
   function loadNextPage() {
     const lastMatch = lastMatches?.[MATCH_PAGE_SIZE - 1];
@@ -52,12 +60,18 @@ export function PagedMatchList({ query, header, emptyState }: PagedMatchListProp
 
   return (
     <>
-      {earlierPages.map(({ page }, index) => (
-        <PageSubscription key={index} page={page} onChange={updatePage} />
-      ))}
+      {earlierPages.map(
+        ({ page }, index) =>
+          Math.abs(index - visiblePageIndex) <= 1 && (
+            <PageSubscription key={index} page={page} onChange={updatePage} />
+          ),
+      )}
       <MatchList
         matches={matches}
         onEndReached={loadNextPage}
+        onViewableItemsChanged={({ viewableItems: [first] }) => {
+          if (first?.item) trackVisiblePage(first.item.match.id);
+        }}
         ListHeaderComponent={header}
         ListFooterComponent={
           <QueryBoundary query={lastPageQuery} skeleton={<SkeletonList rowHeight={112} />}>

@@ -24,7 +24,7 @@ export function DisputeCard({ match }: { match: Match }) {
   const [chosenGames, setChosenGames] = useState<Game[]>();
 
   // A sequence may stop short of the final score, so it opens in the form.
-  function editGames(games: Game[]) {
+  function openSheet(games?: Game[]) {
     setChosenGames(games);
     setIsSheetOpen(true);
   }
@@ -41,16 +41,15 @@ export function DisputeCard({ match }: { match: Match }) {
         onPress={() => router.push(getMatchPath(match.id))}
       />
       <SubmissionComparison match={match} onSelect={confirmAndSaveFinal} />
-      {match.hasSequenceConflict && <SequenceComparison match={match} onSelectGames={editGames} />}
+      {match.hasSequenceConflict && <SequenceComparison match={match} onSelectGames={openSheet} />}
       <Button
         label="Set final score"
         variant="outline"
         size="small"
         isLoading={isSaving}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => openSheet()}
       />
       <FinalResultSheet
-        key={JSON.stringify(chosenGames)}
         match={match}
         initialResult={chosenGames && { games: chosenGames, concession: null }}
         isOpen={isSheetOpen}

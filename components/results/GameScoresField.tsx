@@ -6,6 +6,7 @@ import { BareInput } from '@/components/ui/form/BareInput';
 import { FieldFrame } from '@/components/ui/form/FieldFrame';
 import type { FieldProps } from '@/components/ui/form/fieldTypes';
 import { useFieldBoxStyle } from '@/components/ui/form/useFieldBoxStyle';
+import { useSheetEditTracking } from '@/components/ui/overlay/sheetContexts';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { fontFamilies } from '@/constants/typography';
@@ -69,6 +70,7 @@ export function GameScoresField({
 function PointsInput({ label, value, error, onChange }: FieldProps<string>) {
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ hasError: Boolean(error), isFocused });
+  useSheetEditTracking(value);
   return (
     <View style={[boxStyle, styles.side]}>
       <BareInput

@@ -50,8 +50,16 @@ interface ResultSheetProps<Result> extends MatchSheetProps {
   onSubmit(output: ResultFormOutput<Result>): boolean | Promise<boolean>;
 }
 
-/** The form for a result. Its state lives outside the sheet, so closing it loses nothing typed. */
-export function ResultSheet<Result>({
+export function ResultSheet<Result>(props: ResultSheetProps<Result>) {
+  const { isOpen, onClose, title, subtitle } = props;
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} subtitle={subtitle}>
+      <ResultForm {...props} />
+    </Sheet>
+  );
+}
+
+function ResultForm<Result>({
   match,
   submitLabel,
   schema,
@@ -60,20 +68,17 @@ export function ResultSheet<Result>({
   hasNote = false,
   hasDoubleForfeit = false,
   onSubmit,
-  ...sheetProps
+  onClose,
 }: ResultSheetProps<Result>) {
   const initialValues = getResultFormValues(initialResult, match);
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    values: { ...initialValues, ending: initialEnding ?? initialValues.ending },
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: { ...initialValues, ending: initialEnding ?? initialValues.ending },
   });
   const ending = useWatch({ control, name: 'ending' });
 
   const submitForm = handleSubmit(async (output) => {
-    if (!(await onSubmit(output))) return;
-    sheetProps.onClose();
-    reset(undefined, { keepValues: true, keepDirtyValues: false });
+    if (await onSubmit(output)) onClose();
   });
 
   const sideOptions = [
@@ -82,12 +87,7 @@ export function ResultSheet<Result>({
   ];
 
   return (
-    <Sheet
-      {...sheetProps}
-      footer={
-        <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
-      }
-    >
+    <>
       <FormSegmentedField
         control={control}
         name="ending"
@@ -126,6 +126,7 @@ export function ResultSheet<Result>({
           multiline
         />
       )}
-    </Sheet>
+      <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
+    </>
   );
 }

@@ -56,14 +56,8 @@ function MatchContent({ match }: { match: Match }) {
     hasQueuedResult: queuedResult !== null,
   });
 
-  function openScoreboard() {
-    // This screen stays mounted under the scoreboard, where a form would re-render on each point.
-    setSheet(null);
-    router.push(getScoreboardPath(match.id));
-  }
-
   function startAction(action: MatchAction) {
-    if (action === 'keep_score') openScoreboard();
+    if (action === 'keep_score') router.push(getScoreboardPath(match.id));
     else if (action === 'confirm') queueConfirmation();
     else if (action === 'accept') void saveFinal(getShownResult(match));
     else if (action === 'void') void confirmAndVoid();
