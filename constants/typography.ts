@@ -20,7 +20,7 @@ export const textStyles = {
   caption: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: bold, fontSize: 12, lineHeight: 16 },
   scoreSmall: { fontFamily: score, fontSize: 28, lineHeight: 32 },
-  score: { fontFamily: score, fontSize: 44, lineHeight: 50 },
+  score: { fontFamily: score, fontSize: 40, lineHeight: 46 },
   money: { fontFamily: score, fontSize: 56, lineHeight: 62 },
   scoreLarge: { fontFamily: score, fontSize: 120, lineHeight: 128 },
 } satisfies Record<string, TextStyle>;

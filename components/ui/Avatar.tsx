@@ -1,9 +1,11 @@
 import sumBy from 'lodash/sumBy';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
 
 import { radii } from '@/constants/layout';
 import { fontFamilies } from '@/constants/typography';
+import { OnHeroContext } from '@/context/ThemeContext';
 import { getInitials } from '@/domain/format/text';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
@@ -11,9 +13,11 @@ import { Row } from './Flex';
 
 /** Decorative initials. The tint depends only on `name`, so it is the same on every screen. */
 export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
-  const { avatarTints, tones } = useAppTheme();
+  const { avatarTints, colors, tones } = useAppTheme();
   const nameHash = sumBy([...name], (character) => character.charCodeAt(0));
-  const { foreground, background } = avatarTints[nameHash % avatarTints.length] ?? tones.info;
+  const { foreground, background } = useContext(OnHeroContext)
+    ? { foreground: colors.onHero, background: colors.heroOverlay }
+    : (avatarTints[nameHash % avatarTints.length] ?? tones.info);
 
   return (
     <PaperAvatar.Text

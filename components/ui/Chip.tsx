@@ -43,6 +43,7 @@ export function Chip({
       label={accessibilityLabel}
       style={[
         styles.chip,
+        role === 'tab' && styles.tab,
         isSelected
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
           : { backgroundColor: colors.card, borderColor: colors.line },
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.full,
   },
+  tab: { paddingHorizontal: 11 },
   label: { flexShrink: 1 },
 });

@@ -1,14 +1,12 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Card } from './Card';
 import { Row } from './Flex';
 import { Text } from './Text';
-
-/** Above this system font scale, two columns would break words. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
 
 export interface Fact {
   label: string;
@@ -18,7 +16,7 @@ export interface Fact {
 }
 
 export function FactGrid({ facts }: { facts: readonly Fact[] }) {
-  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isSingleColumn = useIsLargeText();
   return (
     <Row isWrapping align="stretch">
       {facts.map(({ label, value, tone = 'neutral', onPress }) => (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -35,20 +36,22 @@ export function ListRow({
   action,
   accessibilityLabel,
 }: ListRowProps) {
+  const isStacked = useIsLargeText();
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : left}
       <Column gap="none" isFlexible>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {right && isStacked ? right : null}
       </Column>
-      {right ? <View style={styles.trailing}>{right}</View> : null}
+      {right && !isStacked ? <View style={styles.trailing}>{right}</View> : null}
       {onPress && !right && !action && <Icon name="chevron-right" color="muted" size={22} />}
     </>
   );
 
   return (
-    <Row>
+    <Row isWrapping={isStacked}>
       {onPress ? (
         <Touchable
           label={accessibilityLabel}
@@ -60,7 +63,9 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {action ? <View style={styles.trailing}>{action}</View> : null}
+      {action ? (
+        <View style={isStacked ? styles.stackedAction : styles.trailing}>{action}</View>
+      ) : null}
     </Row>
   );
 }
@@ -77,4 +82,5 @@ const styles = StyleSheet.create({
   // Extends the pressed highlight beyond the content without moving the content.
   pressable: { marginHorizontal: -6, paddingHorizontal: 6, borderRadius: radii.row },
   trailing: { maxWidth: '55%' },
+  stackedAction: { width: '100%', alignItems: 'flex-end' },
 });

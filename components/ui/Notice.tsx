@@ -8,6 +8,7 @@ import { Button, type ButtonAction } from './Button';
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS_BY_TONE: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -29,10 +30,11 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps) {
   const { colors, tones } = useAppTheme();
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={tone === 'danger' ? undefined : 'polite'}
       align="flex-start"
       style={[styles.notice, { backgroundColor: background }]}
     >

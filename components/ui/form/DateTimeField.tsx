@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { DateTime } from 'luxon';
 import { Platform, StyleSheet } from 'react-native';
 
-import { formatFullLocalDate, formatLocalTime } from '@/domain/format/calendar';
+import { formatLocalDay, formatLocalTime } from '@/domain/format/calendar';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { FieldButton } from './FieldButton';
@@ -17,7 +17,7 @@ const MODES = {
     placeholder: 'Choose a date',
     iosDisplay: 'inline',
     valueFormat: 'yyyy-MM-dd',
-    formatValue: formatFullLocalDate,
+    formatValue: formatLocalDay,
     toDate: (localDate: string) => DateTime.fromISO(`${localDate}T12:00`).toJSDate(),
   },
   time: {

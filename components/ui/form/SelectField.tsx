@@ -62,5 +62,6 @@ export function SelectField<Value extends OptionValue>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: FIELD_PADDING, paddingVertical: spacing.xs },
   text: { ...inputTextStyle, flex: 1 },
-  picker: { ...inputTextStyle, width: '100%', height: '100%', opacity: 0 },
+  // Android's screen reader skips a fully transparent view.
+  picker: { ...inputTextStyle, width: '100%', height: '100%', opacity: 0.01 },
 });

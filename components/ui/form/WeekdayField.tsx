@@ -12,7 +12,7 @@ import type { FieldProps } from './fieldTypes';
 export function WeekdayField({ value, onChange, ...labels }: FieldProps<number[]>) {
   return (
     <FieldFrame {...labels}>
-      <Row role="group" aria-label={labels.label} gap="xs" isWrapping>
+      <Row role="group" aria-label={labels.label} gap="xs" justify="space-between" isWrapping>
         {WEEKDAY_NAMES.map((name, index) => (
           <ChoiceButton
             key={name}
