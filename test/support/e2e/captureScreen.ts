@@ -38,6 +38,8 @@ async function saveSideBySide(page: Page, images: Buffer[], outputPath: string) 
 
 /** Saves the screen in light, in dark and at 320 px as one image, and checks its accessibility. */
 export async function captureScreen(page: Page, name: string) {
+  // The pointer rests on the last clicked control, which would show its hover state.
+  await page.mouse.move(0, 0);
   const viewport = page.viewportSize();
   const smallImage = await takeScreenshot(page, 'light', SMALL_VIEWPORT);
   const darkImage = await takeScreenshot(page, 'dark', viewport);
