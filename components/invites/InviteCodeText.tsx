@@ -12,5 +12,5 @@ export function InviteCodeText({ inviteCode, color }: { inviteCode: string; colo
 }
 
 const styles = StyleSheet.create({
-  code: { letterSpacing: 5 },
+  code: { letterSpacing: 3 },
 });

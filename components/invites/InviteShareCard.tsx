@@ -26,7 +26,7 @@ export function InviteShareCard({ event }: { event: SportEvent }) {
   const inviteCodeQuery = useInviteCode(event.id);
   return (
     <Card accessibilityLabel="Invite players">
-      <QueryBoundary query={inviteCodeQuery} skeleton={<Skeleton height={168} />}>
+      <QueryBoundary query={inviteCodeQuery} skeleton={<Skeleton height={228} />}>
         {(inviteCode) => <InviteActions event={event} inviteCode={inviteCode} />}
       </QueryBoundary>
     </Card>
@@ -68,13 +68,6 @@ function InviteActions({ event, inviteCode }: { event: SportEvent; inviteCode: s
           variant="filled"
           onPress={() => copyText(inviteCode, 'Code copied')}
         />
-        <IconButton
-          icon="autorenew"
-          label="Get a new code"
-          variant="filled"
-          isDisabled={replaceCommand.isRunning}
-          onPress={replaceCode}
-        />
       </Row>
       <Text variant="secondary">
         {isInviteOnly
@@ -98,6 +91,13 @@ function InviteActions({ event, inviteCode }: { event: SportEvent; inviteCode: s
           onPress={() => setIsFlyerOpen(true)}
         />
       </Row>
+      <Button
+        label="Get a new code"
+        variant="text"
+        size="small"
+        isLoading={replaceCommand.isRunning}
+        onPress={replaceCode}
+      />
       <InviteFlyerSheet
         event={event}
         inviteCode={inviteCode}
