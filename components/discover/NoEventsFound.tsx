@@ -44,7 +44,7 @@ export function NoEventsFound({
     <EmptyState
       icon="map-search-outline"
       title={`No leagues within ${formatMiles(radiusMiles)}`}
-      message="Look a little farther, or start the first one here."
+      message="Look farther, or start the first one."
       action={widenAction}
       secondaryAction={{ label: 'Start a league', onPress: () => router.push('/create-event') }}
     />

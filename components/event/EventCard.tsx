@@ -23,6 +23,7 @@ import { formatCount, joinDetails } from '@/domain/format/text';
 import { useNow } from '@/hooks/useNow';
 import { describeEventSchedule } from '@/utils/describeEventSchedule';
 import { getEventHue } from '@/utils/getEventHue';
+import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 interface EventCardProps {
   event: SportEvent;
@@ -61,7 +62,11 @@ export function EventCard({
           )}
           {event.visibility === 'invite' && <Pill label="Invite only" icon="lock-outline" />}
           {statusLabel ? (
-            <Pill label={statusLabel} tone={statusTone} />
+            <Pill
+              label={statusLabel}
+              tone={statusTone}
+              icon={statusTone === 'success' ? 'check-circle' : undefined}
+            />
           ) : (
             isViewerLevel && <Pill label="Your level" tone="ball" />
           )}
@@ -79,7 +84,8 @@ export function EventCard({
         <Row gap="lg">
           <Column gap="xs" isFlexible>
             <Text variant="secondary">
-              <Text variant="label">{availability.headline}</Text> {availability.detail}
+              <Text variant="label">{availability.headline}</Text>{' '}
+              {preventLineBreaks(availability.detail)}
             </Text>
             <ProgressBar
               label="Spots taken"

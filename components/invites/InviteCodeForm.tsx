@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
@@ -18,6 +18,8 @@ export function InviteCodeForm() {
   const form = useForm({
     resolver: zodResolver(inviteCommands.redeemInviteCode.input),
     defaultValues: { inviteCode: '' },
+    // The field is optional on its screen, so clearing it must not raise an error.
+    reValidateMode: 'onSubmit',
   });
 
   const submitCode = form.handleSubmit(async (input) => {
@@ -39,10 +41,24 @@ export function InviteCodeForm() {
           autoCapitalize="characters"
           autoComplete="off"
           enterKeyHint="go"
+          onChange={() => form.clearErrors()}
           onSubmitEditing={() => submitCode()}
         />
       </Column>
-      {form.formState.isDirty && <Button label="Open" isLoading={isRunning} onPress={submitCode} />}
+      {form.formState.isDirty && (
+        <Button
+          label="Open"
+          size="small"
+          style={styles.button}
+          isLoading={isRunning}
+          onPress={submitCode}
+        />
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Centers the button on the field, whether or not an error shows below the field.
+  button: { marginTop: 2 },
+});

@@ -94,7 +94,7 @@ export function InviteFlyerSheet({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.hero, overflow: 'hidden' },
-  flyer: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
+  flyer: { alignItems: 'center', gap: spacing.md },
   // Scanners need a light margin around the code, in the dark theme too.
   qrCode: { padding: spacing.lg, borderRadius: radii.row, backgroundColor: lightTheme.colors.card },
 });

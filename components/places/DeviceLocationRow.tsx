@@ -20,7 +20,7 @@ export function DeviceLocationRow({ onLocate, action }: DeviceLocationRowProps) 
       <ListRow
         icon="crosshairs-gps"
         title="Use my location"
-        subtitle="Only to find what’s nearby. Other players never see where you are."
+        subtitle="Only to find what’s nearby. Other players never see it."
         right={isLocating && <ActivityIndicator aria-label="Finding your location" />}
         action={action}
         onPress={requestLocation}

@@ -29,6 +29,7 @@ test('acceptance 5: a league’s code opens it in lower case, and a wrong code i
   await expect(page.getByText('Code not found')).toBeVisible();
 
   await codeField.fill(inviteCode.toLowerCase());
+  await expect(page.getByText('Code not found')).toBeHidden();
   await page.getByRole('button', { name: 'Open', exact: true }).click();
   await expect(page).toHaveURL(getEventPath(event.id));
   await expect(page.getByRole('button', { name: 'Join league' })).toBeVisible();
