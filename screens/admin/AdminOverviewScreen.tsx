@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
 import { AttentionList } from '@/components/admin/AttentionList';
+import { OverviewFacts } from '@/components/admin/OverviewFacts';
 import { OverviewHero } from '@/components/admin/OverviewHero';
 import { AnnounceButton } from '@/components/announcements/AnnounceButton';
 import { InviteShareCard } from '@/components/invites/InviteShareCard';
 import { Card } from '@/components/ui/Card';
-import { FactGrid, type Fact } from '@/components/ui/FactGrid';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -13,15 +13,10 @@ import { ScreenBody } from '@/components/ui/screen/ScreenBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useAdminScope } from '@/context/AdminScopeContext';
-import { getAdminPath, getCompetitionPath, getEventPath } from '@/domain/core/routes';
+import { getCompetitionPath, getEventPath } from '@/domain/core/routes';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
-import {
-  getRosterTotals,
-  listAttentionItems,
-  type EventOverview,
-} from '@/domain/events/eventOverview';
+import { listAttentionItems } from '@/domain/events/eventOverview';
 import { useEventOverview } from '@/hooks/useEventOverview';
-import { useLiveMatches } from '@/slices/matchesApi';
 
 export function AdminOverviewScreen() {
   const { event, competition } = useAdminScope();
@@ -56,32 +51,6 @@ export function AdminOverviewScreen() {
       </QueryBoundary>
     </ScreenBody>
   );
-}
-
-function OverviewFacts({ overview }: { overview: EventOverview }) {
-  const { event, competition } = useAdminScope();
-  const liveCount = useLiveMatches({ eventId: event.id }).data?.length;
-  const { playerCount, waitlistCount } = getRosterTotals(overview);
-  const { playedMatchCount, totalMatchCount } = overview;
-  const openRoster = () => router.replace(getAdminPath(event.id, 'roster', competition.id));
-  const openMatches = () => router.push(getCompetitionPath(event.id, 'matches', competition.id));
-
-  const facts: Fact[] = [
-    { label: 'Players signed up', value: String(playerCount), onPress: openRoster },
-    { label: 'On the waitlist', value: String(waitlistCount), onPress: openRoster },
-    {
-      label: 'Matches played',
-      value: totalMatchCount ? `${playedMatchCount} of ${totalMatchCount}` : `${playedMatchCount}`,
-      onPress: openMatches,
-    },
-    {
-      label: 'Live now',
-      value: String(liveCount ?? '–'),
-      tone: liveCount ? 'warning' : 'neutral',
-      onPress: openMatches,
-    },
-  ];
-  return <FactGrid facts={facts} />;
 }
 
 function PlayerPageLinks() {

@@ -2,10 +2,10 @@ import { getAdminPath, getCompetitionPath, getEventSettingsPath } from '@/domain
 import { seasonCollection } from '@/domain/events/competition';
 import { getEventSecretsKey, leagueCollection, tournamentCollection } from '@/domain/events/event';
 import { createLeague, createTournament } from '@/test/fixtures/events';
-import { connectPayoutAccount } from '@/test/fixtures/payments';
 import { enterSingles } from '@/test/fixtures/roster';
 import { fillVenue } from '@/test/support/e2e/eventWizard';
 import { expect, test } from '@/test/support/e2e/fixtures';
+import { getHostedPage } from '@/test/support/e2e/hostedCheckout';
 import { pressButton } from '@/test/support/e2e/pressButton';
 
 test('an organizer creates a league and is shown its invite code', async ({
@@ -63,7 +63,8 @@ test('an organizer creates a tournament with a paid division', async ({ server, 
   await page.getByLabel('Lowest rating').selectOption({ label: '4.0' });
   const feeSwitch = page.getByRole('switch', { name: 'Charge an entry fee' });
   await expect(feeSwitch).toBeDisabled();
-  await connectPayoutAccount(server, organizer.id);
+  await pressButton(page, 'Connect payout account');
+  await getHostedPage(page, 'Payout setup').getByRole('button', { name: 'Agree' }).click();
   await feeSwitch.click();
   await page.getByLabel('Fee per player').fill('25');
   await pressButton(page, 'Save division');
@@ -156,4 +157,15 @@ test('a player can open Event Admin only while a co-organizer', async ({ server,
   await pressButton(playerPage, 'Stop co-organizing');
   await pressButton(playerPage, 'Step down');
   await expect(playerPage.getByRole('heading', { name: /^Run your own league/ })).toBeVisible();
+});
+
+test('leaving the wizard asks before discarding a typed name', async ({ server, openDevice }) => {
+  const page = await openDevice(await server.createUser(), '/organize');
+  await pressButton(page, 'Create event');
+  await page.getByLabel('Event name').fill('Harbor Open');
+  await page.getByRole('radio', { name: /^Tournament/ }).click();
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+  await expect(page.getByLabel('Event name')).toHaveValue('Harbor Open');
 });
