@@ -6,6 +6,7 @@ import type { LiveQueryResult } from '@/slices/defineLiveQuery';
 import { useDisputedMatches, useSubmittedMatches } from '@/slices/matchesApi';
 import { useHasMatches, useMatchCounts } from '@/slices/organizerApi';
 import { useRosters } from '@/slices/rosterApi';
+import { useSchedule, useUncoveredAbsences } from '@/slices/scheduleApi';
 
 import { combineQueries } from './combineQueries';
 
@@ -15,7 +16,9 @@ export function useEventOverview(): LiveQueryResult<EventOverview | null> {
   const competitions = event.type === 'league' ? [competition] : allCompetitions;
   const competitionIds = competitions.map(({ id }) => id);
   const matchFilter = { eventId: event.id, competitionId: competition.id };
+  const uncoveredAbsences = useUncoveredAbsences(event.id);
   const query = combineQueries({
+    schedule: useSchedule({ id: competition.id, eventId: event.id }),
     rosters: useRosters(competitionIds),
     matchCounts: useMatchCounts(competitionIds),
     disputedMatches: useDisputedMatches(event.id),
@@ -32,6 +35,7 @@ export function useEventOverview(): LiveQueryResult<EventOverview | null> {
     competitions,
     disputedCount: disputedMatches.length,
     submittedCount: submittedMatches.length,
+    uncoveredAbsenceCount: uncoveredAbsences.length,
     playedMatchCount: sumBy(matchCounts, 'playedCount'),
     totalMatchCount: sumBy(matchCounts, 'totalCount'),
   };

@@ -7,8 +7,10 @@ export interface SheetState {
 
 type SheetRenderer = (state: SheetState) => ReactElement;
 
+export type OpenSheet = (renderSheet: SheetRenderer) => void;
+
 /** Returns the element to render, and a function that opens a sheet in it with a fresh form. */
-export function useFormSheet(): [ReactElement | null, (renderSheet: SheetRenderer) => void] {
+export function useFormSheet(): [ReactElement | null, OpenSheet] {
   const [sheet, setSheet] = useState<{ key: number; render: SheetRenderer } | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 

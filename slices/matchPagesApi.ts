@@ -20,11 +20,11 @@ import { defineLiveQuery, type LiveQueryContext, type LiveQueryResult } from './
 
 export const MATCH_PAGE_SIZE = 30;
 
-/** One list of a competition's published matches. `settled` is ordered latest first. */
+/** One list of a competition's matches. `draft` is for organizers; `settled` is ordered latest first. */
 export interface MatchListQuery {
   eventId: string;
   competitionId: string;
-  filter: 'unsettled' | 'settled' | 'mine';
+  filter: 'unsettled' | 'settled' | 'mine' | 'draft';
 }
 
 export type MatchCursor = [scheduledAt: number, court: number | null, matchId: string];
@@ -59,7 +59,7 @@ function observeMatchPage({ firestore, userId }: LiveQueryContext, page: MatchPa
     matchCollection,
     where('eventId', '==', page.eventId),
     where('competitionId', '==', page.competitionId),
-    where('published', '==', true),
+    where('published', '==', page.filter !== 'draft'),
     createFilter(page.filter, userId),
     orderBy('scheduledAt', page.filter === 'settled' ? 'desc' : 'asc'),
     orderBy('court'),

@@ -34,6 +34,27 @@ const PRESENTATIONS: Record<AttentionKind, Presentation> = {
     hint: 'The other side hasn’t answered',
     getTitle: (count) => formatCount(count, 'unconfirmed score'),
   },
+  absences: {
+    icon: 'calendar-remove-outline',
+    tone: 'warning',
+    tab: 'schedule',
+    hint: 'Find a substitute, or replan',
+    getTitle: (count) => `${formatCount(count, 'absence')} to cover`,
+  },
+  dropouts: {
+    icon: 'account-remove-outline',
+    tone: 'warning',
+    tab: 'schedule',
+    hint: 'Choose whether their results count',
+    getTitle: (count) => formatCount(count, 'drop-out'),
+  },
+  late_joiners: {
+    icon: 'account-plus-outline',
+    tone: 'info',
+    tab: 'schedule',
+    hint: 'They have no matches yet',
+    getTitle: (count) => formatCount(count, 'late joiner'),
+  },
   approvals: {
     icon: 'account-clock-outline',
     tone: 'warning',

@@ -12,14 +12,17 @@ import {
   type MatchPage,
 } from '@/slices/matchPagesApi';
 
-import { MatchList } from './MatchList';
+import { DatedList, type DatedListProps } from './DatedList';
+import { MatchRow } from './MatchRow';
 
 interface LoadedPage {
   page: MatchPage;
   matches: Match[];
 }
 
-interface PagedMatchListProps {
+interface PagedMatchListProps extends Partial<
+  Pick<DatedListProps<Match>, 'renderEntry' | 'renderDateAction' | 'footer'>
+> {
   /** Must not change. Remount the list with a `key` instead. */
   query: MatchListQuery;
   header: ReactElement;
@@ -27,7 +30,13 @@ interface PagedMatchListProps {
 }
 
 /** Loads a page at a time while the user scrolls, and keeps the pages near the viewport live. */
-export function PagedMatchList({ query, header, emptyState }: PagedMatchListProps) {
+export function PagedMatchList({
+  query,
+  header,
+  emptyState,
+  renderEntry = (match) => <MatchRow match={match} />,
+  ...listProps
+}: PagedMatchListProps) {
   const [earlierPages, setEarlierPages] = useState<LoadedPage[]>([]);
   const [visiblePageIndex, setVisiblePageIndex] = useState(0);
   const lastPage = { ...query, after: earlierPages.at(-1)?.page.through ?? null, through: null };
@@ -66,11 +75,13 @@ export function PagedMatchList({ query, header, emptyState }: PagedMatchListProp
             <PageSubscription key={index} page={page} onChange={updatePage} />
           ),
       )}
-      <MatchList
-        matches={matches}
+      <DatedList
+        {...listProps}
+        entries={matches}
+        renderEntry={renderEntry}
         onEndReached={loadNextPage}
         onViewableItemsChanged={({ viewableItems: [first] }) => {
-          if (first?.item) trackVisiblePage(first.item.match.id);
+          if (first?.item) trackVisiblePage(first.item.entry.id);
         }}
         ListHeaderComponent={header}
         ListFooterComponent={

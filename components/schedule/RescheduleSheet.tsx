@@ -4,6 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { IconRow } from '@/components/ui/IconRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
+import type { SportEvent } from '@/domain/events/event';
 import { getVenueTime } from '@/domain/events/venueTime';
 import { formatMatchTitle } from '@/domain/results/describeResult';
 import { scheduleCommands } from '@/domain/schedule/commands';
@@ -15,7 +16,11 @@ import { showSuccessToast } from '@/lib/toast';
 import type { MatchSheetProps } from './matchSheetProps';
 import { SlotFields } from './SlotFields';
 
-export function RescheduleSheet({ match, event, ...sheetProps }: MatchSheetProps) {
+export function RescheduleSheet({
+  match,
+  event,
+  ...sheetProps
+}: MatchSheetProps & { event: SportEvent }) {
   const { run, isRunning } = useCommand(scheduleCommands.rescheduleMatch);
   const form = useForm({
     resolver: zodResolver(scheduleCommands.rescheduleMatch.input),

@@ -1,8 +1,6 @@
-import type { SportEvent } from '@/domain/events/event';
 import type { Match } from '@/domain/matches/match';
 import type { SheetState } from '@/hooks/useFormSheet';
 
 export interface MatchSheetProps extends SheetState {
   match: Match;
-  event: SportEvent;
 }

@@ -1,10 +1,17 @@
 import chunk from 'lodash/chunk';
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
+import sum from 'lodash/sum';
 
 import { assertIntegerAtLeast, assertUniqueIds } from './assertions';
 import { getItem } from './getItem';
-import { countSeats, createEmptyCounts, recordMatch, SEATS_PER_COURT } from './rotation/problem';
+import {
+  countSeats,
+  createEmptyCounts,
+  recordMatch,
+  SEATS_PER_COURT,
+  type RoundRange,
+} from './rotation/problem';
 import { solveRotation } from './rotation/solveRotation';
 import { SeededRandom } from './SeededRandom';
 
@@ -20,6 +27,8 @@ export type RotationPlan = {
   playedMatches?: readonly RotationMatch[];
   /** The round numbers that a player misses. A late arrival misses the rounds before arriving. */
   absences?: readonly { playerId: string; rounds: readonly number[] }[];
+  /** Splits `rounds` into sessions, such as league nights, and evens out games within each too. */
+  sessionLengths?: readonly number[];
   /** Another seed gives another schedule under the same guarantees. */
   seed?: number;
 };
@@ -50,7 +59,8 @@ export function rotatePartners(playerIds: readonly string[], plan: RotationPlan)
     return findPlayers(playerIds.filter((id) => !absentIds.has(id)));
   });
 
-  const problem = { playerCount, courtCount, attendance, history };
+  const sessions = plan.sessionLengths && listSessionsByRound(plan.sessionLengths);
+  const problem = { playerCount, courtCount, attendance, history, sessions };
   return solveRotation(problem, new SeededRandom(seed)).flatMap((players, roundIndex) => {
     const seatedIds = players
       .slice(0, countSeats(players.length, courtCount))
@@ -60,5 +70,12 @@ export function rotatePartners(playerIds: readonly string[], plan: RotationPlan)
       sideA: ids.slice(0, 2),
       sideB: ids.slice(2),
     }));
+  });
+}
+
+function listSessionsByRound(sessionLengths: readonly number[]): RoundRange[] {
+  return sessionLengths.flatMap((length, index) => {
+    const start = sum(sessionLengths.slice(0, index));
+    return range(length).map(() => ({ start, end: start + length }));
   });
 }

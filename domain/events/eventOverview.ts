@@ -7,6 +7,7 @@ import {
   getWaitlist,
   type Roster,
 } from '@/domain/roster/roster';
+import { listLateJoiners, listUndecidedDropouts, type Schedule } from '@/domain/schedule/schedule';
 
 import { isCompetitionReadOnly, type Competition } from './competition';
 import { isLadder, type SportEvent } from './event';
@@ -23,12 +24,18 @@ export interface EventOverview {
   totalMatchCount: number;
   hasDraftMatches: boolean;
   hasPublishedMatches: boolean;
+  uncoveredAbsenceCount: number;
+  /** Of the selected competition. It is empty unless that is a scheduled season. */
+  schedule: Schedule;
 }
 
 export type AttentionKind =
   | 'disputes'
   | 'approvals'
   | 'confirmations'
+  | 'absences'
+  | 'dropouts'
+  | 'late_joiners'
   | 'partners'
   | 'unpaid'
   | 'unpublished_schedule'
@@ -44,7 +51,7 @@ export interface AttentionItem {
 
 /** Lists what awaits an organizer, most urgent first. */
 export function listAttentionItems(overview: EventOverview): AttentionItem[] {
-  const { event, rosters, hasDraftMatches, hasPublishedMatches } = overview;
+  const { event, rosters, schedule, hasDraftMatches, hasPublishedMatches } = overview;
   const writableCompetitions = overview.competitions.filter(
     (competition) => !isCompetitionReadOnly(competition),
   );
@@ -67,6 +74,9 @@ export function listAttentionItems(overview: EventOverview): AttentionItem[] {
   ];
   const isScheduled = event.type === 'league' && !isLadder(event);
   const setupItems: AttentionItem[] = [
+    { kind: 'absences', count: overview.uncoveredAbsenceCount, competitions: [] },
+    createItem('dropouts', () => listUndecidedDropouts(schedule).length),
+    createRosterItem('late_joiners', (roster) => listLateJoiners(schedule, roster)),
     createRosterItem('approvals', getTeamsNeedingApproval),
     createRosterItem('partners', getTeamsNeedingPartner),
     createRosterItem('unpaid', ({ teams }) =>

@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 
 import { LIMITS } from '@/domain/core/limits';
@@ -31,25 +32,61 @@ export function layOutShuffle(request: LayoutRequest): Layout {
   const newRoundCount = Math.max(0, Math.floor(newMatchCount / roundSize));
 
   const lastKeptRound = getLastRound(keptMatches);
-  const rounds = selectSlotTimes(freeTimesBySession, newRoundCount, isCompact).map(
-    (scheduledAt, index) => ({ round: lastKeptRound + index + 1, scheduledAt }),
+  let round = lastKeptRound;
+  const roundsBySession = selectSlotTimes(freeTimesBySession, newRoundCount, isCompact).map(
+    (slotTimes) => slotTimes.map((scheduledAt) => ({ round: ++round, scheduledAt })),
   );
   return {
     roundCount: lastKeptRound + newRoundCount,
     matchCount: newRoundCount * roundSize,
-    overflowCount: (newRoundCount - rounds.length) * roundSize,
-    buildPlan: () => ({ matches: pairShuffleRounds(request, rounds), byes: [] }),
+    overflowCount: (newRoundCount - roundsBySession.flat().length) * roundSize,
+    buildPlan: () => ({ matches: pairSessions(request, roundsBySession), byes: [] }),
   };
 }
 
+/**
+ * The best mix of partners evens out games only over the whole season. If it leaves a session
+ * uneven, the rounds are solved again with each session as a constraint.
+ */
+function pairSessions(request: ShuffleRequest, roundsBySession: TimedRound[][]): PlannedMatch[] {
+  const matches = pairShuffleRounds(request, roundsBySession.flat());
+  const matchesByRound = groupBy(matches, 'round');
+  const gameSpreads = roundsBySession.map((rounds) =>
+    getGameSpread(
+      request,
+      rounds.flatMap(({ round }) => matchesByRound[round] ?? []),
+    ),
+  );
+  if (Math.max(...gameSpreads) <= 1) return matches;
+  return pairShuffleRounds(
+    request,
+    roundsBySession.flat(),
+    roundsBySession.map(({ length }) => length),
+  );
+}
+
+/** Returns the difference between the most and the fewest of `matches` that a player has. */
+function getGameSpread({ teams }: ShuffleRequest, matches: PlannedMatch[]): number {
+  const gamesByPlayerId = countBy(
+    matches.flatMap(({ sideA, sideB }) => [...sideA.playerIds, ...sideB.playerIds]),
+  );
+  const gameCounts = teams.flatMap((team) => team.memberIds.map((id) => gamesByPlayerId[id] ?? 0));
+  return Math.max(...gameCounts) - Math.min(...gameCounts);
+}
+
 /** Pairs the players who are present in each of `rounds`, which are in time order. */
-export function pairShuffleRounds(request: ShuffleRequest, rounds: TimedRound[]): PlannedMatch[] {
+export function pairShuffleRounds(
+  request: ShuffleRequest,
+  rounds: TimedRound[],
+  sessionLengths?: number[],
+): PlannedMatch[] {
   const playerIds = request.teams.flatMap(({ memberIds }) => memberIds);
   // The solver numbers the rounds consecutively from 1.
   const rotation = rotatePartners(playerIds, {
     courtCount: request.courtCount,
     rounds: rounds.length,
     firstRound: 1,
+    sessionLengths,
     playedMatches: request.keptMatches.map(toRotationMatch),
     absences: rounds.flatMap(({ scheduledAt }, index) =>
       listAbsentIds(request.absences, scheduledAt).map((playerId) => ({
@@ -68,13 +105,13 @@ export function pairShuffleRounds(request: ShuffleRequest, rounds: TimedRound[])
   );
 }
 
-/** Selects up to `count` slots, from the start of each session. */
-function selectSlotTimes(timesBySession: number[][], count: number, isCompact: boolean): number[] {
-  const selectedTimes: number[] = [];
-  for (const [index, slotTimes] of timesBySession.entries()) {
+/** Selects up to `count` slots in all, from the start of each session. */
+function selectSlotTimes(timesBySession: number[][], count: number, isCompact: boolean) {
+  let remainingCount = count;
+  return timesBySession.map((slotTimes, index) => {
     const sessionCount = isCompact ? 1 : timesBySession.length - index;
-    const share = Math.ceil((count - selectedTimes.length) / sessionCount);
-    selectedTimes.push(...slotTimes.slice(0, share));
-  }
-  return selectedTimes;
+    const selectedTimes = slotTimes.slice(0, Math.ceil(remainingCount / sessionCount));
+    remainingCount -= selectedTimes.length;
+    return selectedTimes;
+  });
 }

@@ -1,17 +1,15 @@
 import range from 'lodash/range';
 
 import { CommandError } from '@/domain/core/CommandError';
-import { LIMITS } from '@/domain/core/limits';
 import { getItem } from '@/domain/engine/getItem';
-import { SEATS_PER_COURT } from '@/domain/engine/rotation/problem';
-import type { Season, TeamFormat } from '@/domain/events/competition';
-import { getEntrantNoun } from '@/domain/events/labels';
+import type { Season } from '@/domain/events/competition';
 import { getLatestEndDate } from '@/domain/events/leagueSettings';
 
 import { layOutRoundRobin } from './layOutRoundRobin';
 import { layOutShuffle } from './layOutShuffle';
 import type { Layout, LayoutRequest, SeasonPlan, Shortfall } from './seasonPlan';
 import { listSessions, type Session } from './sessions';
+import { findTeamCountError } from './teamCount';
 
 export interface PlanRequest extends Omit<LayoutRequest, 'sessions'> {
   season: Season;
@@ -20,15 +18,6 @@ export interface PlanRequest extends Omit<LayoutRequest, 'sessions'> {
 }
 
 type PlanOutcome = { plan: SeasonPlan; shortfall: null } | { plan: null; shortfall: Shortfall };
-
-/** Explains why `teamCount` confirmed teams cannot be scheduled. Returns null if they can. */
-export function findTeamCountError(teamFormat: TeamFormat, teamCount: number): string | null {
-  const noun = getEntrantNoun(teamFormat);
-  const minCount = teamFormat === 'shuffle' ? SEATS_PER_COURT : 2;
-  if (teamCount < minCount) return `A schedule needs at least ${minCount} confirmed ${noun}s.`;
-  if (teamCount <= LIMITS.teamsPerRoundRobin) return null;
-  return `A round robin holds up to ${LIMITS.teamsPerRoundRobin} ${noun}s, and this one has ${teamCount}. Add its matches by hand, or split the league.`;
-}
 
 /** Plans the rest of a season around its kept matches, or reports by how much it does not fit. */
 export function planSeason({ season, timeZone, now, ...options }: PlanRequest): PlanOutcome {

@@ -8,6 +8,7 @@ import { getConfirmedTeams, type Roster } from '@/domain/roster/roster';
 import type { Team } from '@/domain/roster/team';
 
 import { byeSchema } from './byes';
+import { hasReserves } from './lineups';
 import { previewSchema } from './preview';
 
 export interface SeasonScope {
@@ -20,6 +21,15 @@ export function isScheduledSeason<Scope extends { event: SportEvent; competition
   scope: Scope,
 ): scope is Scope & SeasonScope {
   return scope.competition.type === 'season' && !isLadder(scope.event);
+}
+
+/** True if the server picks who partners whom among `teams`, so that a day can be replanned. */
+export function canReplanLineups(
+  scope: { event: SportEvent; competition: Competition },
+  teams: Team[],
+): boolean {
+  const hasRotation = scope.competition.teamFormat === 'shuffle' || teams.some(hasReserves);
+  return hasRotation && isScheduledSeason(scope);
 }
 
 const jobSchema = z.object({

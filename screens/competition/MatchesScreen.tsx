@@ -7,7 +7,7 @@ import { useCompetitionScope } from '@/context/CompetitionScopeContext';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
 import type { MatchListQuery } from '@/slices/matchPagesApi';
 
-type MatchFilter = MatchListQuery['filter'];
+type MatchFilter = Exclude<MatchListQuery['filter'], 'draft'>;
 
 const FILTER_OPTIONS: { value: MatchFilter; label: string }[] = [
   { value: 'unsettled', label: 'Upcoming' },

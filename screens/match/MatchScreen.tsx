@@ -8,6 +8,7 @@ import { MatchActionButtons, MatchActionList } from '@/components/results/MatchA
 import { MatchActionSheet, type FormAction } from '@/components/results/MatchActionSheet';
 import { ResultLog } from '@/components/results/ResultLog';
 import { ResultStatus } from '@/components/results/ResultStatus';
+import { MatchArrangements } from '@/components/schedule/MatchArrangements';
 import { OutboxNotice } from '@/components/scoring/OutboxNotice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { ScreenBody } from '@/components/ui/screen/ScreenBody';
@@ -50,9 +51,10 @@ function MatchContent({ match }: { match: Match }) {
   const { saveFinal, confirmAndVoid, isSaving } = useOrganizerResults(match);
   const [sheet, setSheet] = useState<{ action: FormAction; isOpen: boolean } | null>(null);
 
+  const canOrganize = competition !== null && !isCompetitionReadOnly(competition);
   const actions = getMatchActions(match, {
     userId,
-    canOrganize: competition !== null && !isCompetitionReadOnly(competition),
+    canOrganize,
     hasQueuedResult: queuedResult !== null,
   });
 
@@ -78,6 +80,7 @@ function MatchContent({ match }: { match: Match }) {
       <OutboxNotice match={match} />
       <ResultStatus match={match} />
       <MatchDetails match={match} event={event} />
+      {event && <MatchArrangements match={match} event={event} canOrganize={canOrganize} />}
       <MatchLineups match={match} />
       <MatchActionList actions={actions.secondary} onSelect={startAction} />
       <ResultLog match={match} />

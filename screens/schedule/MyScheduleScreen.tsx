@@ -1,11 +1,16 @@
 import { router } from 'expo-router';
 
-import { MatchList } from '@/components/match/MatchList';
+import { DatedList } from '@/components/match/DatedList';
 import { MatchRow } from '@/components/match/MatchRow';
+import { AbsenceNotice } from '@/components/schedule/AbsenceNotice';
+import { ByeRow } from '@/components/schedule/ByeRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import type { Match } from '@/domain/matches/match';
+import type { ScheduleEntry } from '@/domain/schedule/playerSchedule';
+import { useScheduleEntries } from '@/hooks/useScheduleEntries';
 import { useMyMatches } from '@/slices/matchesApi';
 import { useMySchedule } from '@/slices/myScheduleApi';
 
@@ -21,21 +26,31 @@ export function MyScheduleScreen() {
         query={{ ...scheduleQuery, data: scheduleQuery.data ?? savedMatches }}
         skeleton={<SkeletonList rowHeight={128} />}
       >
-        {(matches) => (
-          <MatchList
-            matches={matches}
-            renderMatch={(match) => <MatchRow match={match} hasEventName />}
-            ListEmptyComponent={
-              <EmptyState
-                icon="calendar-blank-outline"
-                title="No matches scheduled"
-                message="Your matches appear here once an organizer publishes them."
-                action={{ label: 'Find a league', onPress: () => router.navigate('/discover') }}
-              />
-            }
-          />
-        )}
+        {(matches) => <ScheduleEntries matches={matches} />}
       </QueryBoundary>
     </StackScreen>
   );
+}
+
+function ScheduleEntries({ matches }: { matches: Match[] }) {
+  return (
+    <DatedList
+      entries={useScheduleEntries(matches)}
+      renderEntry={renderEntry}
+      ListEmptyComponent={
+        <EmptyState
+          icon="calendar-blank-outline"
+          title="No matches scheduled"
+          message="Your matches appear here once an organizer publishes them."
+          action={{ label: 'Find a league', onPress: () => router.navigate('/discover') }}
+        />
+      }
+    />
+  );
+}
+
+function renderEntry(entry: ScheduleEntry) {
+  if (entry.type === 'bye') return <ByeRow eventId={entry.eventId} round={entry.round} />;
+  if (entry.type === 'absence') return <AbsenceNotice absence={entry.absence} />;
+  return <MatchRow match={entry.match} hasEventName />;
 }

@@ -1,8 +1,10 @@
+import { getItem } from '@/domain/engine/getItem';
 import type { SeededRandom } from '@/domain/engine/SeededRandom';
 
 import { causesLongWait } from './causesLongWait';
-import { getPairKey, SEATS_PER_COURT, type Round } from './problem';
+import { getPairKey, SEATS_PER_COURT, type Round, type RoundRange } from './problem';
 import { areOnOneCourt, areOnOneSide, type SeatedRound, type Seating } from './Seating';
+import { unbalancesSession } from './unbalancesSession';
 
 export type Solution = { rounds: Round[]; penalty: number };
 
@@ -11,6 +13,8 @@ export type SearchOptions = {
   maxSteps: number;
   /** Whether a swap may change who sits out: never, unless it causes a long wait, or always. */
   sitOuts: 'fixed' | 'spaced' | 'free';
+  /** The session of each round. No swap may make the games within one less even. */
+  sessions?: RoundRange[];
 };
 
 type Swap = { round: SeatedRound; seat: number; otherSeat: number; tabuKey: number };
@@ -74,8 +78,8 @@ export class TabuSearch {
           if ((this.tabuExpiries.get(tabuKey) ?? 0) > this.iteration) continue;
 
           this.stepCount += MEASURE_STEPS;
-          const needsSpacing = sitOuts === 'spaced' && otherSeat >= round.seatCount;
-          if (needsSpacing && causesLongWait(seating.rounds, roundIndex, seat)) continue;
+          if (otherSeat >= round.seatCount && !this.canSitOut(roundIndex, seat, otherSeat))
+            continue;
           const change = seating.measureSwap(round, seat, otherSeat);
           if (change > bestChange) continue;
           if (change < bestChange) tieCount = 1;
@@ -85,6 +89,17 @@ export class TabuSearch {
       }
     }
     return bestSwap;
+  }
+
+  /** True if the player in `seat` may swap with the one sitting out in `otherSeat`. */
+  private canSitOut(roundIndex: number, seat: number, otherSeat: number): boolean {
+    const { rounds } = this.seating;
+    const { sitOuts, sessions } = this.options;
+    if (sitOuts === 'spaced' && causesLongWait(rounds, roundIndex, seat)) return false;
+    const session = sessions?.[roundIndex];
+    if (!session) return true;
+    const sessionRounds = rounds.slice(session.start, session.end);
+    return !unbalancesSession(sessionRounds, getItem(rounds, roundIndex), seat, otherSeat);
   }
 
   /** All swaps within one court share a key, because either of two undoes the other. */

@@ -24,14 +24,20 @@ export function buildGreedyRounds(problem: RotationProblem, random: SeededRandom
   const { games, partners, opponents } = problem.history;
   const counts = { games: games.slice(), partners: partners.slice(), opponents: opponents.slice() };
   let sittingOut: number[] = [];
+  let gamesBeforeSession = games;
+  const countSessionGames = (player: number) =>
+    problem.sessions ? (counts.games[player] ?? 0) - (gamesBeforeSession[player] ?? 0) : 0;
 
-  return problem.attendance.map((present) => {
+  return problem.attendance.map((present, roundIndex) => {
+    if (problem.sessions?.[roundIndex]?.start === roundIndex)
+      gamesBeforeSession = counts.games.slice();
     const seatCount = countSeats(present.length, problem.courtCount);
     // If those who just sat out would fill the courts, preferring them splits the players into
     // groups that never mix.
     const preferred = new Set(sittingOut.length < seatCount ? sittingOut : []);
     const queue = sortBy(
       random.shuffle(present),
+      countSessionGames,
       (player) => counts.games[player],
       (player) => !preferred.has(player),
     );

@@ -9,6 +9,9 @@ export type Round = number[];
 /** What is counted: games by player, and partnerships and opponent meetings by `getPairKey`. */
 export type ByMeasure<T> = { games: T; partners: T; opponents: T };
 
+/** The rounds from index `start` up to, but excluding, `end`. */
+export type RoundRange = { start: number; end: number };
+
 /** Players are the integers from 0 to `playerCount` - 1. */
 export type RotationProblem = {
   playerCount: number;
@@ -17,6 +20,8 @@ export type RotationProblem = {
   attendance: number[][];
   /** Counts from the matches already played. */
   history: ByMeasure<Int32Array>;
+  /** The session of each round, if games must also be even within each session. */
+  sessions?: RoundRange[];
 };
 
 export function getPairKey(playerCount: number, first: number, second: number): number {

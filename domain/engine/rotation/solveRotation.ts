@@ -29,22 +29,22 @@ const MAX_PLAYERS_FOR_ALL_STAGES = 64;
  * Every stage is bounded by steps, never by time, so the result depends on the input alone.
  */
 export function solveRotation(problem: RotationProblem, random: SeededRandom): Round[] {
-  const { playerCount, courtCount, attendance, history } = problem;
+  const { playerCount, courtCount, attendance, history, sessions } = problem;
   const hasSitOutGroups = attendance.some(
     ({ length }) => length - countSeats(length, courtCount) > 1,
   );
   const hasAbsences = attendance.some(({ length }) => length < playerCount);
+  const areRoundsInterchangeable = !hasAbsences && !sessions;
   const hasHistory = history.games.some((count) => count > 0);
   const runsAllStages = playerCount <= MAX_PLAYERS_FOR_ALL_STAGES;
 
   const targets = computeTargets(problem);
   const symmetry = createSymmetry(playerCount, 1, 1);
   const search = (rounds: Round[], { weights, ...options }: Stage) =>
-    new TabuSearch(
-      new Seating(problem, rounds, { targets, weights, symmetry }),
-      random,
-      options,
-    ).run();
+    new TabuSearch(new Seating(problem, rounds, { targets, weights, symmetry }), random, {
+      ...options,
+      sessions,
+    }).run();
 
   // The greedy sit-outs are even after every round, so first try to keep them as they are.
   let best = search(buildGreedyRounds(problem, random), FIXED_STAGE);
@@ -60,7 +60,7 @@ export function solveRotation(problem: RotationProblem, random: SeededRandom): R
   if (best.penalty === 0) return best.rounds;
 
   if (triesGroupings) improveFrom(best.rounds, SPACED_STAGE);
-  if (best.penalty > 0 && runsAllStages && !hasAbsences && !hasHistory) {
+  if (best.penalty > 0 && runsAllStages && areRoundsInterchangeable && !hasHistory) {
     for (const rounds of searchSymmetric(problem, random)) {
       improveFrom(rounds, REPAIR_STAGE);
       if (best.penalty === 0) break;
@@ -69,5 +69,5 @@ export function solveRotation(problem: RotationProblem, random: SeededRandom): R
   for (const stage of FINAL_STAGES) {
     if (best.penalty > 0) improveFrom(best.rounds, stage);
   }
-  return hasAbsences ? best.rounds : orderRounds(problem, best.rounds, random);
+  return areRoundsInterchangeable ? orderRounds(problem, best.rounds, random) : best.rounds;
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { getRosterTotals, listAttentionItems } from '@/domain/events/eventOverview';
+import { createEmptySchedule } from '@/domain/schedule/schedule';
 import {
   buildLeagueScope,
   buildTournamentScope,
@@ -24,6 +25,8 @@ function buildOverview(
     submittedCount: 0,
     hasDraftMatches: false,
     hasPublishedMatches: true,
+    uncoveredAbsenceCount: 0,
+    schedule: createEmptySchedule(competition),
   };
 }
 
@@ -87,4 +90,14 @@ test('totals count a player in two divisions once', () => {
     waitlistCount: 1,
     playerCount: 3,
   });
+});
+
+test.each([
+  [{ scheduledTeamIds: ['a'] }, [['late_joiners', 1]]],
+  [{ dropouts: [{ teamId: 'c', areResultsKept: null }] }, [['dropouts', 1]]],
+  [{ dropouts: [{ teamId: 'c', areResultsKept: true }] }, []],
+])('a schedule with %j lists %j', (scheduleFields, expectedCounts) => {
+  const overview = buildOverview(buildLeagueScope(), ['a', 'b']);
+  const schedule = { ...overview.schedule, ...scheduleFields };
+  expect(listCounts({ ...overview, schedule })).toEqual(expectedCounts);
 });

@@ -1,0 +1,1 @@
+export { AdminScheduleScreen as default } from '@/screens/admin/AdminScheduleScreen';

@@ -1,0 +1,51 @@
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
+import { useAdminScope } from '@/context/AdminScopeContext';
+import { formatDay } from '@/domain/format/instant';
+import type { Match } from '@/domain/matches/match';
+import type { Roster } from '@/domain/roster/roster';
+import { getMatchDate } from '@/domain/schedule/matchTimes';
+import { canReplanLineups } from '@/domain/schedule/schedule';
+import type { OpenSheet } from '@/hooks/useFormSheet';
+
+import { PostponeSheet } from './PostponeSheet';
+import { useScheduleCommands } from './useScheduleCommands';
+
+interface DayActionsProps {
+  firstMatch: Match;
+  roster: Roster;
+  openSheet: OpenSheet;
+}
+
+export function DayActions({ firstMatch, roster, openSheet }: DayActionsProps) {
+  const scope = useAdminScope();
+  const { competition } = scope;
+  const { confirmReplan, isReplanning } = useScheduleCommands(competition.id);
+  const day = formatDay(firstMatch.scheduledAt, firstMatch.timeZone);
+
+  return (
+    <Row gap="none">
+      {canReplanLineups(scope, roster.teams) && (
+        <Button
+          label="Replan"
+          accessibilityLabel={`Replan ${day}`}
+          variant="text"
+          size="small"
+          isDisabled={isReplanning}
+          onPress={() => confirmReplan(getMatchDate(firstMatch))}
+        />
+      )}
+      <Button
+        label="Postpone"
+        accessibilityLabel={`Postpone ${day}`}
+        variant="text"
+        size="small"
+        onPress={() =>
+          openSheet((state) => (
+            <PostponeSheet {...state} competition={competition} firstMatch={firstMatch} />
+          ))
+        }
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,64 @@
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { ListRow } from '@/components/ui/ListRow';
+import { scheduleCommands } from '@/domain/schedule/commands';
+import type { RosterScope } from '@/domain/schedule/plannedMatch';
+import { listLateJoiners, type Schedule } from '@/domain/schedule/schedule';
+import { useCommand } from '@/hooks/useCommand';
+import type { OpenSheet } from '@/hooks/useFormSheet';
+import { useNow } from '@/hooks/useNow';
+import { useByeLists } from '@/slices/scheduleApi';
+
+import { GenerateSheet } from './GenerateSheet';
+
+interface LateJoinersCardProps {
+  scope: RosterScope;
+  schedule: Schedule;
+  openSheet: OpenSheet;
+}
+
+export function LateJoinersCard({ scope, schedule, openSheet }: LateJoinersCardProps) {
+  const { id: seasonId, teamFormat } = scope.competition;
+  const [team, ...otherTeams] = listLateJoiners(schedule, scope.roster);
+  const now = useNow();
+  const [byeList] = useByeLists(team && teamFormat !== 'shuffle' ? [seasonId] : null).data ?? [];
+  const { run, isRunning } = useCommand(scheduleCommands.fillByes);
+  if (!team) return null;
+
+  const canFillByes =
+    otherTeams.length === 0 && (byeList?.byes ?? []).some(({ scheduledAt }) => scheduledAt > now);
+  const subject =
+    otherTeams.length > 0 ? `${team.name} and ${otherTeams.length} more have` : `${team.name} has`;
+  return (
+    <Card railTone="info">
+      <ListRow
+        icon="account-plus-outline"
+        title={`${subject} no matches`}
+        subtitle={
+          canFillByes
+            ? 'Filling the byes moves no other match.'
+            : 'They joined after the schedule was made.'
+        }
+      />
+      <Row align="stretch">
+        <Button
+          label="Generate again"
+          variant={canFillByes ? 'outline' : 'primary'}
+          size="small"
+          isFlexible
+          onPress={() => openSheet((state) => <GenerateSheet {...state} {...scope} />)}
+        />
+        {canFillByes && (
+          <Button
+            label="Fill the byes"
+            size="small"
+            isFlexible
+            isLoading={isRunning}
+            onPress={() => run({ seasonId, teamId: team.id })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { FormDateField, FormTimeField } from '@/components/ui/form/boundFields';
+import { IconRow } from '@/components/ui/IconRow';
+import { Sheet } from '@/components/ui/overlay/Sheet';
+import type { Competition } from '@/domain/events/competition';
+import { addDays, getVenueTime } from '@/domain/events/venueTime';
+import { formatLocalDay } from '@/domain/format/calendar';
+import type { Match } from '@/domain/matches/match';
+import { scheduleCommands } from '@/domain/schedule/commands';
+import { getMatchDate } from '@/domain/schedule/matchTimes';
+import { suggestMakeUpDate } from '@/domain/schedule/seasonDates';
+import { useCommand } from '@/hooks/useCommand';
+import type { SheetState } from '@/hooks/useFormSheet';
+import { routeFailureToForm } from '@/lib/routeFailureToForm';
+import { showSuccessToast } from '@/lib/toast';
+import { formatMatchCount } from '@/utils/describePreview';
+
+interface PostponeSheetProps extends SheetState {
+  competition: Competition;
+  /** The first unfinished match of the day. */
+  firstMatch: Match;
+}
+
+export function PostponeSheet({ competition, firstMatch, ...sheetProps }: PostponeSheetProps) {
+  const date = getMatchDate(firstMatch);
+  const isSeason = competition.type === 'season';
+  const { run, isRunning } = useCommand(scheduleCommands.postponeDay);
+  const form = useForm({
+    resolver: zodResolver(scheduleCommands.postponeDay.input),
+    defaultValues: {
+      competitionId: competition.id,
+      date,
+      fromTime: getVenueTime(
+        isSeason ? firstMatch.scheduledAt : competition.startsAt,
+        firstMatch.timeZone,
+      ),
+      newDate: (isSeason && suggestMakeUpDate(competition)) || addDays(date, 1),
+    },
+  });
+
+  const postpone = form.handleSubmit(async (input) => {
+    const outcome = await run(input, routeFailureToForm(form));
+    if (!outcome.ok) return;
+    const movedMatches = formatMatchCount(outcome.output.movedCount);
+    showSuccessToast(`Moved ${movedMatches} to ${formatLocalDay(input.newDate)}.`);
+    sheetProps.onClose();
+  });
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={`Postpone ${formatLocalDay(date)}`}
+      footer={<Button label="Postpone" isLoading={isRunning} onPress={postpone} />}
+    >
+      <FormDateField
+        control={form.control}
+        name="newDate"
+        label="New date"
+        hint="Times and courts stay the same."
+      />
+      <FormTimeField
+        control={form.control}
+        name="fromTime"
+        label="Move the matches from"
+        hint="Earlier and finished matches stay."
+      />
+      <IconRow icon="bell-outline" text="Each player gets one notice." />
+      {!isSeason && (
+        <IconRow
+          icon="layers-outline"
+          text="Every division moves. To change the date on the event page too, edit the event."
+        />
+      )}
+    </Sheet>
+  );
+}
