@@ -19,7 +19,7 @@ export function OverviewFacts({ overview }: { overview: EventOverview }) {
   const openMatches = () => router.push(getCompetitionPath(event.id, 'matches', competition.id));
 
   const facts: Fact[] = [
-    { label: 'Players signed up', value: String(playerCount), onPress: openRoster },
+    { label: 'Players', value: String(playerCount), onPress: openRoster },
     { label: 'On the waitlist', value: String(waitlistCount), onPress: openRoster },
     {
       label: 'Matches played',

@@ -20,13 +20,16 @@ export function OverviewHero({ overview }: { overview: EventOverview }) {
   return (
     <Hero hue={getEventHue(event)}>
       <Row isWrapping>
-        <Pill label={isArchived ? 'Archived' : describePhase(overview, now)} />
+        <Pill
+          label={isArchived ? 'Archived' : describePhase(overview, now)}
+          tone={!isArchived && event.summary.phase === 'cancelled' ? 'danger' : 'neutral'}
+        />
         {getFormatLabels(event).map((label) => (
           <Pill key={label} label={label} />
         ))}
       </Row>
       <Text variant="score">
-        {spotsTaken} of {capacity} {season ? getEntrantNoun(season.teamFormat) : 'spot'}s
+        {spotsTaken} of {capacity} {season ? `${getEntrantNoun(season.teamFormat)}s` : 'entries'}
       </Text>
       <Text variant="secondary">
         {isArchived

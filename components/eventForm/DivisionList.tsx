@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
@@ -70,6 +71,7 @@ export function DivisionList<Item extends ListedDivision>({
             }
             title={division.name}
             subtitle={describeDivision(division)}
+            right={<Icon name="pencil-outline" size={24} />}
             onPress={() => openEditor(division)}
             action={
               divisions.length > 1 && (

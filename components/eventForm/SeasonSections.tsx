@@ -1,4 +1,4 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import { FormDateField, FormTimeField, FormWeekdayField } from '@/components/ui/form/boundFields';
 import { suggestSeasonName } from '@/domain/events/defaultSettings';
@@ -18,6 +18,9 @@ export function SeasonSections() {
     control,
     name: ['format', 'startDate', 'feeCents'],
   });
+  const { errors } = useFormState({ control });
+  // A ladder ignores the hours, but an invalid one must stay visible to be corrected.
+  const showsPlayingTimes = format !== 'ladder' || Boolean(errors.startTime ?? errors.endTime);
 
   return (
     <>
@@ -42,7 +45,7 @@ export function SeasonSections() {
           hasFee={feeCents !== 0}
         />
       </FormSection>
-      {format !== 'ladder' && (
+      {showsPlayingTimes && (
         <FormSection title="When you play">
           <FormWeekdayField control={control} name="playingDays" label="Playing days" />
           <FieldRow>

@@ -39,7 +39,7 @@ export function CancelEventCard({ event }: { event: SportEvent }) {
         icon="calendar-remove-outline"
         tone="danger"
         title={`Cancel ${event.type}`}
-        subtitle="Tells everyone and refunds their fees"
+        subtitle="Tells and refunds everyone"
         onPress={() => setIsOpen(true)}
       />
       <Sheet

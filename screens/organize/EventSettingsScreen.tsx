@@ -46,7 +46,7 @@ function EditSections({ event, competitions }: Pick<AdminScope, 'event' | 'compe
         <ListRow
           icon="pencil-outline"
           title={`Edit ${event.type}`}
-          subtitle="Name, venue, dates and who can join"
+          subtitle="Name, venue, dates and sign-ups"
           onPress={() => router.push(getEventEditPath(event.id))}
         />
       </Card>

@@ -105,6 +105,31 @@ test('a refused edit is shown beside its field and can be corrected', async ({
   await expect(page.getByText('3 of 8 players')).toBeVisible();
 });
 
+test('an organizer edits a tournament and its divisions', async ({ server, openDevice }) => {
+  const organizer = await server.createUser();
+  const { event } = await createTournament(server, organizer.id, {
+    divisions: [{ name: 'Open' }, { name: 'Seniors' }],
+  });
+  const page = await openDevice(organizer, getEventSettingsPath(event.id));
+
+  await pressButton(page, /^Open 16 players/);
+  await page.getByLabel('Number of players').fill('24');
+  await pressButton(page, 'Save division');
+  await pressButton(page, 'Remove Seniors');
+  await pressButton(page, 'Remove division');
+  await expect(page.getByText('Seniors', { exact: true })).toBeHidden();
+
+  await pressButton(page, /^Edit tournament/);
+  await page.getByRole('tab', { name: 'Match day' }).click();
+  await page.getByLabel('Confirm scores automatically after').selectOption({ label: '15 minutes' });
+  await pressButton(page, 'Save changes');
+  await expect(page.getByRole('heading', { name: 'Event settings' })).toBeVisible();
+  expect(await server.get(tournamentCollection.getKey(event.id))).toMatchObject({
+    autoConfirmMinutes: 15,
+    summary: { competitions: [{ name: 'Open', capacity: 24 }] },
+  });
+});
+
 test('a player sees an announcement and then the cancellation', async ({ server, openDevice }) => {
   const [organizer, player] = await server.createUsers(2);
   const { event, competition } = await createLeague(server, organizer.id);
