@@ -1,7 +1,9 @@
 import { listPlayingDates } from '@/domain/events/playingDates';
 import { formatDateRange, formatFullLocalDate, formatPlayingDays } from '@/domain/format/calendar';
 import { formatDate } from '@/domain/format/instant';
+import { formatMoney } from '@/domain/format/money';
 import { formatCount, joinDetails } from '@/domain/format/text';
+import { splitFee } from '@/domain/payments/splitFee';
 import type { Participation } from '@/domain/roster/participation';
 import type { RosterContext } from '@/domain/roster/rosterUpdate';
 import type { ScoringRules } from '@/domain/scoring/scoringRules';
@@ -46,16 +48,18 @@ export function describeRefundTerms({ event, competition, team, now }: Participa
   if (competition.status === 'cancelled') {
     return { title: 'Every fee is refunded', subtitle: 'Back to the card that paid it' };
   }
-  const { refundUntil } = team ?? competition;
+  const { refundUntil, feeCents, currency } = team ?? competition;
   const refundDate = formatDate(refundUntil, event.timeZone);
   if (now >= refundUntil) {
     return { title: `Refunds ended ${refundDate}`, subtitle: 'The organizer now decides on any' };
   }
+  // Divisions differ in fee, so an amount is quoted only for the one that the viewer has entered.
+  const isSplittable =
+    competition.teamFormat === 'doubles' && (event.type === 'league' || team !== null);
   return {
     title: `Full refund until ${refundDate}`,
-    subtitle:
-      competition.teamFormat === 'doubles'
-        ? 'Pay it all, or split it with your partner'
-        : 'You only pay once you have a spot',
+    subtitle: isSplittable
+      ? `Pay it all, or ${formatMoney(splitFee(feeCents)[0], currency)} each`
+      : 'You only pay once you have a spot',
   };
 }
