@@ -46,23 +46,25 @@ export function CreateTeamForm({
       }
     >
       {children}
-      <Card>
-        <ListRow
-          icon="hand-wave-outline"
-          title="No partner yet?"
-          subtitle="Let others find you"
-          action={
-            <Button
-              label="List me"
-              accessibilityLabel="List me as needing a partner"
-              variant="outline"
-              size="small"
-              isLoading={isJoining}
-              onPress={() => joinCompetition(competitionId)}
-            />
-          }
-        />
-      </Card>
+      {!hasInvites && (
+        <Card>
+          <ListRow
+            icon="hand-wave-outline"
+            title="No partner yet?"
+            subtitle="Let others find you"
+            action={
+              <Button
+                label="List me"
+                accessibilityLabel="List me as needing a partner"
+                variant="outline"
+                size="small"
+                isLoading={isJoining}
+                onPress={() => joinCompetition(competitionId)}
+              />
+            }
+          />
+        </Card>
+      )}
       <SectionHeader title={hasInvites ? 'Or start your own team' : 'Start a team'} />
       <FormTextField control={form.control} {...PARTNER_USERNAME_FIELD} />
       <FormTextField control={form.control} {...TEAM_NAME_FIELD} />
