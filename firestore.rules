@@ -136,6 +136,14 @@ service cloud.firestore {
       allow read: if canViewEvent(resource.data.eventId);
     }
 
+    match /brackets/{divisionId} {
+      allow get: if isAbsent() || canViewEvent(resource.data.eventId);
+    }
+
+    match /checkInLists/{eventId} {
+      allow get: if canViewEvent(eventId);
+    }
+
     // Schedules. A query of absences must filter on viewerIds or eventId.
 
     match /byeLists/{seasonId} {

@@ -7,6 +7,7 @@ import { resultsArea } from './results/area';
 import { rosterArea } from './roster/area';
 import { scheduleArea } from './schedule/area';
 import { scoringArea } from './scoring/area';
+import { tournamentsArea } from './tournaments/area';
 
 export const SERVER_AREAS: ServerArea[] = [
   accountArea,
@@ -17,4 +18,5 @@ export const SERVER_AREAS: ServerArea[] = [
   rosterArea,
   scheduleArea,
   scoringArea,
+  tournamentsArea,
 ];

@@ -24,6 +24,10 @@ export function getEventEditPath(eventId: string): string {
   return `/event/${eventId}/edit`;
 }
 
+export function getCheckInPath(eventId: string): string {
+  return `/event/${eventId}/check-in`;
+}
+
 /** Without `competitionId`, the screen opens the current season or the viewer's division. */
 export function getCompetitionPath(
   eventId: string,

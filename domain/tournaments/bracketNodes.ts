@@ -7,7 +7,8 @@ import { SIDES, type Side } from '@/domain/scoring/scoringRules';
 export const FINAL_SLOT = 1;
 export const BRONZE_SLOT = 0;
 
-export type SideSource = { type: 'seed'; seed: number } | { type: 'winner' | 'loser'; slot: number };
+export type SideSource =
+  { type: 'seed'; seed: number } | { type: 'winner' | 'loser'; slot: number };
 
 /** One match of a bracket, independent of who plays it. A bye has no node. */
 export interface BracketNode {

@@ -23,6 +23,9 @@ export function isMatchDay({ date, timeZone, status }: Tournament, now: number):
 /** Lists, by name, each player who holds a spot in any of `rosters`. */
 export function listExpectedPlayers(rosters: Roster[]): Player[] {
   const teams = rosters.flatMap((roster) => roster.teams.filter(holdsSpot));
-  const players = uniqBy(teams.flatMap(({ members }) => members), 'id');
+  const players = uniqBy(
+    teams.flatMap(({ members }) => members),
+    'id',
+  );
   return sortBy(players, ({ displayName }) => displayName.toLowerCase());
 }

@@ -19,7 +19,10 @@ const drawSchema = z.object({
 export const tournamentCommands = defineCommands('tournaments', {
   /** Sets the order for the pool draw. Unlisted teams follow by rating, so [] seeds by rating. */
   setSeeds: {
-    input: z.object({ divisionId: idSchema, teamIds: uniqueIdsSchema.max(LIMITS.teamsPerCompetition) }),
+    input: z.object({
+      divisionId: idSchema,
+      teamIds: uniqueIdsSchema.max(LIMITS.teamsPerCompetition),
+    }),
     output: z.void(),
   },
   previewPools: { input: drawSchema, output: drawPreviewSchema },

@@ -72,7 +72,11 @@ function findOnCourt(matches: Match[], court: number): Match | null {
 }
 
 /** Selects up to one match per free court. Fully checked-in matches go first, then the earliest. */
-function selectReadyMatches(state: PlayState, freeCourts: number[], options: BoardOptions): Match[] {
+function selectReadyMatches(
+  state: PlayState,
+  freeCourts: number[],
+  options: BoardOptions,
+): Match[] {
   const checkedInIds = new Set(options.checkedInIds);
   const candidates = sortBy(state.waitingMatches, [
     ({ playerIds }) => !playerIds.every((id) => checkedInIds.has(id)),

@@ -22,10 +22,15 @@ export const drawPreviewSchema = previewSchema.extend({
 });
 export type DrawPreview = z.infer<typeof drawPreviewSchema>;
 
-export function buildDrawPreview(event: Tournament, draws: PoolDraw[], matches: Match[]): DrawPreview {
+export function buildDrawPreview(
+  event: Tournament,
+  draws: PoolDraw[],
+  matches: Match[],
+): DrawPreview {
   const preview = buildPreview(matches, []);
   if (!preview) throw new RangeError('matches must not be empty');
-  const eliminationMs = countEliminationSlots(draws, event.courtCount) * event.slotMinutes * MINUTE_MS;
+  const eliminationMs =
+    countEliminationSlots(draws, event.courtCount) * event.slotMinutes * MINUTE_MS;
   return {
     ...preview,
     finalsEndAt: preview.endsAt + eliminationMs,

@@ -43,7 +43,11 @@ export function createPoolDraw(division: Division, roster: Roster): PoolDraw {
 }
 
 /** Creates each pool's round robin, and times all `draws` together over the shared courts. */
-export function planPools(context: TimingContext, draws: PoolDraw[], createId: () => string): Match[] {
+export function planPools(
+  context: TimingContext,
+  draws: PoolDraw[],
+  createId: () => string,
+): Match[] {
   assertDrawSize(draws);
   const teams = draws.flatMap(({ roster }) => roster.teams);
   const matches = draws.flatMap((draw) => createPoolMatches(context.event, draw, createId));

@@ -22,7 +22,11 @@ export function isBracketComplete(matches: Match[]): boolean {
 export function listMedalists(matches: Match[]): Medalist[] {
   const findMatch = (slot: number) => matches.find(({ bracketSlot }) => bracketSlot === slot);
 
-  function awardMedal(rank: Medalist['rank'], outcome: 'winner' | 'loser', slot: number): Medalist[] {
+  function awardMedal(
+    rank: Medalist['rank'],
+    outcome: 'winner' | 'loser',
+    slot: number,
+  ): Medalist[] {
     const match = findMatch(slot);
     if (!match?.winnerSide) return [];
     const side = outcome === 'winner' ? match.winnerSide : getOppositeSide(match.winnerSide);

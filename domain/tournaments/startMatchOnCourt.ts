@@ -23,7 +23,8 @@ export function startMatchOnCourt(
   const { currentMatches, waitingMatches } = getPlayState(matches, now);
   const match = waitingMatches.find(({ id }) => id === matchId);
   if (!match) refuseStart('That match has already started.');
-  if (currentMatches.some((other) => other.court === court)) refuseStart(`Court ${court} is in use.`);
+  if (currentMatches.some((other) => other.court === court))
+    refuseStart(`Court ${court} is in use.`);
   if (!canStart(match, currentMatches, now)) refuseStart('That match isn’t ready to start yet.');
 
   const startedMatch = moveMatch(match, { scheduledAt: now - (now % MINUTE_MS), court });
@@ -39,7 +40,10 @@ export function startMatchOnCourt(
   for (const waitingMatch of waitingMatches.filter(({ id }) => id !== matchId)) {
     const freeAt = Math.max(...listResources(waitingMatch).map((key) => busyUntil.get(key) ?? 0));
     if (freeAt <= waitingMatch.scheduledAt) continue;
-    const delayedMatch = moveMatch(waitingMatch, { scheduledAt: freeAt, court: waitingMatch.court });
+    const delayedMatch = moveMatch(waitingMatch, {
+      scheduledAt: freeAt,
+      court: waitingMatch.court,
+    });
     bookResources(delayedMatch);
     delayedMatches.push(delayedMatch);
   }

@@ -59,7 +59,11 @@ export function syncBracket(context: BracketContext, matches: Match[]): Match[] 
   return [...synced.values()].map(({ match }) => match);
 }
 
-function resolveSource(context: BracketContext, synced: EntriesBySlot, source: SideSource): Occupant {
+function resolveSource(
+  context: BracketContext,
+  synced: EntriesBySlot,
+  source: SideSource,
+): Occupant {
   if (source.type === 'seed') {
     return { type: 'team', teamId: getItem(context.bracket.seeds, source.seed - 1).teamId };
   }
@@ -81,7 +85,8 @@ function syncMatch(context: BracketContext, match: Match, resolved: Record<Side,
   const wasPaired = isDecided && (hasBothLineups(match) || isSettled(match));
   function getOccupant(side: Side): Occupant {
     const occupant = resolved[side];
-    const hasWithdrawn = occupant.type === 'team' && !teams.some(({ id }) => id === occupant.teamId);
+    const hasWithdrawn =
+      occupant.type === 'team' && !teams.some(({ id }) => id === occupant.teamId);
     return hasWithdrawn && !(wasPaired && holdsOccupant(match, side, occupant)) ? VACANT : occupant;
   }
 

@@ -1,6 +1,7 @@
 import { closeBalances } from '@/functions/payments/closeBalances';
 import { closeUnsettledMatches } from '@/functions/results/closeUnsettledMatches';
 import { resettleRoster } from '@/functions/roster/resettleRoster';
+import { syncAdvancePerPool } from '@/functions/tournaments/syncAdvancePerPool';
 
 import type { CompetitionObserver } from './competitionChange';
 
@@ -9,4 +10,5 @@ export const COMPETITION_OBSERVERS: CompetitionObserver[] = [
   resettleRoster,
   closeUnsettledMatches,
   closeBalances,
+  syncAdvancePerPool,
 ];

@@ -1,6 +1,7 @@
 import { applyResultToStandings } from '@/functions/standings/standingsObservers';
+import { applyResultToBracket } from '@/functions/tournaments/applyResultToBracket';
 
 import type { ResultObserver } from './resultChange';
 
 /** Run in this order, in the unit of work that settles, corrects or voids a match. */
-export const RESULT_OBSERVERS: ResultObserver[] = [applyResultToStandings];
+export const RESULT_OBSERVERS: ResultObserver[] = [applyResultToStandings, applyResultToBracket];

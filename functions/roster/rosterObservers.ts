@@ -1,6 +1,7 @@
 import { syncBalances } from '@/functions/payments/syncBalances';
 import { applyRosterToSchedule } from '@/functions/schedule/applyRosterToSchedule';
 import { applyRosterToStandings } from '@/functions/standings/standingsObservers';
+import { forfeitWithdrawnTeams } from '@/functions/tournaments/forfeitWithdrawnTeams';
 import type { RosterChange, RosterUpdate } from '@/domain/roster/rosterUpdate';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 
@@ -10,5 +11,6 @@ type RosterObserver = (unit: UnitOfWork, update: RosterUpdate) => Promise<Roster
 export const ROSTER_OBSERVERS: RosterObserver[] = [
   applyRosterToStandings,
   applyRosterToSchedule,
+  forfeitWithdrawnTeams,
   syncBalances,
 ];

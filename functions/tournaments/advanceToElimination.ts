@@ -19,12 +19,21 @@ import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
 import { saveMatchChanges } from '@/functions/schedule/saveMatchChanges';
 import { setTotalMatchCount } from '@/functions/standings/updateStandings';
 
-import { loadOrganizedDivision, loadResultRecord, loadStageMatches, loadUnsettledMatches } from './loadTournament';
+import {
+  loadOrganizedDivision,
+  loadResultRecord,
+  loadStageMatches,
+  loadUnsettledMatches,
+} from './loadTournament';
 
 export const advanceToElimination = defineAtomicHandler(
   tournamentCommands.advanceToElimination,
   async (unit, { callerId, input: { divisionId } }) => {
-    const { event, competition: division } = await loadOrganizedDivision(unit, callerId, divisionId);
+    const { event, competition: division } = await loadOrganizedDivision(
+      unit,
+      callerId,
+      divisionId,
+    );
     await lockEventSchedule(unit, event.id);
     const poolMatches = await loadStageMatches(unit, divisionId, 'pool');
     assertPoolsComplete(division, poolMatches);
@@ -62,5 +71,13 @@ async function createBracket(unit: UnitOfWork, division: Division): Promise<Brac
   if (seeds.length < MIN_DRAW_SIZE) {
     throw new CommandError('failed-precondition', 'Too few are left to play a bracket.');
   }
-  return { id, eventId, drawId: generateId(), revision: 0, seeds, isSeededByHand: false, hasBronzeMatch };
+  return {
+    id,
+    eventId,
+    drawId: generateId(),
+    revision: 0,
+    seeds,
+    isSeededByHand: false,
+    hasBronzeMatch,
+  };
 }

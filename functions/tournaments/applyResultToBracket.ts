@@ -5,7 +5,11 @@ import { getAdminPath } from '@/domain/core/routes';
 import { isSettled, matchCollection, type Match } from '@/domain/matches/match';
 import { standingsCollection } from '@/domain/standings/standings';
 import { bracketCollection, getBracketMatchId, type Bracket } from '@/domain/tournaments/bracket';
-import { listBracketNodes, listFeederSlots, listPathSlots } from '@/domain/tournaments/bracketNodes';
+import {
+  listBracketNodes,
+  listFeederSlots,
+  listPathSlots,
+} from '@/domain/tournaments/bracketNodes';
 import { reseedBracket } from '@/domain/tournaments/bracketSeeds';
 import { describeErasedResults } from '@/domain/tournaments/erasedResults';
 import { hasEnteredResult } from '@/domain/tournaments/forfeits';
@@ -34,7 +38,8 @@ export async function applyResultToBracket(unit: UnitOfWork, change: ResultChang
 async function applyPoolCorrection(unit: UnitOfWork, bracket: Bracket, poolMatch: Match) {
   // A replayed match is settled by its players, who cannot agree to erasing bracket results.
   if (!isSettled(poolMatch)) {
-    const message = 'The bracket depends on this match. Correct its score, or undo the bracket first.';
+    const message =
+      'The bracket depends on this match. Correct its score, or undo the bracket first.';
     throw new CommandError('failed-precondition', message);
   }
   const matches = await loadStageMatches(unit, bracket.id, 'elimination');
@@ -50,7 +55,9 @@ async function loadPathMatches(unit: UnitOfWork, bracket: Bracket, slot: number)
     .filter((node) => pathSlots.includes(node.slot))
     .flatMap((node) => [node.slot, ...listFeederSlots(node)])
     .map((requiredSlot) => getBracketMatchId(bracket, requiredSlot));
-  const matches = await Promise.all(uniq(matchIds).map((id) => unit.get(matchCollection.getKey(id))));
+  const matches = await Promise.all(
+    uniq(matchIds).map((id) => unit.get(matchCollection.getKey(id))),
+  );
   return matches.filter((match) => match !== null);
 }
 

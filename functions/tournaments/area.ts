@@ -10,5 +10,14 @@ import { swapSeeds } from './swapSeeds';
 import { undoDraw } from './undoDraw';
 
 export const tournamentsArea: ServerArea = {
-  handlers: [setSeeds, previewPools, drawPools, advanceToElimination, swapSeeds, undoDraw, sendToCourt, setCheckIn],
+  handlers: [
+    setSeeds,
+    previewPools,
+    drawPools,
+    advanceToElimination,
+    swapSeeds,
+    undoDraw,
+    sendToCourt,
+    setCheckIn,
+  ],
 };

@@ -28,8 +28,12 @@ export async function forfeitWithdrawnTeams(unit: UnitOfWork, update: RosterUpda
     await updateBracket(unit, update, { bracket, matches, informedIds });
     return;
   }
-  const matchesByTeam = await Promise.all(withdrawnTeams.map((team) => loadTeamMatches(unit, team)));
+  const matchesByTeam = await Promise.all(
+    withdrawnTeams.map((team) => loadTeamMatches(unit, team)),
+  );
   const matches = uniqBy(matchesByTeam.flat(), 'id');
-  const forfeitedMatches = matches.map((match) => forfeitMissingSides(match, roster.teams, unit.now));
+  const forfeitedMatches = matches.map((match) =>
+    forfeitMissingSides(match, roster.teams, unit.now),
+  );
   await saveDivisionMatches(unit, update, diffMatches(matches, forfeitedMatches), informedIds);
 }

@@ -19,7 +19,9 @@ export async function prepareDraw(
     throw new CommandError('not-found', 'We couldn’t find that division.');
   }
   const draws = await Promise.all(
-    drawnDivisions.map(async (division) => createPoolDraw(division, await loadRoster(unit, division))),
+    drawnDivisions.map(async (division) =>
+      createPoolDraw(division, await loadRoster(unit, division)),
+    ),
   );
   const bookedMatches = await loadUnsettledMatches(unit, tournament.id);
   const context = { event: tournament, bookedMatches, earliestStartAt: unit.now };

@@ -29,7 +29,10 @@ export const sendToCourt = defineAtomicHandler(
     }
     await lockEventSchedule(unit, scope.event.id);
     const matches = await loadUnsettledMatches(unit, scope.event.id);
-    const { startedMatch, delayedMatches } = startMatchOnCourt(matches, { ...input, now: unit.now });
+    const { startedMatch, delayedMatches } = startMatchOnCourt(matches, {
+      ...input,
+      now: unit.now,
+    });
 
     const [imminentChanges, laterChanges] = partition(
       diffMatches(matches, unionBy([startedMatch], delayedMatches, matches, 'id')),
@@ -37,7 +40,10 @@ export const sendToCourt = defineAtomicHandler(
     );
     const { playerIds } = startedMatch;
     await stageMatchChanges(unit, scope, laterChanges);
-    await saveMatchChanges(unit, scope, imminentChanges, { actorId: callerId, informedIds: playerIds });
+    await saveMatchChanges(unit, scope, imminentChanges, {
+      actorId: callerId,
+      informedIds: playerIds,
+    });
     await notifyUsers(unit, {
       userIds: playerIds.filter((id) => id !== callerId),
       kind: 'schedule_change',

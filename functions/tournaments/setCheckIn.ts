@@ -3,7 +3,11 @@ import without from 'lodash/without';
 
 import { CommandError } from '@/domain/core/CommandError';
 import { isOrganizer } from '@/domain/events/event';
-import { checkInListCollection, isMatchDay, listExpectedPlayers } from '@/domain/tournaments/checkIn';
+import {
+  checkInListCollection,
+  isMatchDay,
+  listExpectedPlayers,
+} from '@/domain/tournaments/checkIn';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 import { loadDivisions } from '@/functions/events/loadCompetitions';
@@ -22,7 +26,10 @@ export const setCheckIn = defineAtomicHandler(
     const divisions = await loadDivisions(unit, event);
     divisions.forEach(assertCompetitionWritable);
     if (!isOrganizer(event, callerId) && !isMatchDay(event, unit.now)) {
-      throw new CommandError('failed-precondition', 'Check-in is open on the day of the tournament.');
+      throw new CommandError(
+        'failed-precondition',
+        'Check-in is open on the day of the tournament.',
+      );
     }
     const rosters = await Promise.all(divisions.map((division) => loadRoster(unit, division)));
     if (!listExpectedPlayers(rosters).some(({ id }) => id === playerId)) {

@@ -14,7 +14,11 @@ export const swapSeeds = defineAtomicHandler(
     const scope = await loadOrganizedDivision(unit, callerId, divisionId);
     const bracketKey = bracketCollection.getKey(divisionId);
     const bracket = await unit.getOrRefuse(bracketKey, 'This division has no bracket yet.');
-    const seeds = swapItems(bracket.seeds, getSeedIndex(bracket, teamId), getSeedIndex(bracket, otherTeamId));
+    const seeds = swapItems(
+      bracket.seeds,
+      getSeedIndex(bracket, teamId),
+      getSeedIndex(bracket, otherTeamId),
+    );
     const changes = await updateBracket(unit, scope, {
       bracket: { ...bracket, seeds, isSeededByHand: true },
       matches: await loadStageMatches(unit, divisionId, 'elimination'),
