@@ -122,7 +122,7 @@ function ResultForm<Result>({
           control={control}
           name="note"
           label="Note (optional)"
-          hint="It is kept in the match’s score history."
+          hint="Anyone who can see this match can read it."
           multiline
         />
       )}

@@ -30,7 +30,7 @@ export function SubmissionComparison({ match, onSelect }: SubmissionComparisonPr
       {match.bestOf > 1 && firstDifferenceIndex >= 0 && (
         <IconRow
           icon="call-split"
-          text={`They first differ in game ${firstDifferenceIndex + 1}.`}
+          text={`The scores first differ in game ${firstDifferenceIndex + 1}.`}
         />
       )}
       <Row align="stretch">

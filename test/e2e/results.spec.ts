@@ -22,6 +22,13 @@ async function fillScore(page: Page, lobCityPoints: number, netGainsPoints: numb
   await page.getByLabel('Game 1, Net Gains').fill(String(netGainsPoints));
 }
 
+function scrollUntilVisible(page: Page, rowName: RegExp, stepPixels: number) {
+  return expect(async () => {
+    await page.mouse.wheel(0, stepPixels);
+    await expect(page.getByRole('button', { name: rowName })).toBeVisible({ timeout: 1000 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+}
+
 function getLeaderRow(page: Page) {
   const name = '1st, Lob City, 1 win, 0 losses, 1 game won, point difference +4';
   return page.getByRole('group', { name });
@@ -109,9 +116,9 @@ test('the organizer confirms the submitted scores, then corrects one', async ({
   await expect(page.getByText('Net Gains beat Lob City 11–9')).toBeVisible();
 });
 
-test('the Matches tab loads later pages while scrolling', async ({ server, openDevice }) => {
+test('the Matches tab loads pages and refreshes earlier ones', async ({ server, openDevice }) => {
   const league = await createPublishedMatch(server, DOUBLES);
-  await Promise.all(
+  const laterMatches = await Promise.all(
     Array.from({ length: 69 }, (_, index) =>
       publishMatch(server, league, league.teams.A, league.teams.B, {
         round: index + 2,
@@ -122,8 +129,7 @@ test('the Matches tab loads later pages while scrolling', async ({ server, openD
   const page = await openDevice(league.organizer, getCompetitionPath(league.event.id, 'matches'));
   await page.getByRole('button', { name: /Round 1$/ }).hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(page.getByRole('button', { name: /Round 70$/ })).toBeVisible({ timeout: 500 });
-  }).toPass({ intervals: [0], timeout: 60_000 });
+  await scrollUntilVisible(page, /Round 70$/, 3000);
+  await submitScore(server, laterMatches[53]);
+  await scrollUntilVisible(page, /Submitted.*Round 55$/, -300);
 });

@@ -30,7 +30,11 @@ test('a league in play', async ({ server, openDevice }) => {
   const players = [player, ...(await server.createUsers(15))];
   const { event, getMatch } = await createLeagueInPlay(server, organizer, players);
   await writeSequence(server, getMatch(4, 3), { entries: 'AABBBAAAA' });
-  await writeSequence(server, getMatch(4, 3), { id: 'second', entries: 'AABBBABB' });
+  await writeSequence(server, getMatch(4, 3), {
+    id: 'second',
+    ownerId: getMatch(4, 3).playerIds[2],
+    entries: 'AABBBABB',
+  });
   await server.run(organizer.id, resultCommands.setFinalResult, {
     matchId: getMatch(2, 0).id,
     games: buildGames([11, 9], [6, 11], [12, 10]),
