@@ -2,6 +2,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 import { AppState, Platform } from 'react-native';
 
+import { SECOND_MS } from '@/domain/core/durations';
 import { logError } from '@/lib/logError';
 
 import { monitorReachability } from './monitorReachability';
@@ -16,6 +17,7 @@ export interface ConnectionListener {
 export class ConnectionMonitor {
   private network: NetInfoState | null = null;
   private isServerReachable = true;
+  private offlinePollTimer: ReturnType<typeof setInterval> | undefined;
   private stopReachabilityMonitor: (() => void) | null = null;
 
   constructor(
@@ -76,6 +78,10 @@ export class ConnectionMonitor {
     const isUnchanged =
       previousNetwork?.type === network.type && previousNetwork.isConnected === network.isConnected;
     if (isUnchanged) return;
+
+    // The event for a returning network can be missed. Reading the state sends no request.
+    clearInterval(this.offlinePollTimer);
+    if (!this.hasNetwork()) this.offlinePollTimer = setInterval(refreshNetworkState, SECOND_MS);
 
     this.isServerReachable = true;
     this.listener.onOnlineChange(this.hasNetwork());

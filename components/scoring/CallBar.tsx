@@ -6,15 +6,16 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { formatCall, getSpokenCall } from '@/domain/scoring/describeScore';
-import type { LiveScoreResult } from '@/hooks/useLiveScore';
 import { usePreference } from '@/hooks/usePreference';
 import { speakCall } from '@/services/courtFeedback';
 
 import { EndedGamesPill } from './EndedGamesPill';
+import { useScoreboardScore } from './ScoreboardContext';
 import { useScoreboardLayout } from './useScoreboardLayout';
 
 /** Earlier games and the call for the next serve, which it speaks if that is turned on. */
-export function CallBar({ score: { match, state } }: { score: LiveScoreResult }) {
+export function CallBar() {
+  const { match, state } = useScoreboardScore();
   const { isCompact } = useScoreboardLayout();
   const [isCallSpoken] = usePreference('isCallSpoken');
   const spokenCall = getSpokenCall(match, state);

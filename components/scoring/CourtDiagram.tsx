@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -29,20 +30,36 @@ interface CourtDiagramProps {
 export function CourtDiagram({ score, hint }: CourtDiagramProps) {
   const { colors, tones } = useAppTheme();
   const { isCompact } = useScoreboardLayout();
-  const { state, format } = score;
+  const { match, state, format } = score;
   const leftEndSide = getLeftEndSide(state, format);
   const rightEndSide = getOppositeSide(leftEndSide);
   const timeOutLabel = findTimeOutSide(state) && 'Time-out';
   const interruption = isEndChangeDue(state, format) ? 'Change ends' : timeOutLabel;
 
+  function renderBox(side: Side, court: ServiceCourt) {
+    const playerIndex = findPlayerIndexAt(state, side, court, format);
+    return (
+      <ServiceBox
+        playerName={playerIndex === null ? null : getCourtName(match, side, playerIndex)}
+        isServer={state.serve.side === side && state.serve.playerIndex === playerIndex}
+      />
+    );
+  }
+
   return (
     <View style={[styles.court, isCompact && styles.compact]}>
       <View style={styles.end}>
-        <ServiceBox score={score} side={leftEndSide} court="left" />
-        <ServiceBox score={score} side={leftEndSide} court="right" />
+        {renderBox(leftEndSide, 'left')}
+        {renderBox(leftEndSide, 'right')}
       </View>
       <View style={[styles.zone, { backgroundColor: tones.info.background }]}>
         <View style={[styles.net, { backgroundColor: colors.muted }]} />
+      </View>
+      <View style={styles.end}>
+        {renderBox(rightEndSide, 'right')}
+        {renderBox(rightEndSide, 'left')}
+      </View>
+      <View style={styles.overlay}>
         {interruption && <Pill label={interruption} tone="warning" />}
         {!interruption && hint && (
           <View style={[styles.hint, { backgroundColor: colors.card }]}>
@@ -52,27 +69,20 @@ export function CourtDiagram({ score, hint }: CourtDiagramProps) {
           </View>
         )}
       </View>
-      <View style={styles.end}>
-        <ServiceBox score={score} side={rightEndSide} court="right" />
-        <ServiceBox score={score} side={rightEndSide} court="left" />
-      </View>
     </View>
   );
 }
 
 interface ServiceBoxProps {
-  score: LiveScoreResult;
-  side: Side;
-  court: ServiceCourt;
+  playerName: string | null;
+  isServer: boolean;
 }
 
-function ServiceBox({ score: { match, state, format }, side, court }: ServiceBoxProps) {
+const ServiceBox = memo(function ServiceBox({ playerName, isServer }: ServiceBoxProps) {
   const { colors, tones } = useAppTheme();
-  const playerIndex = findPlayerIndexAt(state, side, court, format);
-  const isServer = state.serve.side === side && state.serve.playerIndex === playerIndex;
   return (
     <View style={[styles.zone, { backgroundColor: tones.info.background }]}>
-      {playerIndex !== null && (
+      {playerName !== null && (
         <View style={[styles.player, isServer && { backgroundColor: colors.ball }]}>
           <Text
             variant="label"
@@ -80,13 +90,13 @@ function ServiceBox({ score: { match, state, format }, side, court }: ServiceBox
             align="center"
             numberOfLines={1}
           >
-            {getCourtName(match, side, playerIndex)}
+            {playerName}
           </Text>
         </View>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   court: {
@@ -100,6 +110,7 @@ const styles = StyleSheet.create({
   compact: { minHeight: 66 },
   end: { flex: 1, gap: LINE_WIDTH },
   zone: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   net: { position: 'absolute', top: 0, bottom: 0, width: LINE_WIDTH },
   hint: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.hero },
   player: {

@@ -12,7 +12,6 @@ import { findMilestone } from '@/domain/scoring/courtSituation';
 import { ENTRY } from '@/domain/scoring/entries';
 import { getGames } from '@/domain/scoring/scoreState';
 import { useConfirm } from '@/hooks/useConfirm';
-import type { LiveScoreResult } from '@/hooks/useLiveScore';
 import { useOutboxDispatch } from '@/hooks/useOutboxDispatch';
 import { useRecordEntry } from '@/hooks/useRecordEntry';
 import { useUserId } from '@/hooks/useSession';
@@ -20,8 +19,11 @@ import { showErrorToast } from '@/lib/toast';
 import { playHaptic } from '@/services/courtFeedback';
 import { queueMatchCommand } from '@/slices/outboxThunks';
 
+import { useScoreboardScore } from './ScoreboardContext';
+
 /** End game and Submit. Both stay tappable at any score, so that they can say why it is rejected. */
-export function FinishControls({ score: { match, state, format } }: { score: LiveScoreResult }) {
+export function FinishControls() {
+  const { match, state, format } = useScoreboardScore();
   const confirm = useConfirm();
   const dispatch = useOutboxDispatch();
   const recordEntry = useRecordEntry(match);

@@ -29,7 +29,11 @@ export function LiveScore({ match }: { match: Match }) {
   return (
     <Hero>
       <Row isWrapping>
-        {hasStarted ? <SyncPill score={score} /> : <Pill label="Not started" />}
+        {hasStarted ? (
+          <SyncPill matchId={match.id} isSynced={score.isSynced} />
+        ) : (
+          <Pill label="Not started" />
+        )}
         <EndedGamesPill games={state.endedGames} />
       </Row>
       {SIDES.map((side) => (

@@ -57,7 +57,7 @@ export const RemovePointButton = memo(function RemovePointButton({
         styles.remove,
         isOnHero
           ? { backgroundColor: colors.heroOverlay }
-          : { borderWidth: 1.5, borderColor: colors.line },
+          : { borderWidth: 1, borderColor: colors.buttonBorder },
         isDisabled && styles.disabled,
       ]}
     >
@@ -69,7 +69,7 @@ export const RemovePointButton = memo(function RemovePointButton({
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: 28 },
   add: { width: '34%', alignSelf: 'stretch' },
-  addWide: { flex: 1, height: 88 },
+  addWide: { flex: 1, height: 80 },
   remove: { width: 56, height: 56, borderRadius: radii.full },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -9,14 +9,15 @@ import { CONTROL_HEIGHT, radii, spacing } from '@/constants/layout';
 import type { Match } from '@/domain/matches/match';
 import { ENTRY } from '@/domain/scoring/entries';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import type { LiveScoreResult } from '@/hooks/useLiveScore';
 import { useRecordEntry } from '@/hooks/useRecordEntry';
 
+import { useScoreboardScore } from './ScoreboardContext';
 import { TimeOutSheet } from './TimeOutSheet';
 import { useScoreboardLayout } from './useScoreboardLayout';
 
 /** Undo, the button for a rally that the server lost, and time-outs. */
-export function RallyControls({ score }: { score: LiveScoreResult }) {
+export function RallyControls() {
+  const score = useScoreboardScore();
   const [isTimeOutOpen, setIsTimeOutOpen] = useState(false);
   const { match, state } = score;
   return (
@@ -70,7 +71,7 @@ const RallyButtons = memo(function RallyButtons(props: RallyButtonsProps) {
       <Touchable
         label="Time-out"
         onPress={() => setIsTimeOutOpen(true)}
-        style={[styles.timeOut, { borderColor: colors.line }]}
+        style={[styles.timeOut, { borderColor: colors.buttonBorder }]}
       >
         <Icon name="timer-outline" size={24} />
       </Touchable>
@@ -86,7 +87,7 @@ const styles = StyleSheet.create({
     height: CONTROL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: radii.full,
   },
 });

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
@@ -19,6 +19,7 @@ import { FinishControls } from './FinishControls';
 import { RallyControls } from './RallyControls';
 import { ScoreAnnouncer } from './ScoreAnnouncer';
 import { ScoreboardAlert } from './ScoreboardAlert';
+import { ScoreboardContext } from './ScoreboardContext';
 import { ServeControl } from './ServeControl';
 import { SidePanel } from './SidePanel';
 import { SyncPill } from './SyncPill';
@@ -35,41 +36,60 @@ export function Scoreboard({ match, canScore }: ScoreboardProps) {
   // A browser may refuse the wake lock, and releasing it then fails too.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useFreeRotation();
-  const { isLandscape } = useScoreboardLayout();
   const score = useLiveScore(match);
   const { state, format, view } = score;
-  const isEditable = canScore && view.scorer !== 'other_device';
-  const leftEndSide = getLeftEndSide(state, format);
 
-  const renderSide = (side: Side) => (
-    <SidePanel key={side} score={score} side={side} isEditable={isEditable} />
+  return (
+    <ScoreboardContext value={score}>
+      <ScoreboardLayout
+        match={match}
+        canScore={canScore}
+        isEditable={canScore && view.scorer !== 'other_device'}
+        isSynced={score.isSynced}
+        gameNumber={state.endedGames.length + 1}
+        leftEndSide={getLeftEndSide(state, format)}
+      />
+      <ScoreAnnouncer message={getScoreAnnouncement(match, state)} />
+    </ScoreboardContext>
   );
-  const serveControl = <ServeControl score={score} isEditable={isEditable} />;
-  const rallyControls = isEditable && <RallyControls score={score} />;
-  const mainControls =
-    canScore &&
-    (isEditable ? <FinishControls score={score} /> : <TakeOverControls score={score} />);
+}
+
+interface ScoreboardLayoutProps extends ScoreboardProps {
+  isEditable: boolean;
+  isSynced: boolean;
+  gameNumber: number;
+  leftEndSide: Side;
+}
+
+const ScoreboardLayout = memo(function ScoreboardLayout(props: ScoreboardLayoutProps) {
+  const { match, canScore, isEditable, isSynced, gameNumber, leftEndSide } = props;
+  const { isLandscape } = useScoreboardLayout();
+
+  const renderSide = (side: Side) => <SidePanel key={side} side={side} isEditable={isEditable} />;
+  const serveControl = <ServeControl isEditable={isEditable} />;
+  const rallyControls = isEditable && <RallyControls />;
+  const mainControls = canScore && (isEditable ? <FinishControls /> : <TakeOverControls />);
 
   return (
     <StackScreen
       title={joinDetails(
         match.court === null ? match.roundLabel : `Court ${match.court}`,
-        match.bestOf > 1 ? `Game ${state.endedGames.length + 1}` : null,
+        match.bestOf > 1 ? `Game ${gameNumber}` : null,
       )}
       subtitle={formatScoringRules(match)}
-      right={<SyncPill score={score} />}
+      right={<SyncPill matchId={match.id} isSynced={isSynced} />}
       footer={!isLandscape && mainControls}
       isScrollable={false}
       isFullWidth={isLandscape}
       hasOfflineBanner={false}
     >
       <ScoreboardBody>
-        <ScoreboardAlert score={score} canScore={canScore} />
+        <ScoreboardAlert canScore={canScore} />
         {isLandscape ? (
           <Row align="stretch" style={styles.growing}>
             {renderSide(leftEndSide)}
             <Column gap="sm" justify="center" style={styles.centerColumn}>
-              <CallBar score={score} />
+              <CallBar />
               {serveControl}
               {rallyControls}
               {mainControls}
@@ -78,7 +98,7 @@ export function Scoreboard({ match, canScore }: ScoreboardProps) {
           </Row>
         ) : (
           <>
-            <CallBar score={score} />
+            <CallBar />
             {renderSide('A')}
             {serveControl}
             {renderSide('B')}
@@ -86,10 +106,9 @@ export function Scoreboard({ match, canScore }: ScoreboardProps) {
           </>
         )}
       </ScoreboardBody>
-      <ScoreAnnouncer message={getScoreAnnouncement(match, state)} />
     </StackScreen>
   );
-}
+});
 
 /** Fills the screen, and scrolls only where a small phone or large text leaves too little room. */
 function ScoreboardBody({ children }: PropsWithChildren) {

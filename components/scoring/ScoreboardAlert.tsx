@@ -3,22 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { LiveScoreResult } from '@/hooks/useLiveScore';
 import { useMatchQueue } from '@/hooks/useMatchOutbox';
 import { useOutboxDispatch } from '@/hooks/useOutboxDispatch';
 import { takeOverScoring } from '@/slices/outboxThunks';
 
 import { QueueNotice } from './QueueNotice';
+import { useScoreboardScore } from './ScoreboardContext';
 import { SequenceComparison } from './SequenceComparison';
 
 /** A one-line warning of a refused queue or a conflict. Scoring goes on beneath it. */
-export function ScoreboardAlert({
-  score,
-  canScore,
-}: {
-  score: LiveScoreResult;
-  canScore: boolean;
-}) {
+export function ScoreboardAlert({ canScore }: { canScore: boolean }) {
+  const score = useScoreboardScore();
   const { match, view } = score;
   const dispatch = useOutboxDispatch();
   const queue = useMatchQueue(match.id);

@@ -6,7 +6,7 @@ import { IconRow } from '@/components/ui/IconRow';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 import type { Match } from '@/domain/matches/match';
-import { formatGames, formatMatchTitle } from '@/domain/results/describeResult';
+import { formatGames } from '@/domain/results/describeResult';
 import { compareSequences, type SequenceBranch } from '@/domain/scoring/compareSequences';
 import { describeScorer } from '@/domain/scoring/describeScore';
 import type { Game } from '@/domain/scoring/scoringRules';
@@ -34,7 +34,10 @@ export function SequenceComparison({ match, onSelectGames }: SequenceComparisonP
       : 'The phones differ from the first point';
   return (
     <Column gap="sm">
-      <IconRow icon="call-split" text={`${agreement} (${formatMatchTitle(match)}).`} />
+      <IconRow
+        icon="call-split"
+        text={`${agreement}. Points for ${match.lineups.A.name} come first.`}
+      />
       <Row align="stretch" isWrapping>
         {branches.map((branch) => (
           <BranchColumn
@@ -69,7 +72,7 @@ function BranchColumn({
           {scorerName}
         </Text>
         <Text variant="scoreSmall">{formatGames(games) || '0–0'}</Text>
-        <Text variant="caption">{describeLaterScores(laterScores)}</Text>
+        <LaterScores scores={laterScores} />
       </Column>
       {onSelectGames && (
         <Button
@@ -83,13 +86,23 @@ function BranchColumn({
   );
 }
 
-function describeLaterScores(scores: Game[][]): string {
-  if (scores.length === 0) return 'No points after that';
-  const listed = scores.slice(0, MAX_LISTED_SCORES).map((games) => formatGames(games.slice(-1)));
-  const omittedCount = scores.length - listed.length;
-  return `Then ${listed.join(', ')}${omittedCount > 0 ? ` and ${omittedCount} more` : ''}`;
+/** Each score is an element of its own, so that no line breaks at its dash. */
+function LaterScores({ scores }: { scores: Game[][] }) {
+  const omittedCount = scores.length - MAX_LISTED_SCORES;
+  return (
+    <Row isWrapping style={styles.laterScores}>
+      <Text variant="caption">{scores.length > 0 ? 'Then' : 'No points after that'}</Text>
+      {scores.slice(0, MAX_LISTED_SCORES).map((games, index) => (
+        <Text key={index} variant="caption">
+          {formatGames(games.slice(-1))}
+        </Text>
+      ))}
+      {omittedCount > 0 && <Text variant="caption">and {omittedCount} more</Text>}
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({
+  laterScores: { rowGap: 0 },
   branch: { flexGrow: 1, flexBasis: '40%', padding: spacing.md, borderRadius: radii.row },
 });

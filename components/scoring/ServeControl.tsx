@@ -3,19 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { describeServe } from '@/domain/scoring/describeScore';
-import type { LiveScoreResult } from '@/hooks/useLiveScore';
 
 import { CourtDiagram } from './CourtDiagram';
+import { useScoreboardScore } from './ScoreboardContext';
 import { ServeSheet } from './ServeSheet';
 import { useScoreboardLayout } from './useScoreboardLayout';
 
 interface ServeControlProps {
-  score: LiveScoreResult;
   isEditable: boolean;
 }
 
 /** The court diagram. For the scorer it opens the choice, or the correction, of the server. */
-export function ServeControl({ score, isEditable }: ServeControlProps) {
+export function ServeControl({ isEditable }: ServeControlProps) {
+  const score = useScoreboardScore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const style = useScoreboardLayout().isLandscape && styles.growing;
   const serveDescription = describeServe(score.match, score.state);

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
@@ -6,28 +7,29 @@ import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 import { OnHeroContext } from '@/context/ThemeContext';
 import { formatCount } from '@/domain/format/text';
+import type { Match } from '@/domain/matches/match';
 import { getCourtName } from '@/domain/scoring/describeScore';
 import { getPoints, type Side } from '@/domain/scoring/scoringRules';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import type { LiveScoreResult } from '@/hooks/useLiveScore';
 
 import { AddPointButton, RemovePointButton } from './PointButtons';
+import { useScoreboardScore } from './ScoreboardContext';
 import { ScoreDigits } from './ScoreDigits';
 import { SideStatusPill } from './SideStatusPill';
 import { useScoreboardLayout } from './useScoreboardLayout';
 
 interface SidePanelProps {
-  score: LiveScoreResult;
   side: Side;
   isEditable: boolean;
 }
 
 /** One side's name, score and point buttons. The serving side is lit. */
-export function SidePanel({ score, side, isEditable }: SidePanelProps) {
+export function SidePanel({ side, isEditable }: SidePanelProps) {
+  const score = useScoreboardScore();
   const { colors, gradients, shadows } = useAppTheme();
   const { isLandscape, isCompact } = useScoreboardLayout();
   const { match, state } = score;
-  const { name, hasGeneratedName, players } = match.lineups[side];
+  const { name } = match.lineups[side];
   const points = getPoints(state.game, side);
   const isServing = state.serve.side === side;
 
@@ -54,19 +56,19 @@ export function SidePanel({ score, side, isEditable }: SidePanelProps) {
         />
       )}
       <OnHeroContext value={isServing}>
-        <Row style={styles.header}>
-          <Column gap="none" isFlexible>
-            <Text variant="heading" numberOfLines={hasGeneratedName ? 2 : 1} style={styles.name}>
+        {isLandscape ? (
+          <Column gap="xs" style={styles.stackedHeader}>
+            <Text variant="heading" numberOfLines={1}>
               {name}
             </Text>
-            {!hasGeneratedName && (
-              <Text variant="secondary" numberOfLines={1}>
-                {players.map((_, index) => getCourtName(match, side, index)).join(' & ')}
-              </Text>
-            )}
+            <SideStatusPill score={score} side={side} />
           </Column>
-          <SideStatusPill score={score} side={side} />
-        </Row>
+        ) : (
+          <Row style={styles.header}>
+            <LineupNames match={match} side={side} />
+            <SideStatusPill score={score} side={side} />
+          </Row>
+        )}
         {!hasDigitsBetweenButtons && digits}
         {isEditable && (
           <Row style={hasDigitsBetweenButtons && styles.growing}>
@@ -80,6 +82,22 @@ export function SidePanel({ score, side, isEditable }: SidePanelProps) {
   );
 }
 
+const LineupNames = memo(function LineupNames({ match, side }: { match: Match; side: Side }) {
+  const { name, hasGeneratedName, players } = match.lineups[side];
+  return (
+    <Column gap="none" isFlexible>
+      <Text variant="heading" numberOfLines={hasGeneratedName ? 2 : 1} style={styles.name}>
+        {name}
+      </Text>
+      {!hasGeneratedName && (
+        <Text variant="secondary" numberOfLines={1}>
+          {players.map((_, index) => getCourtName(match, side, index)).join(' & ')}
+        </Text>
+      )}
+    </Column>
+  );
+});
+
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, padding: spacing.lg, borderWidth: 1, borderRadius: radii.hero },
   equalWidth: { flexBasis: 0 },
@@ -87,6 +105,7 @@ const styles = StyleSheet.create({
   // Covers the border too.
   gradient: { position: 'absolute', inset: -1, borderRadius: radii.hero },
   header: { minHeight: 42 },
+  stackedHeader: { minHeight: 52 },
   name: { lineHeight: 21 },
   growing: { flexGrow: 1 },
 });

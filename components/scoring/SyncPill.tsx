@@ -1,12 +1,11 @@
 import { Pill } from '@/components/ui/Pill';
-import type { LiveScoreResult } from '@/hooks/useLiveScore';
 import { useIsSyncInterrupted, useMatchQueue } from '@/hooks/useMatchOutbox';
 import { countUnsentItems } from '@/services/scoreSync/matchQueue';
 
 /** Says whether the score is live, or how much of it exists only on this phone. */
-export function SyncPill({ score: { match, isSynced } }: { score: LiveScoreResult }) {
-  const queue = useMatchQueue(match.id);
-  const isInterrupted = useIsSyncInterrupted(match.id);
+export function SyncPill({ matchId, isSynced }: { matchId: string; isSynced: boolean }) {
+  const queue = useMatchQueue(matchId);
+  const isInterrupted = useIsSyncInterrupted(matchId);
   const unsentCount = queue ? countUnsentItems(queue) : 0;
 
   if (queue?.refusal) return <Pill label="Not sent" tone="danger" icon="cloud-alert-outline" />;

@@ -3,11 +3,13 @@ import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { describeScorer } from '@/domain/scoring/describeScore';
 import { useConfirm } from '@/hooks/useConfirm';
-import type { LiveScoreResult } from '@/hooks/useLiveScore';
 import { useOutboxDispatch } from '@/hooks/useOutboxDispatch';
 import { takeOverScoring } from '@/slices/outboxThunks';
 
-export function TakeOverControls({ score: { match, view } }: { score: LiveScoreResult }) {
+import { useScoreboardScore } from './ScoreboardContext';
+
+export function TakeOverControls() {
+  const { match, view } = useScoreboardScore();
   const confirm = useConfirm();
   const dispatch = useOutboxDispatch();
   const scorerName = describeScorer(match, view.displayedSequence);

@@ -58,6 +58,14 @@ test('leaving airplane mode reconnects', async () => {
   expect(await countReconnects()).toBe(1);
 });
 
+test('the network state is polled only while there is no network', async () => {
+  emitNetwork({ type: 'none', isConnected: false });
+  await jest.advanceTimersByTimeAsync(3000);
+  emitNetwork(WIFI);
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(3);
+});
+
 test('moving from Wi-Fi to cellular reconnects', async () => {
   emitNetwork({ type: 'cellular', isConnected: true });
   expect(await countReconnects()).toBe(1);
