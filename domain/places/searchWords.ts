@@ -1,3 +1,4 @@
+/** Each word must start with its abbreviation's first letter, by which towns are indexed. */
 const WORDS_BY_ABBREVIATION = new Map([
   ['st', 'saint'],
   ['ste', 'sainte'],

@@ -1,5 +1,5 @@
 import type { Place } from './place';
-import type { IndexedTown, PlaceIndex } from './placeIndex';
+import { findZipCodes, type IndexedTown, type PlaceIndex } from './placeIndex';
 import { REGION_NAMES_BY_CODE } from './regions';
 import { expandAbbreviation, splitIntoWords } from './searchWords';
 
@@ -40,24 +40,27 @@ export function suggestPlaces(index: PlaceIndex, text: string): PlaceSuggestion[
 function searchPlaces(index: PlaceIndex, query: string): PlaceSuggestion[] {
   const zipCodeMatch = ZIP_CODE_PATTERN.exec(query);
   const digits = zipCodeMatch?.[1] ?? zipCodeMatch?.[2];
-  return digits ? suggestZipCodes(index, digits) : suggestTowns(index, query.split(' '));
+  return digits ? suggestZipCodes(index, digits) : suggestTowns(index, query);
 }
 
 function suggestZipCodes(index: PlaceIndex, digits: string): PlaceSuggestion[] {
-  const matches = index.zipCodes.filter(({ zipCode }) => zipCode.startsWith(digits));
+  const matches = findZipCodes(index, digits, MAX_SUGGESTION_COUNT);
   // The Census omits ZIP codes of PO boxes and single buildings, so offer others in the district.
   if (matches.length === 0 && digits.length > ZIP_DISTRICT_LENGTH) {
     return suggestZipCodes(index, digits.slice(0, -1));
   }
-  return matches
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map(({ zipCode, place }) => ({ title: zipCode, subtitle: `Near ${place.name}`, place }));
+  return matches.map(({ zipCode, place }) => ({
+    title: zipCode,
+    subtitle: `Near ${place.name}`,
+    place,
+  }));
 }
 
-function suggestTowns(index: PlaceIndex, words: string[]): PlaceSuggestion[] {
+function suggestTowns(index: PlaceIndex, query: string): PlaceSuggestion[] {
+  const candidateTowns = index.townsByInitial.get(query.charAt(0)) ?? [];
   const matches = new Set<IndexedTown>();
-  for (const isMatch of createTownPredicates(words)) {
-    for (const town of index.towns) {
+  for (const isMatch of createTownPredicates(query.split(' '))) {
+    for (const town of candidateTowns) {
       if (matches.size === MAX_SUGGESTION_COUNT) break;
       if (isMatch(town)) matches.add(town);
     }

@@ -9,6 +9,7 @@ import { expect, test } from '@/test/support/e2e/fixtures';
 const BOISE = { name: 'Boise, ID', lat: 43.61, lng: -116.2 };
 const DULUTH = { name: 'Duluth, MN', lat: 46.78, lng: -92.11 };
 const FARGO = { name: 'Fargo, ND', lat: 46.88, lng: -96.79 };
+const MOBILE = { name: 'Mobile, AL', lat: 30.69, lng: -88.04 };
 const RENO = { name: 'Reno, NV', lat: 39.53, lng: -119.81 };
 const ST_GEORGE = { name: 'Saint George, UT', lat: 37.1, lng: -113.58 };
 const TULSA = { name: 'Tulsa, OK', lat: 36.15, lng: -95.99 };
@@ -76,6 +77,28 @@ test('the device’s location takes precedence over home, nearest first', async 
   const page = await openDevice(player, '/discover', getLocatedDeviceOptions(TULSA));
 
   await expect(getEventCards(page)).toHaveText([/2\.4 mi.*Midtown Singles/, /18 mi.*Bixby Ladder/]);
+});
+
+test('the place changes to a typed ZIP code and back to the device', async ({
+  server,
+  openDevice,
+}) => {
+  await createLeagueNear(server, MOBILE, 5, { name: 'Bayside League' });
+  const page = await openDevice(
+    await server.createUser(),
+    '/discover',
+    getLocatedDeviceOptions(MOBILE),
+  );
+
+  await page.getByRole('button', { name: 'Change place: Near me' }).click();
+  await page.getByLabel('Town or ZIP code').fill('99501-1234');
+  await page.getByRole('button', { name: '99501' }).click();
+  await expect(page.getByText('No leagues within 25 mi')).toBeVisible();
+  await expect(page.getByLabel('Town or ZIP code')).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Change place: Anchorage, AK' }).click();
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(getEventCards(page)).toHaveText([/Bayside League/]);
 });
 
 test('a location that never arrives does not block the results for home', async ({

@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { placeSchema } from '@/domain/places/place';
-import { findNearestPlace } from '@/domain/places/placeIndex';
+import { findNearestPlace, findZipCodes } from '@/domain/places/placeIndex';
 import { REGION_NAMES_BY_CODE } from '@/domain/places/regions';
 import { loadPlaceIndex } from '@/services/loadPlaceIndex';
 
 const index = await loadPlaceIndex();
 
 test('every place has valid coordinates and a time zone', () => {
-  const entries = [...index.towns, ...index.zipCodes];
+  const entries = [...index.towns, ...findZipCodes(index, '')];
   expect(entries.length).toBeGreaterThan(50_000);
   expect(entries.filter(({ place }) => !placeSchema.safeParse(place).success)).toEqual([]);
 });
