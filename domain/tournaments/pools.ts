@@ -11,7 +11,7 @@ export const MIN_DRAW_SIZE = 2;
 const POOL_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** Returns the mean rating of the rated members, or null if there is none. */
-export function getTeamRating({ members }: Team): number | null {
+function getTeamRating({ members }: Team): number | null {
   const ratings = members.flatMap(({ skillRating }) => skillRating ?? []);
   return ratings.length > 0 ? mean(ratings) : null;
 }

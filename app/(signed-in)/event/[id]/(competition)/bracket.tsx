@@ -1,0 +1,1 @@
+export { BracketScreen as default } from '@/screens/competition/BracketScreen';

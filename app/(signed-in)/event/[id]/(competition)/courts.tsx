@@ -1,0 +1,1 @@
+export { CourtsScreen as default } from '@/screens/competition/CourtsScreen';

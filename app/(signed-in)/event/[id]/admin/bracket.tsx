@@ -1,0 +1,1 @@
+export { AdminBracketScreen as default } from '@/screens/admin/AdminBracketScreen';

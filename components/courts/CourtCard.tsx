@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { ScoreLines } from '@/components/match/ScoreLines';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Row } from '@/components/ui/Flex';
+import { IconRow } from '@/components/ui/IconRow';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { getMatchPath } from '@/domain/core/routes';
+import { formatList, getFirstName, joinDetails } from '@/domain/format/text';
+import type { Match } from '@/domain/matches/match';
+import { formatMatchTitle } from '@/domain/results/describeResult';
+import { listPlayers } from '@/domain/schedule/lineups';
+import { tournamentCommands } from '@/domain/tournaments/commands';
+import type { CourtStatus } from '@/domain/tournaments/courtBoard';
+import { useCommand } from '@/hooks/useCommand';
+import { useUserId } from '@/hooks/useSession';
+import { showSuccessToast } from '@/lib/toast';
+import { getStatusBadge } from '@/utils/describeMatch';
+import { formatVenueTime } from '@/utils/formatVenueTime';
+
+interface CourtCardProps {
+  status: CourtStatus;
+  checkedInIds: string[];
+  canSendMatch: boolean;
+}
+
+export function CourtCard({ status, checkedInIds, canSendMatch }: CourtCardProps) {
+  const { court, currentMatch } = status;
+  const suggestedMatch = canSendMatch ? status.suggestedMatch : null;
+  const nextMatch = suggestedMatch ?? status.nextMatch;
+  const badge = getCourtBadge(currentMatch);
+
+  return (
+    <Card railTone={badge.tone} accessibilityLabel={`Court ${court}`} style={styles.card}>
+      <Row justify="space-between">
+        <Text variant="scoreSmall" role="heading">
+          Court {court}
+        </Text>
+        <Pill {...badge} />
+      </Row>
+      {currentMatch && <BoardMatch match={currentMatch} checkedInIds={checkedInIds} isCurrent />}
+      {currentMatch && nextMatch && <Divider />}
+      {nextMatch && <BoardMatch match={nextMatch} checkedInIds={checkedInIds} isCurrent={false} />}
+      {!currentMatch && !nextMatch && <Text variant="secondary">Nothing is planned here.</Text>}
+      {suggestedMatch && <SendButton key={court} match={suggestedMatch} court={court} />}
+    </Card>
+  );
+}
+
+function getCourtBadge(currentMatch: Match | null): ReturnType<typeof getStatusBadge> {
+  if (!currentMatch) return { label: 'Free', tone: 'success' };
+  if (currentMatch.status === 'scheduled') return { label: 'On court', tone: 'info' };
+  return getStatusBadge(currentMatch);
+}
+
+interface BoardMatchProps {
+  match: Match;
+  checkedInIds: string[];
+  isCurrent: boolean;
+}
+
+function BoardMatch({ match, checkedInIds, isCurrent }: BoardMatchProps) {
+  const isMine = match.playerIds.includes(useUserId());
+  // A tournament at which nobody has checked in is not using check-in.
+  const showsCheckIn = checkedInIds.length > 0 && match.status === 'scheduled';
+  const missingNames = listPlayers(match)
+    .filter(({ id }) => showsCheckIn && !checkedInIds.includes(id))
+    .map(({ displayName }) => getFirstName(displayName));
+  const nextLabel = `${isMine ? 'You’re next' : 'Next'} at ${formatVenueTime(match.scheduledAt, match.timeZone)}`;
+
+  return (
+    <Touchable onPress={() => router.push(getMatchPath(match.id))} style={styles.match}>
+      <Text variant="caption">
+        {joinDetails(!isCurrent && nextLabel, match.competitionName, match.roundLabel)}
+      </Text>
+      {isCurrent ? (
+        <ScoreLines match={match} />
+      ) : (
+        <Text variant="label" color={isMine ? 'info' : 'text'} numberOfLines={2}>
+          {formatMatchTitle(match)}
+        </Text>
+      )}
+      {missingNames.length > 0 && (
+        <IconRow
+          icon="account-alert-outline"
+          color="warning"
+          text={`Not checked in: ${formatList(missingNames)}`}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+function SendButton({ match, court }: { match: Match; court: number }) {
+  const { run, isRunning } = useCommand(tournamentCommands.sendToCourt);
+
+  async function sendMatch() {
+    const outcome = await run({ matchId: match.id, court });
+    if (outcome.ok) showSuccessToast(`Players called to Court ${court}`);
+  }
+
+  return (
+    <Button
+      label={`Send to Court ${court} now`}
+      icon="bullhorn-outline"
+      size="small"
+      isLoading={isRunning}
+      onPress={sendMatch}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  match: { minHeight: MIN_TOUCH_SIZE, gap: 2 },
+});

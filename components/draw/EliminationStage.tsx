@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+
+import { Podium } from '@/components/bracket/Podium';
+import { Button } from '@/components/ui/Button';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SkeletonList } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { getCompetitionPath } from '@/domain/core/routes';
+import { getEntrantNoun } from '@/domain/events/labels';
+import type { Match } from '@/domain/matches/match';
+import type { Bracket } from '@/domain/tournaments/bracket';
+import { tournamentCommands } from '@/domain/tournaments/commands';
+import { combineQueries } from '@/hooks/combineQueries';
+import { useCommandWithAgreement } from '@/hooks/useCommandWithAgreement';
+import { useFormSheet } from '@/hooks/useFormSheet';
+import { useBracket, useBracketMatches } from '@/slices/tournamentsApi';
+import { describeByes, listQualifierRows, type SeedRow } from '@/utils/describeDraw';
+
+import type { DivisionProps } from './divisionProps';
+import { DrawLinks } from './DrawLinks';
+import { SeedList } from './SeedList';
+import { SeedSheet } from './SeedSheet';
+import { StageHero } from './StageHero';
+import { UndoDrawButton } from './UndoDrawButton';
+
+export function EliminationStage(props: DivisionProps) {
+  const { id: divisionId, eventId } = props.division;
+  const query = combineQueries({
+    bracket: useBracket(divisionId),
+    matches: useBracketMatches({ eventId, divisionId }),
+  });
+  // The division's status can arrive a moment before its bracket.
+  const skeleton = <SkeletonList heroHeight={140} />;
+  return (
+    <QueryBoundary query={query} skeleton={skeleton} missing={skeleton}>
+      {(data) => <BracketSeeds {...props} {...data} />}
+    </QueryBoundary>
+  );
+}
+
+function BracketSeeds({
+  event,
+  division,
+  roster,
+  bracket,
+  matches,
+}: DivisionProps & { bracket: Bracket; matches: Match[] }) {
+  const [sheet, openSheet] = useFormSheet();
+  const swapSeeds = useCommandWithAgreement(tournamentCommands.swapSeeds);
+  const rows = listQualifierRows(roster, bracket.seeds);
+  const noun = getEntrantNoun(division.teamFormat);
+
+  function openSwapSheet(row: SeedRow) {
+    openSheet((state) => (
+      <SeedSheet
+        {...state}
+        row={row}
+        rows={rows}
+        fieldLabel="Swap with"
+        hint="If this would erase a score, we’ll ask you first."
+        saveLabel="Swap seeds"
+        onSave={({ teamId }) =>
+          swapSeeds.run({ divisionId: division.id, teamId: row.teamId, otherTeamId: teamId })
+        }
+      />
+    ));
+  }
+
+  const header = (
+    <>
+      {division.status === 'finished' ? (
+        <Podium matches={matches} />
+      ) : (
+        <StageHero
+          stage="Step 3 of 3 · Elimination"
+          headline={`${rows.length} ${noun}s`}
+          detail={describeByes(rows.length)}
+        />
+      )}
+      <DrawLinks division={division} />
+      <SectionHeader title="Bracket seeds" />
+      <Text variant="secondary">Tap a {noun} to swap seeds.</Text>
+    </>
+  );
+  const bracketPath = getCompetitionPath(event.id, 'bracket', division.id);
+  return (
+    <>
+      <SeedList
+        rows={rows}
+        header={header}
+        onPressRow={openSwapSheet}
+        footer={
+          <Button label="View bracket" icon="tournament" onPress={() => router.push(bracketPath)} />
+        }
+      >
+        <UndoDrawButton divisionId={division.id} stage="elimination" />
+      </SeedList>
+      {sheet}
+    </>
+  );
+}
