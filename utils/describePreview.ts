@@ -51,7 +51,7 @@ export function describePreview(preview: Preview, season: Season): PreviewLine[]
   ];
 }
 
-function describeWait(waitMs: number): string {
+export function describeWait(waitMs: number): string {
   if (waitMs <= 0) return 'Nobody waits between matches.';
   return `The longest wait is ${formatCount(Math.round(waitMs / MINUTE_MS), 'minute')}.`;
 }
@@ -62,6 +62,10 @@ function formatRange({ min, max }: CountRange): string {
   return `${min} ${max - min === 1 ? 'or' : 'to'} ${max}`;
 }
 
-function formatCountRange(range: CountRange, singular: string, plural = `${singular}s`): string {
+export function formatCountRange(
+  range: CountRange,
+  singular: string,
+  plural = `${singular}s`,
+): string {
   return `${formatRange(range)} ${range.max === 1 ? singular : plural}`;
 }

@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useBottomInset } from '@/components/ui/screen/screenLayout';
+import { getMatchPath } from '@/domain/core/routes';
 import type { Match } from '@/domain/matches/match';
 import type { Bracket } from '@/domain/tournaments/bracket';
 import { layOutBracket } from '@/domain/tournaments/bracketLayout';

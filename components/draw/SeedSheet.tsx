@@ -52,7 +52,7 @@ export function SeedSheet({
         hint={hint}
         options={options}
         value={targetSeed}
-        onChange={setTargetSeed}
+        onChange={(seed) => setTargetSeed(Number(seed))}
       />
     </Sheet>
   );

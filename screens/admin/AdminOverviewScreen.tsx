@@ -4,6 +4,7 @@ import { AttentionList } from '@/components/admin/AttentionList';
 import { OverviewFacts } from '@/components/admin/OverviewFacts';
 import { OverviewHero } from '@/components/admin/OverviewHero';
 import { AnnounceButton } from '@/components/announcements/AnnounceButton';
+import { MatchDayLinks } from '@/components/courts/MatchDayLinks';
 import { InviteShareCard } from '@/components/invites/InviteShareCard';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -38,6 +39,7 @@ export function AdminOverviewScreen() {
             {!isReadOnly && (
               <AttentionList eventId={event.id} items={listAttentionItems(overview)} />
             )}
+            {!isReadOnly && event.type === 'tournament' && <MatchDayLinks eventId={event.id} />}
             <OverviewFacts overview={overview} />
             {!isReadOnly && (
               <>

@@ -18,6 +18,7 @@ import { useStandings } from '@/slices/standingsApi';
 export function CompetitionShell() {
   const { eventId, tab, query } = useEventRoute();
   const competition = query.data?.competition ?? null;
+  const isCourtBoard = tab === 'courts';
   const standings = useStandings(competition?.id ?? null).data;
   const liveCount = useLiveMatches(competition && { eventId, competitionId: competition.id }).data
     ?.length;
@@ -25,10 +26,19 @@ export function CompetitionShell() {
   return (
     <StackScreen
       title={query.data?.event.name ?? ''}
-      subtitle={joinDetails(competition?.name, standings && describeProgress(standings))}
-      right={liveCount ? <Pill label={`${liveCount} live`} tone="warning" icon="circle" /> : null}
+      subtitle={
+        isCourtBoard
+          ? 'All divisions'
+          : joinDetails(competition?.name, standings && describeProgress(standings))
+      }
+      right={
+        liveCount && !isCourtBoard ? (
+          <Pill label={`${liveCount} live`} tone="warning" icon="circle" />
+        ) : null
+      }
       subHeader={query.data && <CompetitionTabs scope={query.data} pathSegment={tab} />}
       isScrollable={false}
+      isFullWidth={isCourtBoard}
     >
       <QueryBoundary query={query}>
         {(scope) => (
@@ -59,11 +69,13 @@ function CompetitionTabs({
   return (
     <>
       <ChipTabs tabs={tabs} value={selectedTab} onChange={(tab) => openTab(tab, competition.id)} />
-      <CompetitionSwitcher
-        competition={competition}
-        competitions={competitions}
-        onSelect={(competitionId) => openTab(selectedTab, competitionId)}
-      />
+      {selectedTab !== 'courts' && (
+        <CompetitionSwitcher
+          competition={competition}
+          competitions={competitions}
+          onSelect={(competitionId) => openTab(selectedTab, competitionId)}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { CheckInCard } from '@/components/courts/CheckInCard';
 import { ApprovalNotice } from '@/components/eventDetail/ApprovalNotice';
 import { DivisionCard } from '@/components/eventDetail/DivisionCard';
 import { EntryCard } from '@/components/eventDetail/EntryCard';
@@ -44,6 +45,7 @@ function EventDetail({ event, competitions, participations }: EventParticipation
       footer={<MainAction participations={participations} />}
     >
       <EventFacts participations={participations} />
+      {event.type === 'tournament' && <CheckInCard event={event} />}
       {participations.map((participation) => (
         <EntryCard key={participation.competition.id} participation={participation} />
       ))}

@@ -57,6 +57,8 @@ function describeDeparture(
       : `${names} will need another partner.`;
   }
   if (!isPlaced(team)) return 'The entry is withdrawn.';
+  const isDrawn = competition.status === 'pools' || competition.status === 'elimination';
+  if (isDrawn && holdsSpot(team)) return 'Any matches left to play are forfeited.';
   const hasSuccessor =
     holdsSpot(team) && canFillSpots(competition) && getWaitlist(roster).length > 0;
   return hasSuccessor

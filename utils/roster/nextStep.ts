@@ -86,7 +86,8 @@ export function getNextStep(participation: Participation): NextStep {
     return { title: 'Cancelled', detail: 'By the organizer', ...button };
   }
   if (hasEnded(participation)) {
-    const button = createTabLink(participation, 'Final results', 'standings');
+    const tab = competition.status === 'finished' ? 'bracket' : 'standings';
+    const button = createTabLink(participation, 'Final results', tab);
     return { title: 'Finished', detail: competition.name, ...button };
   }
   if (appliedTeam || (team && needsApproval(team))) {
@@ -132,7 +133,11 @@ function getPlacedStep(participation: Participation, team: Team): NextStep {
     now < competition.startsAt
       ? `Starts ${formatDate(competition.startsAt, event.timeZone)}`
       : competition.name;
-  return { title: 'You’re in', detail, ...createTabLink(participation, 'See matches', 'matches') };
+  const button =
+    competition.status === 'elimination'
+      ? createTabLink(participation, 'See bracket', 'bracket')
+      : createTabLink(participation, 'See matches', 'matches');
+  return { title: 'You’re in', detail, ...button };
 }
 
 function getFormingStep(participation: Participation, team: Team): NextStep {
