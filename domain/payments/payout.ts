@@ -7,7 +7,7 @@ import { currencySchema, idSchema, timestampSchema } from '@/domain/core/fieldSc
 import { getAvailableCents, getOwedCents, listRefunds, type Balance } from './balance';
 import { amountCentsSchema, sumCentsWithStatus } from './payment';
 
-export const PAYOUT_RETRY_DELAY_MS = DAY_MS;
+const PAYOUT_RETRY_DELAY_MS = DAY_MS;
 
 /** One transfer to an event's owner, for many teams. Its id is the idempotency key. */
 const payoutSchema = z.object({

@@ -18,7 +18,7 @@ import { syncPayoutAccount } from './payoutAccount';
 const RECEIPT_RETENTION_MS = 30 * DAY_MS;
 
 /** Processed webhook events. A TTL policy on `expiresAt` removes them. Server-only. */
-export const webhookReceiptCollection = defineCollection(
+const webhookReceiptCollection = defineCollection(
   'webhookReceipts',
   z.object({ expiresAt: z.date() }),
 );

@@ -24,7 +24,7 @@ import {
   payShare,
   submitCard,
 } from '@/test/fixtures/payments';
-import { enterTeam } from '@/test/fixtures/roster';
+import { enterDoubles, enterTeam } from '@/test/fixtures/roster';
 import { createTestServer } from '@/test/support/testServer';
 
 vi.mock('firebase-functions/logger');
@@ -192,6 +192,16 @@ describe('the end of a competition', () => {
       paidOutCents: 0,
       heldCents: 0,
     });
+  });
+
+  test('the sweep finishes the refunds of a large cancellation', async () => {
+    const { server, organizer, event, competitionId } = await setUpEntry({ capacity: 32 });
+    for (const team of await enterDoubles(server, competitionId, await server.createUsers(36))) {
+      await payInFull(server, team);
+    }
+    await server.run(organizer.id, eventCommands.cancelEvent, { eventId: event.id, message: '' });
+    await server.runSweeps();
+    expect(getRefundedCents(server)).toBe(18 * 4000);
   });
 
   test('archiving refunds only the teams that had not finished paying', async () => {
