@@ -29,8 +29,10 @@ export function UnplayedMatchHero({ match }: { match: Match }) {
           formatRelativeDay(scheduledAt, timeZone, now),
         )}
       />
-      <Row gap="none" isWrapping style={styles.timeAndCourt}>
-        <Text variant="score">{formatVenueTime(scheduledAt, timeZone)}</Text>
+      <Row gap="none" isWrapping>
+        <Text variant="score" style={styles.time}>
+          {formatVenueTime(scheduledAt, timeZone)}
+        </Text>
         <Text variant="score" color="ball">
           {formatCourt(match)}
         </Text>
@@ -104,7 +106,7 @@ function describeSideOutcome(match: Match, result: MatchResult, side: Side): str
 }
 
 const styles = StyleSheet.create({
-  timeAndCourt: { columnGap: spacing.lg },
+  time: { marginEnd: spacing.lg },
   line: { gap: 6, minHeight: 48 },
   scoreBox: {
     minWidth: 44,

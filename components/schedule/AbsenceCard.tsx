@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAdminScope } from '@/context/AdminScopeContext';
+import { joinDetails } from '@/domain/format/text';
 import { findTeamOfPlayer, type Roster } from '@/domain/roster/roster';
 import { describeAbsence } from '@/domain/schedule/absence';
 import { getPlayerOrRefuse } from '@/domain/schedule/lineups';
@@ -30,6 +31,7 @@ export function AbsenceCard({ absence, matches, roster, openSheet }: AbsenceCard
   const [match] = matches;
   const { playerId } = absence;
   const { displayName } = getPlayerOrRefuse(match, playerId);
+  const { predicate, day } = describeAbsence(absence);
   const canReplan = canReplanLineups(scope, compact([findTeamOfPlayer(roster, playerId)]));
 
   function openSubstituteSheet() {
@@ -42,8 +44,8 @@ export function AbsenceCard({ absence, matches, roster, openSheet }: AbsenceCard
       <ListRow
         icon="account-clock-outline"
         tone="warning"
-        title={`${displayName} ${describeAbsence(absence)}`}
-        subtitle={`Still in ${formatMatchCount(matches.length)}`}
+        title={`${displayName} ${predicate}`}
+        subtitle={joinDetails(day, `${formatMatchCount(matches.length)} to cover`)}
       />
       <Row align="stretch">
         {canReplan ? (

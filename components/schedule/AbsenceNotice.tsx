@@ -1,4 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
+import { joinDetails } from '@/domain/format/text';
 import { describeAbsence, type Absence } from '@/domain/schedule/absence';
 import { scheduleCommands } from '@/domain/schedule/commands';
 import { useCommand } from '@/hooks/useCommand';
@@ -14,6 +15,7 @@ interface AbsenceNoticeProps {
 export function AbsenceNotice({ absence, playerName, canOrganize = false }: AbsenceNoticeProps) {
   const isOwn = absence.playerId === useUserId();
   const { run } = useCommand(scheduleCommands.cancelAbsence);
+  const { predicate, day } = describeAbsence(absence);
   const cancelAction = {
     label: `${isOwn ? 'I' : 'They'} can play after all`,
     onPress: () => run({ absenceId: absence.id }),
@@ -22,10 +24,8 @@ export function AbsenceNotice({ absence, playerName, canOrganize = false }: Abse
     <Notice
       tone="warning"
       icon="account-clock-outline"
-      title={`${isOwn ? 'You' : playerName} ${describeAbsence(absence)}`}
-      message={
-        canOrganize ? 'This match needs a substitute or a new time.' : 'The organizer knows.'
-      }
+      title={`${isOwn ? 'You' : playerName} ${predicate}`}
+      message={joinDetails(day, canOrganize ? 'Not covered yet' : 'The organizer knows')}
       action={isOwn || canOrganize ? cancelAction : undefined}
     />
   );

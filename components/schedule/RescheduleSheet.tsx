@@ -5,10 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { IconRow } from '@/components/ui/IconRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import type { SportEvent } from '@/domain/events/event';
-import { getVenueTime } from '@/domain/events/venueTime';
 import { formatMatchTitle } from '@/domain/results/describeResult';
 import { scheduleCommands } from '@/domain/schedule/commands';
-import { getMatchDate } from '@/domain/schedule/matchTimes';
+import { getSlotInput } from '@/domain/schedule/matchTimes';
 import { useCommand } from '@/hooks/useCommand';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 import { showSuccessToast } from '@/lib/toast';
@@ -24,12 +23,7 @@ export function RescheduleSheet({
   const { run, isRunning } = useCommand(scheduleCommands.rescheduleMatch);
   const form = useForm({
     resolver: zodResolver(scheduleCommands.rescheduleMatch.input),
-    defaultValues: {
-      matchId: match.id,
-      date: getMatchDate(match),
-      time: getVenueTime(match.scheduledAt, match.timeZone),
-      court: match.court ?? 1,
-    },
+    defaultValues: getSlotInput(match),
   });
 
   const save = form.handleSubmit(async (input) => {

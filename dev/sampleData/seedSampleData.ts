@@ -1,15 +1,15 @@
 import type { LocalServer } from '@/dev/LocalServer';
 
 import { seedOtherCities } from './discover';
-import { seedResults } from './results';
 import { seedEvents } from './events';
 import { seedPaidLeagues } from './payments';
 import { seedOpenLeagues } from './roster';
 import { createSampleTown, type SampleTown } from './sampleTown';
+import { seedSchedules } from './schedule';
 
 /** A seeder may set the server's clock to the past to create history. */
 const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [
-  seedResults,
+  seedSchedules,
   seedOpenLeagues,
   seedPaidLeagues,
   seedEvents,

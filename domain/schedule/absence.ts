@@ -4,7 +4,7 @@ import { defineCollection } from '@/domain/core/collections';
 import { CommandError } from '@/domain/core/CommandError';
 import { idSchema, localTimeSchema, timestampSchema } from '@/domain/core/fieldSchemas';
 import { getVenueDayEnd, getVenueInstant } from '@/domain/events/venueTime';
-import { formatDateTime, formatDay, formatTime } from '@/domain/format/instant';
+import { formatDay, formatTime } from '@/domain/format/instant';
 import type { Match } from '@/domain/matches/match';
 
 import { getEndTime, getMatchDate } from './matchTimes';
@@ -69,10 +69,12 @@ export function isAffectedByAbsence(match: Match, absence: AbsencePeriod): boole
   return match.status === 'scheduled' && absentIds.some((id) => match.playerIds.includes(id));
 }
 
-/** A predicate for any subject, such as "can’t make it on Tue, Mar 9". */
-export function describeAbsence({ type, startsAt, endsAt, timeZone }: Absence): string {
-  if (type === 'match') return `can’t make it on ${formatDateTime(startsAt, timeZone)}`;
-  const day = formatDay(startsAt, timeZone);
-  if (type === 'day') return `can’t make it on ${day}`;
-  return `will arrive at ${formatTime(endsAt, timeZone)} on ${day}`;
+/** Returns a predicate for any subject, such as "can’t make it", and the day that it applies to. */
+export function describeAbsence({ type, startsAt, endsAt, timeZone }: Absence) {
+  const predicatesByType = {
+    day: 'can’t make it',
+    match: `can’t make the ${formatTime(startsAt, timeZone)} match`,
+    late: `will arrive at ${formatTime(endsAt, timeZone)}`,
+  };
+  return { predicate: predicatesByType[type], day: formatDay(startsAt, timeZone) };
 }

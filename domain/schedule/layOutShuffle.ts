@@ -32,14 +32,18 @@ export function layOutShuffle(request: LayoutRequest): Layout {
   const newRoundCount = Math.max(0, Math.floor(newMatchCount / roundSize));
 
   const lastKeptRound = getLastRound(keptMatches);
-  let round = lastKeptRound;
-  const roundsBySession = selectSlotTimes(freeTimesBySession, newRoundCount, isCompact).map(
-    (slotTimes) => slotTimes.map((scheduledAt) => ({ round: ++round, scheduledAt })),
+  const timesBySession = selectSlotTimes(freeTimesBySession, newRoundCount, isCompact);
+  const roundTimes = timesBySession.flat();
+  const roundsBySession = timesBySession.map((slotTimes) =>
+    slotTimes.map((scheduledAt) => ({
+      round: lastKeptRound + roundTimes.indexOf(scheduledAt) + 1,
+      scheduledAt,
+    })),
   );
   return {
     roundCount: lastKeptRound + newRoundCount,
     matchCount: newRoundCount * roundSize,
-    overflowCount: (newRoundCount - roundsBySession.flat().length) * roundSize,
+    overflowCount: (newRoundCount - roundTimes.length) * roundSize,
     buildPlan: () => ({ matches: pairSessions(request, roundsBySession), byes: [] }),
   };
 }

@@ -52,6 +52,12 @@ export function moveToDate(instant: number, date: string, timeZone: string): num
   return getVenueInstant(date, getVenueTime(instant, timeZone), timeZone);
 }
 
+/** Returns the `rescheduleMatch` input that leaves `match` where it is. */
+export function getSlotInput(match: Match) {
+  const time = getVenueTime(match.scheduledAt, match.timeZone);
+  return { matchId: match.id, date: getMatchDate(match), time, court: match.court ?? 1 };
+}
+
 /** Converts an organizer's input to match fields. Refuses a court that `event` does not have. */
 export function resolveSlot(
   event: SportEvent,

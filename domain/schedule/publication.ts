@@ -9,6 +9,7 @@ import { getSideTeamId, type Match } from '@/domain/matches/match';
 import type { Team } from '@/domain/roster/team';
 import { SIDES } from '@/domain/scoring/scoringRules';
 
+import type { Bye } from './byes';
 import { getSidePlayerIds } from './lineups';
 import { diffMatches, type MatchChange } from './matchChanges';
 import { moveMatch } from './matchTimes';
@@ -43,6 +44,14 @@ export function applyReplacement(replacement: Replacement): MatchChange[] {
 export function listScheduledTeams(teams: Team[], matches: Match[]): Team[] {
   const entrantIds = new Set(matches.flatMap(getEntrantIds));
   return teams.filter((team) => [team.id, ...team.memberIds].some((id) => entrantIds.has(id)));
+}
+
+/** Drops each bye whose team plays one of `matches` in that round. */
+export function omitFilledByes(byes: Bye[], teams: Team[], matches: Match[]): Bye[] {
+  const matchesByRound = groupBy(matches, 'round');
+  return byes.filter(({ teamId, round }) =>
+    listScheduledTeams(teams, matchesByRound[round] ?? []).every(({ id }) => id !== teamId),
+  );
 }
 
 function getPublishedMatch({ draft, superseded }: Replacement): Match | null {

@@ -1,4 +1,5 @@
 import { userCollection } from '@/domain/account/user';
+import { MY_SCHEDULE_PATH } from '@/domain/core/routes';
 import { formatDay } from '@/domain/format/instant';
 import { absenceCollection } from '@/domain/schedule/absence';
 import { scheduleCommands } from '@/domain/schedule/commands';
@@ -23,6 +24,6 @@ export const cancelAbsence = defineAtomicHandler(
     if (!user) return;
     const day = formatDay(absence.startsAt, absence.timeZone);
     const body = `${user.displayName} can play on ${day} after all.`;
-    await notifyAbsence(unit, call, { event, absence, body });
+    await notifyAbsence(unit, call, { event, absence, body, viewerPath: MY_SCHEDULE_PATH });
   },
 );

@@ -5,14 +5,14 @@ import { MY_SCHEDULE_PATH } from '@/domain/core/routes';
 import { getVenueDate } from '@/domain/events/venueTime';
 import type { Match } from '@/domain/matches/match';
 import type { NotificationPayload } from '@/domain/notifications/notification';
-import type { Team } from '@/domain/roster/team';
-import type { Bye } from '@/domain/schedule/byes';
 import { listAffectedPlayerIds } from '@/domain/schedule/changeNotices';
+import { findClash } from '@/domain/schedule/clashes';
 import { scheduleCommands } from '@/domain/schedule/commands';
-import { isUpcoming } from '@/domain/schedule/matchTimes';
+import { isMovable, isUpcoming } from '@/domain/schedule/matchTimes';
 import {
   applyReplacement,
   listScheduledTeams,
+  omitFilledByes,
   pairReplacements,
 } from '@/domain/schedule/publication';
 import { hasBeenPublished, type Schedule } from '@/domain/schedule/schedule';
@@ -61,7 +61,7 @@ export const publishSchedule = defineAtomicHandler(
   },
 );
 
-/** Refuses if there is no draft, or if a match has started since it was generated. */
+/** Refuses if there is no draft, or if the matches that it was generated around have changed. */
 function classifyMatches(matches: Match[], { generation }: Schedule, now: number) {
   const [publishedMatches, drafts] = partition(matches, 'published');
   if (drafts.length === 0) {
@@ -71,18 +71,15 @@ function classifyMatches(matches: Match[], { generation }: Schedule, now: number
     publishedMatches,
     (match) => generation !== null && isUpcoming(match, now),
   );
-  if (generation && generation.keptMatchCount !== keptMatches.length) {
+  const clashesWithDraft = (match: Match) => isMovable(match) && findClash(match, drafts) !== null;
+  const isStale =
+    generation !== null &&
+    (generation.keptMatchCount !== keptMatches.length || keptMatches.some(clashesWithDraft));
+  if (isStale) {
     const message = 'Play has moved on since this draft was made. Generate it again.';
     throw new CommandError('failed-precondition', message);
   }
   return { drafts, supersededMatches, keptMatches };
-}
-
-function omitFilledByes(byes: Bye[], teams: Team[], drafts: Match[]): Bye[] {
-  return byes.filter(({ teamId, round }) => {
-    const roundDrafts = drafts.filter((draft) => draft.round === round);
-    return !listScheduledTeams(teams, roundDrafts).some(({ id }) => id === teamId);
-  });
 }
 
 function describePublication(eventName: string, schedule: Schedule): NotificationPayload {

@@ -1,6 +1,7 @@
 import union from 'lodash/union';
 
 import { CommandError } from '@/domain/core/CommandError';
+import { getMatchPath } from '@/domain/core/routes';
 import { findTeamOfPlayer } from '@/domain/roster/roster';
 import { absenceCollection, describeAbsence, getAbsenceInterval } from '@/domain/schedule/absence';
 import { scheduleCommands } from '@/domain/schedule/commands';
@@ -51,8 +52,9 @@ export const reportAbsence = defineAtomicHandler(
     };
     unit.set(absenceCollection.getKey(absence.id), absence);
 
-    const body = `${player.displayName} ${describeAbsence(absence)}.`;
-    await notifyAbsence(unit, call, { event, absence, body });
+    const { predicate, day } = describeAbsence(absence);
+    const body = `${player.displayName} ${predicate} on ${day}.`;
+    await notifyAbsence(unit, call, { event, absence, body, viewerPath: getMatchPath(match.id) });
     return { absenceId: absence.id };
   },
 );

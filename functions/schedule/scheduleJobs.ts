@@ -19,7 +19,7 @@ import { loadRoster } from '@/functions/roster/loadRoster';
 import { loadSchedule, lockEventSchedule, updateSchedule } from './loadSchedule';
 import { applyOperations, operationSchema, type Operation } from './scheduleOperations';
 
-/** A commit is limited to 10 MiB of documents and index entries. An operation writes two matches. */
+/** A commit holds 10 MiB, index entries included. An operation writes up to two matches. */
 export const OPERATIONS_PER_BATCH = 200;
 
 /** A job that has applied no batch for this long is taken over by the sweep. */

@@ -61,9 +61,13 @@ function describeDeparture(
   if (isDrawn && holdsSpot(team)) return 'Any matches left to play are forfeited.';
   const hasSuccessor =
     holdsSpot(team) && canFillSpots(competition) && getWaitlist(roster).length > 0;
-  return hasSuccessor
+  const spotOutcome = hasSuccessor
     ? 'The spot goes to the first on the waitlist.'
     : `The ${position} is given up.`;
+  const isScheduled = competition.status === 'active' && holdsSpot(team);
+  return isScheduled
+    ? `The entry is taken out of its upcoming matches. ${spotOutcome}`
+    : spotOutcome;
 }
 
 function mayHavePaid(team: Team): boolean {

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -62,6 +62,11 @@ export function SelectField<Value extends OptionValue>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: FIELD_PADDING, paddingVertical: spacing.xs },
   text: { ...inputTextStyle, flex: 1 },
-  // Android's screen reader skips a fully transparent view.
-  picker: { ...inputTextStyle, width: '100%', height: '100%', opacity: 0.01 },
+  picker: {
+    ...inputTextStyle,
+    width: '100%',
+    height: '100%',
+    // Android's screen reader skips a fully transparent view.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

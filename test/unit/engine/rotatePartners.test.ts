@@ -148,3 +148,19 @@ describe('rotatePartners when replanning', { timeout: 60_000 }, () => {
     expect(matches.map(({ round }) => round)).toEqual([1, 3]);
   });
 });
+
+it('keeps games within one in each of sessionLengths', () => {
+  const playerIds = createIds(22);
+  const matches = rotatePartners(playerIds, {
+    courtCount: 3,
+    rounds: 12,
+    sessionLengths: [4, 4, 4],
+  });
+  for (const session of [1, 2, 3]) {
+    const sessionMatches = matches.filter(({ round }) => Math.ceil(round / 4) === session);
+    expect(measureRotation(playerIds, sessionMatches)).toMatchObject({
+      minSitOuts: 1,
+      maxSitOuts: 2,
+    });
+  }
+});
