@@ -26,12 +26,16 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    intentFilters: linkHosts.map((host) => ({
-      action: 'VIEW',
-      autoVerify: true,
-      category: ['BROWSABLE', 'DEFAULT'],
-      data: { scheme: 'https', host },
-    })),
+    intentFilters: [
+      ...linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: { scheme: 'https', host },
+      })),
+      // Google sign-in redirects to a scheme that equals the application id.
+      { action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: { scheme: APPLICATION_ID } },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

@@ -90,6 +90,10 @@ service cloud.firestore {
       }
     }
 
+    match /playerRecords/{userId} {
+      allow get: if isUser(userId);
+    }
+
     match /notifications/{notificationId} {
       allow read: if isUser(resource.data.userId);
       allow update: if isUser(resource.data.userId)

@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import { createFirebaseClient } from '@/lib/firebase/firebaseClient';
 import { FIREBASE_OPTIONS, listMissingFirebaseVariables } from '@/lib/firebase/firebaseOptions';
 import { ConfigurationErrorScreen } from '@/screens/app/ConfigurationErrorScreen';
+import { listIdentityProviders } from '@/services/identity/listIdentityProviders';
 import { start } from '@/start';
 
 const missingNames = listMissingFirebaseVariables();
@@ -14,5 +15,9 @@ if (missingNames.length > 0) {
   registerRootComponent(() => createElement(ConfigurationErrorScreen, { missingNames }));
 } else {
   // A deployer passes the push adapter here.
-  start({ firebase: createFirebaseClient(FIREBASE_OPTIONS), pushReceiver: null });
+  start({
+    firebase: createFirebaseClient(FIREBASE_OPTIONS),
+    pushReceiver: null,
+    identityProviders: listIdentityProviders(),
+  });
 }

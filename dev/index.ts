@@ -1,5 +1,7 @@
 import '@expo/metro-runtime';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
@@ -8,7 +10,9 @@ import { createFirebaseClient } from '@/lib/firebase/firebaseClient';
 import { start } from '@/start';
 
 import { getAppStack } from './appStack';
+import { PollingPushReceiver } from './push/PollingPushReceiver';
 import { getServiceUrl } from './stackAddress';
+import { standInGoogleProvider } from './standInGoogleProvider';
 
 const stack = getAppStack();
 
@@ -17,4 +21,8 @@ connectAuthEmulator(firebase.auth, getServiceUrl(stack, 'auth'), { disableWarnin
 connectFirestoreEmulator(firebase.firestore, stack.host, stack.ports.firestore);
 connectFunctionsEmulator(firebase.functions, stack.host, stack.ports.functions);
 
-start({ firebase, pushReceiver: null });
+start({
+  firebase,
+  pushReceiver: new PollingPushReceiver(getServiceUrl(stack, 'push'), AsyncStorage, randomUUID),
+  identityProviders: [standInGoogleProvider],
+});

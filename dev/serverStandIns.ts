@@ -1,6 +1,7 @@
 import type { ServerContext } from '@/functions/core/serverContext';
 
 import { createHttpPaymentProvider } from './payments/httpPaymentProvider';
+import { createHttpPushSender } from './push/httpPushSender';
 import { getServiceUrl, type StackAddress } from './stackAddress';
 
 export type ServerAdapters = Pick<ServerContext, 'paymentProvider' | 'pushSender'>;
@@ -9,6 +10,6 @@ export type ServerAdapters = Pick<ServerContext, 'paymentProvider' | 'pushSender
 export function createStandInAdapters(stack: StackAddress): ServerAdapters {
   return {
     paymentProvider: createHttpPaymentProvider(getServiceUrl(stack, 'payments')),
-    pushSender: null,
+    pushSender: createHttpPushSender(getServiceUrl(stack, 'push')),
   };
 }

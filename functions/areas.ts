@@ -2,6 +2,7 @@ import { accountArea } from './account/area';
 import type { ServerArea } from './core/serverArea';
 import { eventsArea } from './events/area';
 import { invitesArea } from './invites/area';
+import { notificationsArea } from './notifications/area';
 import { paymentsArea } from './payments/area';
 import { resultsArea } from './results/area';
 import { rosterArea } from './roster/area';
@@ -13,6 +14,7 @@ export const SERVER_AREAS: ServerArea[] = [
   accountArea,
   eventsArea,
   invitesArea,
+  notificationsArea,
   paymentsArea,
   resultsArea,
   rosterArea,

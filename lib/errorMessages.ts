@@ -13,6 +13,8 @@ const MESSAGES_BY_FIREBASE_CODE: Record<string, string> = {
   'auth/user-not-found': WRONG_CREDENTIALS,
   'auth/invalid-email': 'That doesn’t look like an e-mail address.',
   'auth/email-already-in-use': 'That e-mail already has an account. Sign in instead.',
+  'auth/account-exists-with-different-credential':
+    'That e-mail already has an account. Sign in the way you did before.',
   'auth/weak-password': 'Choose a longer password.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes and try again.',
   'auth/user-disabled': 'This account has been turned off.',

@@ -1,11 +1,29 @@
 import Toast from 'react-native-toast-message';
 
-const ERROR_VISIBILITY_MS = 6000;
+import type { NotificationKind, NotificationPayload } from '@/domain/notifications/notification';
+
+const LONG_VISIBILITY_MS = 6000;
 
 export function showErrorToast(message: string): void {
-  Toast.show({ type: 'error', text1: message, visibilityTime: ERROR_VISIBILITY_MS });
+  Toast.show({ type: 'error', text1: message, visibilityTime: LONG_VISIBILITY_MS });
 }
 
 export function showSuccessToast(message: string): void {
   Toast.show({ type: 'success', text1: message });
+}
+
+export function showNotificationToast(
+  kind: NotificationKind,
+  payload: NotificationPayload,
+  onOpen: () => void,
+): void {
+  function onPress() {
+    Toast.hide();
+    onOpen();
+  }
+  Toast.show({
+    type: 'notification',
+    props: { kind, payload, onPress },
+    visibilityTime: LONG_VISIBILITY_MS,
+  });
 }

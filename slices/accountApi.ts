@@ -1,5 +1,6 @@
+import { EMPTY_RECORD, playerRecordCollection } from '@/domain/account/playerRecord';
 import { getUserAccountKey, getUserSettingsKey, userCollection } from '@/domain/account/user';
-import { observeDocument } from '@/lib/firebase/liveSource';
+import { mapSource, observeDocument } from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery } from './defineLiveQuery';
 
@@ -20,4 +21,11 @@ export const useMyAccount = defineLiveQuery(
   'getMyAccount',
   ({ firestore, userId }) => observeDocument(firestore, getUserAccountKey(userId)),
   'essential',
+);
+
+export const useMyRecord = defineLiveQuery('getMyRecord', ({ firestore, userId }) =>
+  mapSource(
+    observeDocument(firestore, playerRecordCollection.getKey(userId)),
+    (record) => record ?? EMPTY_RECORD,
+  ),
 );

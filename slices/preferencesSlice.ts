@@ -9,6 +9,9 @@ import { logError } from '@/lib/logError';
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   isCallSpoken: z.boolean().catch(false),
+  /** The last outcome of `PushService.register`. */
+  pushPermission: z.enum(['undetermined', 'granted', 'denied']).catch('undetermined'),
+  isPushOfferDismissed: z.boolean().catch(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

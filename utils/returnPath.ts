@@ -1,5 +1,8 @@
 type RouteParams = Record<string, string | string[] | undefined>;
 
+/** Excludes schemes, hosts, backslashes, and empty or dot segments. */
+const APP_PATH_PATTERN = /^(\/\w[^/\\?]*)+(\?.*)?$/;
+
 /** Rebuilds the current URL. `params` mixes the query with the values of dynamic `segments`. */
 export function buildReturnPath(pathname: string, segments: string[], params: RouteParams): string {
   const query = new URLSearchParams();
@@ -10,7 +13,7 @@ export function buildReturnPath(pathname: string, segments: string[], params: Ro
   return queryText ? `${pathname}?${queryText}` : pathname;
 }
 
-/** Any link can set `returnTo`, so only a path inside the app is accepted. Defaults to Home. */
-export function parseReturnPath(returnTo: RouteParams[string]): string {
-  return typeof returnTo === 'string' && /^\/\w/.test(returnTo) ? returnTo : '/';
+/** Accepts an untrusted link's or push's path only if it is inside the app. Defaults to Home. */
+export function resolveAppPath(path: unknown): string {
+  return typeof path === 'string' && APP_PATH_PATTERN.test(path) ? path : '/';
 }

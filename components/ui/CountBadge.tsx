@@ -7,13 +7,17 @@ import { Text } from './Text';
 
 const MAX_COUNT = 99;
 
-export function CountBadge({ count }: { count: number }) {
+export function formatBadgeCount(count: number, maxCount = MAX_COUNT): string {
+  return count > maxCount ? `${maxCount}+` : String(count);
+}
+
+export function CountBadge({ count, maxCount }: { count: number; maxCount?: number }) {
   const { tones } = useAppTheme();
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: tones.danger.background }]}>
       <Text variant="chip" color="danger" align="center" maxFontSizeMultiplier={1.3}>
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {formatBadgeCount(count, maxCount)}
       </Text>
     </View>
   );

@@ -5,7 +5,7 @@ import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radii } from '@/constants/layout';
 import { OnHeroContext } from '@/context/ThemeContext';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { CountBadge } from './CountBadge';
+import { CountBadge, formatBadgeCount } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -15,6 +15,7 @@ interface IconButtonProps {
   onPress(): void;
   variant?: 'plain' | 'filled' | 'outline';
   badgeCount?: number;
+  maxBadgeCount?: number;
   isDisabled?: boolean;
 }
 
@@ -24,6 +25,7 @@ export function IconButton({
   onPress,
   variant = 'plain',
   badgeCount = 0,
+  maxBadgeCount,
   isDisabled = false,
 }: IconButtonProps) {
   const { colors, tones } = useAppTheme();
@@ -32,7 +34,9 @@ export function IconButton({
   return (
     <View>
       <Touchable
-        label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+        label={
+          badgeCount > 0 ? `${label}, ${formatBadgeCount(badgeCount, maxBadgeCount)} new` : label
+        }
         isDisabled={isDisabled}
         onPress={onPress}
         style={[
@@ -45,7 +49,7 @@ export function IconButton({
         <Icon name={icon} size={icon.startsWith('chevron') ? 30 : 24} />
       </Touchable>
       <View aria-hidden style={styles.badge}>
-        <CountBadge count={badgeCount} />
+        <CountBadge count={badgeCount} maxCount={maxBadgeCount} />
       </View>
     </View>
   );

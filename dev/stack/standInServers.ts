@@ -1,4 +1,5 @@
 import { startPaymentStandIn } from '@/dev/payments/paymentServer';
+import { startPushStandIn } from '@/dev/push/startPushStandIn';
 import type { StackAddress } from '@/dev/stackAddress';
 
 import type { StopFunction } from './emulators';
@@ -6,7 +7,7 @@ import type { StopFunction } from './emulators';
 /** `dataDirectory` is where state survives a restart. It is null in tests. */
 type StandInStarter = (stack: StackAddress, dataDirectory: string | null) => Promise<StopFunction>;
 
-const STAND_IN_STARTERS: StandInStarter[] = [startPaymentStandIn];
+const STAND_IN_STARTERS: StandInStarter[] = [startPaymentStandIn, startPushStandIn];
 
 export const startStandInServers: StandInStarter = async (stack, dataDirectory) => {
   const stopFunctions = await Promise.all(

@@ -22,4 +22,6 @@ export const accountCommands = defineCommands('account', {
     }),
     output: z.void(),
   },
+  requestDeletion: { input: z.object({}), output: z.void() },
+  cancelDeletion: { input: z.object({}), output: z.void() },
 });

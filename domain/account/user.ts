@@ -22,6 +22,9 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+export const profileEditSchema = userSchema.pick({ displayName: true, skillRating: true });
+export type ProfileEdit = z.infer<typeof profileEditSchema>;
+
 export const userCollection = defineCollection('users', userSchema);
 
 /** Private fields that the owner writes. The server creates the document with the profile. */

@@ -4,6 +4,9 @@ export type CompetitionTab = 'standings' | 'matches' | 'teams' | 'news' | 'brack
 
 export const MY_SCHEDULE_PATH = '/schedule';
 export const RECEIPTS_PATH = '/receipts';
+export const NOTIFICATIONS_PATH = '/notifications';
+export const NOTIFICATION_SETTINGS_PATH = '/notification-settings';
+export const DELETE_ACCOUNT_PATH = '/delete-account';
 
 // Paths of the app's parameterized screens. Navigation and notification payloads share them.
 

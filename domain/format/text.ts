@@ -1,3 +1,5 @@
+export const DELETED_PLAYER_NAME = 'Deleted player';
+
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
@@ -35,5 +37,5 @@ export function getInitials(name: string): string {
 }
 
 export function getFirstName(name: string): string {
-  return name.trim().replace(/\s.*/, '');
+  return name === DELETED_PLAYER_NAME ? name : name.trim().replace(/\s.*/, '');
 }

@@ -35,6 +35,7 @@ export function createMatch(event: SportEvent, competition: Competition, plan: M
     bracketSlot: null,
     playerIds: getLineupPlayerIds(plan.lineups),
     lastChange: null,
+    isReminded: false,
     resultLog: [],
     attempt: 1,
     isCancelled: false,

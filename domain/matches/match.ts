@@ -93,6 +93,8 @@ export const matchSchema = scoringRulesSchema.extend({
   durationMinutes: z.int(),
   /** What the latest edit after publication changed. */
   lastChange: z.enum(['court', 'time']).nullable(),
+  /** True once the players have been reminded of the current `scheduledAt`. */
+  isReminded: z.boolean(),
 
   status: matchStatusSchema,
   /** The live, submitted or final score. A game's number is its index plus one. */

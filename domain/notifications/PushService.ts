@@ -9,9 +9,12 @@ export interface PushMessage {
 
 /** Vendor-neutral push delivery. A deployer implements it at the production entry points. */
 export interface PushService {
-  /** Requests permission and resolves to this device's token, or null if it is denied. */
+  /** Requests permission if it is undecided. Resolves to this device's token, or null if denied. */
   register(): Promise<string | null>;
-  /** Subscribes `handler` to incoming messages and returns the unsubscribe function. */
+  /**
+   * Subscribes `handler` to incoming messages and returns the unsubscribe function. A tap that
+   * occurs while nothing is subscribed is delivered once, to the next subscriber.
+   */
   onReceive(handler: (message: PushMessage) => void): () => void;
   /** Delivers to every token in the `pushTokens` of `userId`. */
   send(userId: string, kind: NotificationKind, payload: NotificationPayload): Promise<void>;

@@ -44,7 +44,8 @@ export function moveMatch(
 ): Match {
   if (scheduledAt === match.scheduledAt && court === match.court) return match;
   const change = scheduledAt === match.scheduledAt ? 'court' : 'time';
-  return { ...match, scheduledAt, court, lastChange: match.published ? change : null };
+  const isReminded = match.isReminded && change === 'court';
+  return { ...match, scheduledAt, court, isReminded, lastChange: match.published ? change : null };
 }
 
 /** Returns the instant on `date` that has the same wall-clock time as `instant`. */

@@ -1,4 +1,5 @@
 import { accountCommands } from '@/domain/account/commands';
+import { deletionJobCollection } from '@/domain/account/deletion';
 import { getUserAccountKey, getUserSettingsKey, userCollection } from '@/domain/account/user';
 import { usernameCollection } from '@/domain/account/username';
 import { CommandError } from '@/domain/core/CommandError';
@@ -11,6 +12,9 @@ export const createProfile = defineAtomicHandler(
     const usernameKey = usernameCollection.getKey(username);
     const [user, usernameOwner] = await Promise.all([unit.get(userKey), unit.get(usernameKey)]);
     if (user) throw new CommandError('already-exists', 'Your profile is already set up.');
+    if (await unit.get(deletionJobCollection.getKey(callerId))) {
+      throw new CommandError('failed-precondition', 'This account has been deleted.');
+    }
     if (usernameOwner) {
       throw new CommandError('already-exists', 'That username is taken.', 'username');
     }

@@ -32,6 +32,7 @@ export async function notifyParticipants(
     ...notification,
     body: truncate(body, { length: MAX_BODY_LENGTH, omission: '…' }),
     userIds: [...playerIds, ...event.organizerIds].filter((userId) => userId !== actorId),
-    mentionedUserIds: [],
+    // The body may quote the actor's own text.
+    mentionedUserIds: [actorId],
   });
 }

@@ -1,14 +1,17 @@
 import { isSettled, matchCollection, UNSETTLED_STATUSES } from '@/domain/matches/match';
 import { acceptSubmittedResult, cancelMatch } from '@/domain/results/matchTransitions';
 import { applyMatch } from '@/domain/standings/recordedResults';
+import { updatePlayerRecords } from '@/functions/account/updatePlayerRecords';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { hasEnteredStatus, type CompetitionChange } from '@/functions/events/competitionChange';
 import { updateStandings } from '@/functions/standings/updateStandings';
 
+import { loadMatch } from './loadMatch';
+
 /**
  * When a competition becomes read-only, cancels its unsettled matches. Archiving first accepts the
- * undisputed submissions into the standings. The other result observers do not run, because they
- * may change the competition.
+ * undisputed submissions into the standings and player records. The other result observers do not
+ * run, because they may change the competition.
  */
 export async function closeUnsettledMatches(
   unit: UnitOfWork,
@@ -30,7 +33,10 @@ export async function closeUnsettledMatches(
         : cancelMatch(match),
     );
 
-  for (const match of closedMatches) unit.set(matchCollection.getKey(match.id), match);
+  for (const match of closedMatches) {
+    await updatePlayerRecords(unit, { before: await loadMatch(unit, match.id), after: match });
+    unit.set(matchCollection.getKey(match.id), match);
+  }
   await updateStandings(unit, competitionId, (record) =>
     closedMatches.filter(isSettled).reduce(applyMatch, record),
   );

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayProvider } from '@/components/ui/overlay/OverlayProvider';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { fontAssets } from '@/constants/fontAssets';
+import { usePushTokenSync } from '@/hooks/usePush';
 import { logError } from '@/lib/logError';
 
 SplashScreen.preventAutoHideAsync().catch((error: unknown) =>
@@ -14,6 +15,7 @@ SplashScreen.preventAutoHideAsync().catch((error: unknown) =>
 );
 
 export function RootLayout() {
+  usePushTokenSync();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // If the fonts fail to load, the app starts with the system's.
   const isReady = areFontsLoaded || fontError !== null;

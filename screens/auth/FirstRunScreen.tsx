@@ -10,6 +10,7 @@ import { FormSkillRatingField, FormTextField } from '@/components/ui/form/boundF
 import { accountCommands } from '@/domain/account/commands';
 import { suggestUsername } from '@/domain/account/suggestUsername';
 import { useCommand, type CommandFailure } from '@/hooks/useCommand';
+import { useSignInAccount } from '@/hooks/useSignInAccount';
 import { useSignOut } from '@/hooks/useSignOut';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 
@@ -21,6 +22,12 @@ export function FirstRunScreen() {
     defaultValues: { displayName: '', username: '', home: null },
   });
   const lastSuggestion = useRef('');
+
+  useSignInAccount((providerName) => {
+    if (form.getValues('displayName') !== '') return;
+    form.setValue('displayName', providerName);
+    updateSuggestion(providerName);
+  });
 
   /** The username follows the name until the user types one. */
   function updateSuggestion(displayName: string) {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
+import { SocialSignIn } from '@/components/auth/SocialSignIn';
 import { Button } from '@/components/ui/Button';
 
 export function SignInScreen() {
@@ -22,6 +23,7 @@ export function SignInScreen() {
           router.navigate({ pathname: '/reset-password', params: { email } })
         }
       />
+      <SocialSignIn />
     </AuthScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { BackToSignInButton } from '@/components/auth/BackToSignInButton';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
+import { SocialSignIn } from '@/components/auth/SocialSignIn';
 
 export function SignUpScreen() {
   return (
@@ -10,6 +11,7 @@ export function SignUpScreen() {
       footer={<BackToSignInButton />}
     >
       <CredentialsForm mode="signUp" />
+      <SocialSignIn />
     </AuthScreen>
   );
 }

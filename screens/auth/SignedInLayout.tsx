@@ -1,6 +1,7 @@
 import { Redirect, Stack, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useState } from 'react';
 
+import { usePushMessages } from '@/hooks/usePush';
 import { useUserId } from '@/hooks/useSession';
 import { useMyProfile } from '@/slices/accountApi';
 import { buildReturnPath } from '@/utils/returnPath';
@@ -21,6 +22,11 @@ export function SignedInLayout() {
   if (!isSignedIn) return wasSignedIn ? <Redirect href="/sign-in" /> : <SignInAndReturn />;
   if (profileQuery.data === undefined) return <ProfileLoadingScreen query={profileQuery} />;
   if (profileQuery.data === null) return <FirstRunScreen />;
+  return <SignedInStack />;
+}
+
+function SignedInStack() {
+  usePushMessages();
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 

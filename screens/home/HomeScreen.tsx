@@ -6,6 +6,9 @@ import { MyEventRow } from '@/components/home/MyEventRow';
 import { NextMatchHero } from '@/components/home/NextMatchHero';
 import { PendingActions } from '@/components/home/PendingActions';
 import { UpcomingMatchRow } from '@/components/home/UpcomingMatchRow';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { PushOffer } from '@/components/notifications/PushOffer';
+import { DeletionNotice } from '@/components/profile/DeletionNotice';
 import { UnsentScores } from '@/components/scoring/UnsentScores';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -32,7 +35,9 @@ export function HomeScreen() {
     <TabScreen
       eyebrow={today}
       title={profile ? `Hi, ${getFirstName(profile.displayName)}` : 'Home'}
+      right={<NotificationBell />}
     >
+      <DeletionNotice />
       <UnsentScores />
       <QueryBoundary query={query} skeleton={<SkeletonList heroHeight={216} />}>
         {(data) => <HomeContent {...data} />}
@@ -56,6 +61,7 @@ function HomeContent({ matches, eventIds }: { matches: Match[]; eventIds: string
     <>
       {nextMatch && <NextMatchHero key={nextMatch.id} match={nextMatch} />}
       <PendingActions />
+      <PushOffer />
       <SectionHeader
         title="Coming up"
         action={{ label: 'My schedule', onPress: () => router.push('/schedule') }}

@@ -16,7 +16,7 @@ import {
   needsPartner,
   type Roster,
 } from '@/domain/roster/roster';
-import type { Player, Team, TeamMode } from '@/domain/roster/team';
+import { isGuestId, type Player, type Team, type TeamMode } from '@/domain/roster/team';
 
 interface Badge {
   label: string;
@@ -38,10 +38,11 @@ export function formatFirstNames(players: Player[]): string {
 }
 
 /** "3.5 · @dana", or "Guest" for an unrated player without an account. */
-export function describePlayer({ skillRating, username }: Player): string {
+export function describePlayer({ id, skillRating, username }: Player): string {
   return joinDetails(
     skillRating !== null && formatRating(skillRating),
-    username === null ? 'Guest' : `@${username}`,
+    username !== null && `@${username}`,
+    isGuestId(id) && 'Guest',
   );
 }
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { NotificationToast } from '@/components/notifications/NotificationToast';
 import { Row } from '@/components/ui/Flex';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +14,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 const toastConfig: ToastConfig = {
   success: ({ text1, isVisible }) => isVisible && <ToastCard tone="success" message={text1} />,
   error: ({ text1, isVisible }) => isVisible && <ToastCard tone="danger" message={text1} />,
+  notification: ({ props, isVisible }) => isVisible && <NotificationToast {...props} />,
 };
 
 export function ToastHost() {

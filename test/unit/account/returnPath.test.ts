@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { buildReturnPath, parseReturnPath } from '@/utils/returnPath';
+import { buildReturnPath, resolveAppPath } from '@/utils/returnPath';
 
 test('buildReturnPath keeps the query and omits the values of dynamic segments', () => {
   const segments = ['(signed-in)', 'event', '[id]', 'team'];
@@ -10,13 +10,18 @@ test('buildReturnPath keeps the query and omits the values of dynamic segments',
   );
 });
 
-test('parseReturnPath accepts a path inside the app', () => {
-  expect(parseReturnPath('/invite/K7M2QX')).toBe('/invite/K7M2QX');
+test('resolveAppPath accepts a path inside the app', () => {
+  expect(resolveAppPath('/invite/K7M2QX')).toBe('/invite/K7M2QX');
 });
 
-test.each([undefined, '', 'https://example.com', '//example.com', '/\\example.com'])(
-  'parseReturnPath replaces %j with Home',
-  (returnTo) => {
-    expect(parseReturnPath(returnTo)).toBe('/');
-  },
-);
+test.each([
+  undefined,
+  '',
+  'https://example.com',
+  '//example.com',
+  'tel:5550100',
+  '/event/..//example.com',
+  '/\\example.com',
+])('resolveAppPath replaces %j with Home', (returnTo) => {
+  expect(resolveAppPath(returnTo)).toBe('/');
+});

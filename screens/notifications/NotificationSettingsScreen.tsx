@@ -1,0 +1,54 @@
+import { Fragment } from 'react';
+
+import { NOTIFICATION_KINDS } from '@/components/notifications/notificationKinds';
+import { PushStatusCard } from '@/components/notifications/PushStatusCard';
+import { Card } from '@/components/ui/Card';
+import { SwitchField } from '@/components/ui/form/SwitchField';
+import { IconRow } from '@/components/ui/IconRow';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { NotificationKind } from '@/domain/notifications/notification';
+import { useAccountWrite } from '@/hooks/useAccountWrite';
+import { saveKindMuted } from '@/lib/firebase/accountWrites';
+import { useMySettings } from '@/slices/accountApi';
+
+const SECTIONS: { title: string; kinds: NotificationKind[] }[] = [
+  { title: 'Matches', kinds: ['match_soon', 'schedule_change', 'result', 'challenge'] },
+  { title: 'Events', kinds: ['invite', 'registration', 'payment', 'announcement'] },
+];
+
+export function NotificationSettingsScreen() {
+  const settingsQuery = useMySettings();
+  const saveMuted = useAccountWrite(saveKindMuted);
+
+  return (
+    <StackScreen title="Notification settings">
+      <PushStatusCard />
+      <QueryBoundary query={settingsQuery}>
+        {({ mutedKinds }) =>
+          SECTIONS.map(({ title, kinds }) => (
+            <Fragment key={title}>
+              <SectionHeader title={title} />
+              <Card>
+                {kinds.map((kind) => (
+                  <SwitchField
+                    key={kind}
+                    label={NOTIFICATION_KINDS[kind].label}
+                    hint={NOTIFICATION_KINDS[kind].description}
+                    value={!mutedKinds.includes(kind)}
+                    onChange={(isEnabled) => saveMuted({ kind, isMuted: !isEnabled })}
+                  />
+                ))}
+              </Card>
+            </Fragment>
+          ))
+        }
+      </QueryBoundary>
+      <IconRow
+        icon="bell-outline"
+        text="Anything you turn off still shows under the bell on Home."
+      />
+    </StackScreen>
+  );
+}
