@@ -1,0 +1,122 @@
+import { describe, expect, test, vi } from 'vitest';
+
+import { getUserSettingsKey } from '@/domain/account/user';
+import { HOUR_MS } from '@/domain/core/durations';
+import { eventCommands } from '@/domain/events/commands';
+import { notificationCollection } from '@/domain/notifications/notification';
+import { rosterCommands } from '@/domain/roster/commands';
+import { createLeague } from '@/test/fixtures/events';
+import { reloadMatch, submitScore } from '@/test/fixtures/matches';
+import { rescheduleMatch } from '@/test/fixtures/notifications';
+import { createPaidOrganizer, payInFull } from '@/test/fixtures/payments';
+import { enterDoubles } from '@/test/fixtures/roster';
+import { createFilledLeague, createScheduledLeague } from '@/test/fixtures/schedule';
+import { createTestServer } from '@/test/support/testServer';
+
+const getIds = (users) => users.map(({ id }) => id);
+
+/** One team of the three has a bye in each round. */
+const createThreeTeamLeague = (server) =>
+  createScheduledLeague(server, 3, { teamFormat: 'doubles' });
+
+/** Each scenario also has users who are not concerned. `trigger` causes the notification. */
+const SCENARIOS_BY_KIND = {
+  async match_soon(server) {
+    const [match] = (await createThreeTeamLeague(server)).matches;
+    server.setNow(match.scheduledAt - HOUR_MS);
+    return { expectedIds: match.playerIds, trigger: () => server.runSweeps() };
+  },
+  async schedule_change(server) {
+    const { organizer, matches } = await createThreeTeamLeague(server);
+    const trigger = () => rescheduleMatch(server, organizer.id, matches[0], { court: 3 });
+    return { expectedIds: matches[0].playerIds, trigger };
+  },
+  async result(server) {
+    const [match] = (await createThreeTeamLeague(server)).matches;
+    return {
+      expectedIds: getIds(match.lineups.B.players),
+      trigger: () => submitScore(server, match),
+    };
+  },
+  async invite(server) {
+    const { competition } = await createFilledLeague(server, 1, { teamFormat: 'doubles' });
+    const [inviter, { id, username }] = await server.createUsers(2);
+    const team = {
+      competitionId: competition.id,
+      name: '',
+      mode: 'fixed',
+      partnerUsername: username,
+    };
+    return {
+      expectedIds: [id],
+      trigger: () => server.run(inviter.id, rosterCommands.createTeam, team),
+    };
+  },
+  async payment(server) {
+    const organizer = await createPaidOrganizer(server);
+    const { competition } = await createLeague(server, organizer.id, {
+      teamFormat: 'doubles',
+      feeCents: 4000,
+    });
+    const [paidTeam, owingTeam] = await enterDoubles(
+      server,
+      competition.id,
+      await server.createUsers(4),
+    );
+    await payInFull(server, paidTeam);
+    server.advanceTime(47 * HOUR_MS);
+    return { expectedIds: owingTeam.memberIds, trigger: () => server.runSweeps() };
+  },
+  async announcement(server) {
+    const { organizer, event, players } = await createFilledLeague(server, 3);
+    await createFilledLeague(server, 2);
+    const input = { eventId: event.id, message: 'Bring water.' };
+    return {
+      expectedIds: getIds(players),
+      trigger: () => server.run(organizer.id, eventCommands.postAnnouncement, input),
+    };
+  },
+  async registration(server) {
+    const { competition, players } = await createFilledLeague(server, 4, { capacity: 2 });
+    const input = { competitionId: competition.id };
+    return {
+      expectedIds: [players[2].id],
+      trigger: () => server.run(players[0].id, rosterCommands.leave, input),
+    };
+  },
+};
+
+async function listPushRecipients(server, kind, trigger): Promise<string[]> {
+  const { sentPushes } = server.pushSender;
+  sentPushes.length = 0;
+  await trigger();
+  return sentPushes.flatMap((push) => (push.kind === kind ? push.userId : [])).sort();
+}
+
+describe.each(Object.entries(SCENARIOS_BY_KIND))('%s', (kind, createScenario) => {
+  test('reaches exactly the people concerned', async () => {
+    const server = createTestServer();
+    const { expectedIds, trigger } = await createScenario(server);
+    expect(await listPushRecipients(server, kind, trigger)).toEqual(expectedIds.toSorted());
+  });
+
+  test('is listed but not pushed for a user who turned it off', async () => {
+    const server = createTestServer();
+    const { expectedIds, trigger } = await createScenario(server);
+    const [mutedId, ...otherIds] = expectedIds;
+    await server.firestore.doc(getUserSettingsKey(mutedId).path).update({ mutedKinds: [kind] });
+    server.advanceTime(1);
+
+    expect(await listPushRecipients(server, kind, trigger)).toEqual(otherIds.toSorted());
+    const filter = { userId: mutedId, kind, createdAt: server.getNow() };
+    expect(await server.list(notificationCollection, filter)).toHaveLength(1);
+  });
+});
+
+test('a push failure does not fail the action behind it', async () => {
+  const server = createTestServer();
+  const { organizer, matches } = await createScheduledLeague(server, 2);
+  vi.spyOn(server.pushSender, 'send').mockRejectedValue(new Error('Injected push failure'));
+  await rescheduleMatch(server, organizer.id, matches[0], { court: 3 });
+  expect((await reloadMatch(server, matches[0])).court).toBe(3);
+});
