@@ -6,7 +6,7 @@ const MAX_EMAIL_LENGTH = 254;
 
 const INVALID_EMAIL = 'That doesn’t look like an e-mail address.';
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .trim()
   .min(1, 'Enter your e-mail address.')

@@ -8,7 +8,7 @@ import { LIMITS } from '@/domain/core/limits';
 import { teamModeSchema, teamStatusSchema } from './team';
 
 /** An empty name selects the generated one. */
-const teamNameSchema = z.union(
+export const teamNameSchema = z.union(
   [nameSchema, z.string().trim().max(0)],
   `Use ${LIMITS.nameLength} characters or fewer.`,
 );
