@@ -148,6 +148,13 @@ service cloud.firestore {
       allow get: if canViewEvent(eventId);
     }
 
+    // Ladders. A query must filter on awaitedPlayerIds.
+
+    match /ladders/{seasonId} {
+      allow get: if isAbsent() || canViewEvent(resource.data.eventId);
+      allow list: if isAmong(resource.data.awaitedPlayerIds);
+    }
+
     // Schedules. A query of absences must filter on viewerIds or eventId.
 
     match /byeLists/{seasonId} {

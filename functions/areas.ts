@@ -2,6 +2,7 @@ import { accountArea } from './account/area';
 import type { ServerArea } from './core/serverArea';
 import { eventsArea } from './events/area';
 import { invitesArea } from './invites/area';
+import { ladderArea } from './ladder/area';
 import { notificationsArea } from './notifications/area';
 import { paymentsArea } from './payments/area';
 import { resultsArea } from './results/area';
@@ -14,6 +15,7 @@ export const SERVER_AREAS: ServerArea[] = [
   accountArea,
   eventsArea,
   invitesArea,
+  ladderArea,
   notificationsArea,
   paymentsArea,
   resultsArea,

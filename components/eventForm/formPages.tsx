@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { EventDetails } from '@/domain/events/eventSettings';
-import type { LeagueSettings } from '@/domain/events/leagueSettings';
+import type { LeagueSettings, SeasonSettings } from '@/domain/events/leagueSettings';
 import type { TournamentSettings } from '@/domain/events/tournamentSettings';
 
 import { AccessFields } from './AccessFields';
@@ -32,21 +32,37 @@ const VENUE_SECTION = (
   </FormSection>
 );
 
+export const FORMAT_AND_ENTRY_FIELDS: (keyof SeasonSettings)[] = [
+  'format',
+  'teamFormat',
+  'schedulingMode',
+  'skillMin',
+  'skillMax',
+  'capacity',
+  'feeCents',
+];
+
+export const SEASON_PAGE: FormPage<keyof SeasonSettings> = {
+  label: 'Season',
+  fieldNames: [
+    'seasonName',
+    'startDate',
+    'endDate',
+    'playingDays',
+    'endTime',
+    'skippedDates',
+    'scoringRules',
+    ...TIMING_FIELDS,
+  ],
+  content: <SeasonSections />,
+};
+
 export function getLeaguePages(ownerId: string): FormPage<keyof LeagueSettings>[] {
   return [
     getBasicsPage('Tuesday Night Doubles'),
     {
       label: 'Setup',
-      fieldNames: [
-        'format',
-        'teamFormat',
-        'schedulingMode',
-        'skillMin',
-        'skillMax',
-        'capacity',
-        'feeCents',
-        ...ACCESS_AND_VENUE_FIELDS,
-      ],
+      fieldNames: [...FORMAT_AND_ENTRY_FIELDS, ...ACCESS_AND_VENUE_FIELDS],
       content: (
         <>
           <FormSection title="How you play">
@@ -62,20 +78,7 @@ export function getLeaguePages(ownerId: string): FormPage<keyof LeagueSettings>[
         </>
       ),
     },
-    {
-      label: 'Season',
-      fieldNames: [
-        'seasonName',
-        'startDate',
-        'endDate',
-        'playingDays',
-        'endTime',
-        'skippedDates',
-        'scoringRules',
-        ...TIMING_FIELDS,
-      ],
-      content: <SeasonSections />,
-    },
+    SEASON_PAGE,
   ];
 }
 

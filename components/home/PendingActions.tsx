@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 
+import { PendingChallengeRow } from '@/components/ladder/PendingChallengeRow';
 import { PendingPaymentRow } from '@/components/payment/PendingPaymentRow';
 import { PendingConfirmationRow } from '@/components/results/PendingConfirmationRow';
 import { TeamInviteRow } from '@/components/roster/TeamInviteRow';
@@ -7,16 +8,19 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { usePendingConfirmations } from '@/hooks/usePendingConfirmations';
+import { useAwaitedChallenges } from '@/slices/ladderApi';
 import { usePendingPayments } from '@/slices/paymentsApi';
 import { useMyTeamInvites } from '@/slices/rosterApi';
 
 /** Everything that waits on the user. Renders nothing when there is none. */
 export function PendingActions() {
   const matches = usePendingConfirmations();
+  const turns = useAwaitedChallenges().data ?? [];
   const balances = usePendingPayments().data ?? [];
   const invitingTeams = useMyTeamInvites().data ?? [];
   const rows = [
     ...matches.map((match) => <PendingConfirmationRow key={match.id} match={match} />),
+    ...turns.map((turn) => <PendingChallengeRow key={turn.seasonId} turn={turn} />),
     ...balances.map((balance) => <PendingPaymentRow key={balance.id} balance={balance} />),
     ...invitingTeams.map((team) => <TeamInviteRow key={team.id} team={team} />),
   ];

@@ -2,6 +2,8 @@ import type { LocalServer } from '@/dev/LocalServer';
 
 import { seedOtherCities } from './discover';
 import { seedEvents } from './events';
+import { seedLadder } from './ladder';
+import { seedReturningLeague } from './newSeason';
 import { seedPaidLeagues } from './payments';
 import { seedOpenLeagues } from './roster';
 import { createSampleTown, type SampleTown } from './sampleTown';
@@ -10,6 +12,8 @@ import { seedSchedules } from './schedule';
 /** A seeder may set the server's clock to the past to create history. */
 const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [
   seedSchedules,
+  seedLadder,
+  seedReturningLeague,
   seedOpenLeagues,
   seedPaidLeagues,
   seedEvents,

@@ -27,6 +27,10 @@ export function getEventEditPath(eventId: string): string {
   return `/event/${eventId}/edit`;
 }
 
+export function getNewSeasonPath(eventId: string): string {
+  return `/event/${eventId}/new-season`;
+}
+
 export function getCheckInPath(eventId: string): string {
   return `/event/${eventId}/check-in`;
 }

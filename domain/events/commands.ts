@@ -6,6 +6,7 @@ import { descriptionSchema, idSchema } from '@/domain/core/fieldSchemas';
 
 import { announcementSchema } from './announcement';
 import { leagueSettingsSchema } from './leagueSettings';
+import { newSeasonSchema } from './newSeason';
 import {
   divisionSettingsSchema,
   newTournamentSchema,
@@ -21,6 +22,11 @@ export const eventCommands = defineCommands('events', {
     // The season is named so that a form opened before New Season cannot overwrite the new one.
     input: z.object({ seasonId: idSchema, settings: leagueSettingsSchema }),
     output: z.void(),
+  },
+  /** Archives `seasonId`, the league's current season, and opens its successor. */
+  startNewSeason: {
+    input: z.object({ seasonId: idSchema, settings: newSeasonSchema }),
+    output: z.object({ seasonId: idSchema }),
   },
   updateTournament: {
     input: eventReferenceSchema.extend({ settings: tournamentSettingsSchema }),

@@ -103,7 +103,7 @@ function getDefaultDetails(timeZone: string): EventDetails & DeadlineSettings {
 }
 
 /** Returns the first `weekday` that is at least `SIGN_UP_DAYS` after `now`. */
-function getDefaultStartDate(now: number, timeZone: string, weekday: number): string {
+export function getDefaultStartDate(now: number, timeZone: string, weekday: number): string {
   const earliestDate = addDays(getVenueDate(now, timeZone), SIGN_UP_DAYS);
   return addDays(earliestDate, (weekday - getWeekday(earliestDate) + 7) % 7);
 }

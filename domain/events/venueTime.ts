@@ -24,6 +24,12 @@ export function addDays(date: string, dayCount: number): string {
   return formatIsoDate(DateTime.fromISO(date, { zone: 'utc' }).plus({ days: dayCount }));
 }
 
+/** Negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  const start = DateTime.fromISO(startDate, { zone: 'utc' });
+  return DateTime.fromISO(endDate, { zone: 'utc' }).diff(start, 'days').days;
+}
+
 /** Returns the ISO weekday of `date`: 1 is Monday, 7 is Sunday. */
 export function getWeekday(date: string): number {
   return DateTime.fromISO(date, { zone: 'utc' }).weekday;

@@ -18,7 +18,11 @@ const sideTeamIdsSchema = z.array(choiceSchema).min(1).max(2);
 const seasonInput = z.object({ seasonId: idSchema });
 const matchInput = z.object({ matchId: idSchema });
 
-const slotInput = z.object({ date: eventDateSchema, time: localTimeSchema, court: courtSchema });
+export const slotInput = z.object({
+  date: eventDateSchema,
+  time: localTimeSchema,
+  court: courtSchema,
+});
 export type SlotInput = z.infer<typeof slotInput>;
 
 export const scheduleCommands = defineCommands('schedule', {

@@ -10,6 +10,7 @@ import { deleteAnnouncement } from './deleteAnnouncement';
 import { postAnnouncement } from './postAnnouncement';
 import { removeCoOrganizer } from './removeCoOrganizer';
 import { removeDivision } from './removeDivision';
+import { startNewSeason } from './startNewSeason';
 import { updateDivision } from './updateDivision';
 import { updateLeague } from './updateLeague';
 import { updateTournament } from './updateTournament';
@@ -19,6 +20,7 @@ export const eventsArea: ServerArea = {
     createLeague,
     createTournament,
     updateLeague,
+    startNewSeason,
     updateTournament,
     addDivision,
     updateDivision,

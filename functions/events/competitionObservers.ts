@@ -1,3 +1,4 @@
+import { closeLadder } from '@/functions/ladder/ladderObservers';
 import { closeBalances } from '@/functions/payments/closeBalances';
 import { closeUnsettledMatches } from '@/functions/results/closeUnsettledMatches';
 import { resettleRoster } from '@/functions/roster/resettleRoster';
@@ -9,6 +10,7 @@ import type { CompetitionObserver } from './competitionChange';
 export const COMPETITION_OBSERVERS: CompetitionObserver[] = [
   resettleRoster,
   closeUnsettledMatches,
+  closeLadder,
   closeBalances,
   syncAdvancePerPool,
 ];

@@ -1,4 +1,5 @@
 import { updatePlayerRecords } from '@/functions/account/updatePlayerRecords';
+import { applyResultToLadder } from '@/functions/ladder/ladderObservers';
 import { applyResultToStandings } from '@/functions/standings/standingsObservers';
 import { applyResultToBracket } from '@/functions/tournaments/applyResultToBracket';
 
@@ -9,4 +10,5 @@ export const RESULT_OBSERVERS: ResultObserver[] = [
   applyResultToStandings,
   updatePlayerRecords,
   applyResultToBracket,
+  applyResultToLadder,
 ];

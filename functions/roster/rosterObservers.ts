@@ -1,3 +1,4 @@
+import { applyRosterToLadder } from '@/functions/ladder/ladderObservers';
 import { syncBalances } from '@/functions/payments/syncBalances';
 import { applyRosterToSchedule } from '@/functions/schedule/applyRosterToSchedule';
 import { applyRosterToStandings } from '@/functions/standings/standingsObservers';
@@ -11,6 +12,7 @@ type RosterObserver = (unit: UnitOfWork, update: RosterUpdate) => Promise<Roster
 export const ROSTER_OBSERVERS: RosterObserver[] = [
   applyRosterToStandings,
   applyRosterToSchedule,
+  applyRosterToLadder,
   forfeitWithdrawnTeams,
   syncBalances,
 ];

@@ -6,6 +6,7 @@ import { OverviewHero } from '@/components/admin/OverviewHero';
 import { AnnounceButton } from '@/components/announcements/AnnounceButton';
 import { MatchDayLinks } from '@/components/courts/MatchDayLinks';
 import { InviteShareCard } from '@/components/invites/InviteShareCard';
+import { NewSeasonRow, SeasonEndedNotice } from '@/components/newSeason/NewSeasonLinks';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -23,6 +24,7 @@ export function AdminOverviewScreen() {
   const { event, competition } = useAdminScope();
   const overviewQuery = useEventOverview();
   const isReadOnly = isCompetitionReadOnly(competition);
+  const canStartSeason = event.type === 'league' && !isReadOnly;
 
   return (
     <ScreenBody footer={competition.status !== 'archived' && <AnnounceButton event={event} />}>
@@ -30,6 +32,9 @@ export function AdminOverviewScreen() {
         {(overview) => (
           <>
             <OverviewHero overview={overview} />
+            {canStartSeason && event.summary.phase === 'finished' && (
+              <SeasonEndedNotice eventId={event.id} seasonName={competition.name} />
+            )}
             {competition.status === 'cancelled' && (
               <Notice
                 tone="neutral"
@@ -48,6 +53,14 @@ export function AdminOverviewScreen() {
               </>
             )}
             <PlayerPageLinks />
+            {canStartSeason && (
+              <>
+                <SectionHeader title="What’s next" />
+                <Card>
+                  <NewSeasonRow eventId={event.id} />
+                </Card>
+              </>
+            )}
           </>
         )}
       </QueryBoundary>

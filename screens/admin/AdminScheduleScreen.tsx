@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { ViewSwitch } from '@/components/competition/ViewSwitch';
+import { AdminLadder } from '@/components/ladder/AdminLadder';
 import { DraftPreview } from '@/components/schedule/DraftPreview';
 import { EmptySchedule } from '@/components/schedule/EmptySchedule';
 import { ScheduleAlerts } from '@/components/schedule/ScheduleAlerts';
@@ -12,6 +13,7 @@ import { ScreenBody } from '@/components/ui/screen/ScreenBody';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useAdminScope } from '@/context/AdminScopeContext';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
+import { isLadderSeason } from '@/domain/ladder/ladder';
 import type { Roster } from '@/domain/roster/roster';
 import { isScheduledSeason, type Schedule } from '@/domain/schedule/schedule';
 import { combineQueries } from '@/hooks/combineQueries';
@@ -27,6 +29,10 @@ const VIEW_OPTIONS: { value: ScheduleView; label: string }[] = [
 ];
 
 export function AdminScheduleScreen() {
+  return isLadderSeason(useAdminScope().competition) ? <AdminLadder /> : <MatchSchedule />;
+}
+
+function MatchSchedule() {
   const { id, eventId } = useAdminScope().competition;
   // The sheet outlives the content below it, which changes as the sheet's command takes effect.
   const [sheet, openSheet] = useFormSheet();

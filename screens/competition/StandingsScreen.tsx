@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LadderView } from '@/components/ladder/LadderView';
 import { LiveMatchCard } from '@/components/match/LiveMatchCard';
 import { StandingsListItem } from '@/components/standings/StandingsListItem';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +12,7 @@ import { ScreenList } from '@/components/ui/screen/ScreenList';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/layout';
 import { useCompetitionScope } from '@/context/CompetitionScopeContext';
+import { isLadderSeason } from '@/domain/ladder/ladder';
 import type { Standings } from '@/domain/standings/standings';
 import { useUserId } from '@/hooks/useSession';
 import { useLiveMatches } from '@/slices/matchesApi';
@@ -23,6 +25,10 @@ const RANKING_OPTIONS = [
 ] as const;
 
 export function StandingsScreen() {
+  return isLadderSeason(useCompetitionScope().competition) ? <LadderView /> : <StandingsTables />;
+}
+
+function StandingsTables() {
   const { competition } = useCompetitionScope();
   return (
     <QueryBoundary

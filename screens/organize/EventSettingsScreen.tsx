@@ -4,6 +4,7 @@ import { OrganizerGate } from '@/components/admin/OrganizerGate';
 import { CancelEventCard } from '@/components/eventSettings/CancelEventCard';
 import { DivisionsSection } from '@/components/eventSettings/DivisionsSection';
 import { OrganizersSection } from '@/components/eventSettings/OrganizersSection';
+import { NewSeasonRow } from '@/components/newSeason/NewSeasonLinks';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -49,6 +50,7 @@ function EditSections({ event, competitions }: Pick<AdminScope, 'event' | 'compe
           subtitle="Name, venue, dates and sign-ups"
           onPress={() => router.push(getEventEditPath(event.id))}
         />
+        {event.type === 'league' && <NewSeasonRow eventId={event.id} />}
       </Card>
       {event.type === 'tournament' && <DivisionsSection event={event} divisions={divisions} />}
     </>

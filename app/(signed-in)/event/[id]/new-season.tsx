@@ -1,0 +1,1 @@
+export { NewSeasonScreen as default } from '@/screens/organize/NewSeasonScreen';

@@ -1,0 +1,52 @@
+import { CapacityField, SkillRangeFields } from '@/components/eventForm/EntryFields';
+import { FeeFields } from '@/components/eventForm/FeeFields';
+import { FormSection } from '@/components/eventForm/FormLayout';
+import { FORMAT_AND_ENTRY_FIELDS, SEASON_PAGE } from '@/components/eventForm/formPages';
+import { LeagueFormatFields } from '@/components/eventForm/LeagueFormatFields';
+import type { FormPage } from '@/components/eventForm/usePagedForm';
+import type { Season } from '@/domain/events/competition';
+import type { NewSeasonSettings } from '@/domain/events/newSeason';
+
+import { ArchiveSummary } from './ArchiveSummary';
+import { RosterCopyField } from './RosterCopyField';
+
+/** `season` is the one to be archived, in which `teamCount` teams hold a spot. */
+export function getNewSeasonPages(
+  ownerId: string,
+  season: Season,
+  teamCount: number,
+): FormPage<keyof NewSeasonSettings>[] {
+  return [
+    SEASON_PAGE,
+    {
+      label: 'Setup',
+      fieldNames: FORMAT_AND_ENTRY_FIELDS,
+      content: (
+        <>
+          <FormSection title="How you play">
+            <LeagueFormatFields />
+          </FormSection>
+          <FormSection title="Who can join">
+            <SkillRangeFields />
+            <CapacityField />
+            <FeeFields ownerId={ownerId} />
+          </FormSection>
+        </>
+      ),
+    },
+    {
+      label: 'Roster',
+      fieldNames: ['copiesRoster'],
+      content: (
+        <>
+          <FormSection title="Who plays">
+            <RosterCopyField season={season} teamCount={teamCount} />
+          </FormSection>
+          <FormSection title={`What happens to ${season.name}`}>
+            <ArchiveSummary season={season} />
+          </FormSection>
+        </>
+      ),
+    },
+  ];
+}
