@@ -179,6 +179,12 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId) || isEventOrganizer(resource.data.eventId);
     }
 
+    // An invite by e-mail is hidden from organizers, since it would reveal the address's owner.
+    match /guestInvites/{guestId} {
+      allow read: if isUser(resource.data.inviteeId)
+        || (resource.data.addressedBy == 'username' && isEventOrganizer(resource.data.eventId));
+    }
+
     // Money. A query must filter on the player field or on eventId.
 
     match /balances/{teamId} {

@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@?firebase',
   '@reduxjs',
   'immer',
+  'nanoid',
   'react-redux',
 ];
 

@@ -1,6 +1,7 @@
 import { accountArea } from './account/area';
 import type { ServerArea } from './core/serverArea';
 import { eventsArea } from './events/area';
+import { guestsArea } from './guests/area';
 import { invitesArea } from './invites/area';
 import { ladderArea } from './ladder/area';
 import { notificationsArea } from './notifications/area';
@@ -14,6 +15,7 @@ import { tournamentsArea } from './tournaments/area';
 export const SERVER_AREAS: ServerArea[] = [
   accountArea,
   eventsArea,
+  guestsArea,
   invitesArea,
   ladderArea,
   notificationsArea,

@@ -9,12 +9,22 @@ import {
   type Competition,
 } from '@/domain/events/competition';
 import { getEventKey, isTournamentId } from '@/domain/events/event';
-import { mapSource, observeDocument, observeQuery } from '@/lib/firebase/liveSource';
+import {
+  mapSource,
+  observeDocument,
+  observeDocuments,
+  observeQuery,
+} from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery } from './defineLiveQuery';
 
 export const useEvent = defineLiveQuery('getEvent', ({ firestore }, eventId: string) =>
   observeDocument(firestore, getEventKey(eventId)),
+);
+
+/** Leagues and tournaments alike. */
+export const useEvents = defineLiveQuery('getEvents', ({ firestore }, eventIds: string[]) =>
+  observeDocuments(firestore, { getKey: getEventKey }, eventIds),
 );
 
 export const useCompetition = defineLiveQuery(

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { z } from 'zod';
 
+import { matchSchema } from '@/domain/matches/match';
 import { logError } from '@/lib/logError';
 
 /** Every field has a `catch` default, so a missing or damaged value resets only that field. */
@@ -12,6 +13,14 @@ const preferencesSchema = z.object({
   /** The last outcome of `PushService.register`. */
   pushPermission: z.enum(['undetermined', 'granted', 'denied']).catch('undetermined'),
   isPushOfferDismissed: z.boolean().catch(false),
+  /** Lets the next export cancel the calendar entries of matches that no longer exist. */
+  lastCalendarExport: z
+    .object({
+      userId: z.string(),
+      matches: z.array(matchSchema.pick({ id: true, scheduledAt: true, durationMinutes: true })),
+    })
+    .nullable()
+    .catch(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 
+import { GuestInviteAnswer } from '@/components/guests/GuestInviteAnswer';
 import { Sheet } from '@/components/ui/overlay/Sheet';
+import { useExitPrivateEvent } from '@/hooks/useExitPrivateEvent';
 import type { EventParticipations } from '@/hooks/useParticipations';
+import { useMyGuestInvites } from '@/slices/guestsApi';
 import { getMainStep } from '@/utils/roster/nextStep';
 
 import { DivisionCard } from './DivisionCard';
@@ -10,6 +13,12 @@ import { StepBar } from './StepBar';
 export function MainAction({ participations }: Pick<EventParticipations, 'participations'>) {
   const [isChoosingDivision, setIsChoosingDivision] = useState(false);
   const closeSheet = () => setIsChoosingDivision(false);
+  const [{ event }] = participations;
+  const guestInvite = useMyGuestInvites().data?.find(({ eventId }) => eventId === event.id);
+  const exitPrivateEvent = useExitPrivateEvent(event, guestInvite?.guestId ?? null);
+
+  // The answer replaces Join, which would enter the viewer a second time beside their guest spot.
+  if (guestInvite) return <GuestInviteAnswer invite={guestInvite} onDeclined={exitPrivateEvent} />;
 
   return (
     <>

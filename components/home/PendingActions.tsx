@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 
+import { GuestInviteRow } from '@/components/guests/GuestInviteRow';
 import { PendingChallengeRow } from '@/components/ladder/PendingChallengeRow';
 import { PendingPaymentRow } from '@/components/payment/PendingPaymentRow';
 import { PendingConfirmationRow } from '@/components/results/PendingConfirmationRow';
@@ -8,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { usePendingConfirmations } from '@/hooks/usePendingConfirmations';
+import { useMyGuestInvites } from '@/slices/guestsApi';
 import { useAwaitedChallenges } from '@/slices/ladderApi';
 import { usePendingPayments } from '@/slices/paymentsApi';
 import { useMyTeamInvites } from '@/slices/rosterApi';
@@ -18,11 +20,13 @@ export function PendingActions() {
   const turns = useAwaitedChallenges().data ?? [];
   const balances = usePendingPayments().data ?? [];
   const invitingTeams = useMyTeamInvites().data ?? [];
+  const guestInvites = useMyGuestInvites().data ?? [];
   const rows = [
     ...matches.map((match) => <PendingConfirmationRow key={match.id} match={match} />),
     ...turns.map((turn) => <PendingChallengeRow key={turn.seasonId} turn={turn} />),
     ...balances.map((balance) => <PendingPaymentRow key={balance.id} balance={balance} />),
     ...invitingTeams.map((team) => <TeamInviteRow key={team.id} team={team} />),
+    ...guestInvites.map((invite) => <GuestInviteRow key={invite.guestId} invite={invite} />),
   ];
   if (rows.length === 0) return null;
 

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
+import { InviteAccountSheet } from '@/components/guests/InviteAccountSheet';
 import { TeamFeeSheet } from '@/components/payouts/TeamFeeSheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/overlay/ActionSheet';
 import { findTeam, type Roster } from '@/domain/roster/roster';
-import { holdsSpot, type Team } from '@/domain/roster/team';
+import { holdsSpot, isGuestId, type Team } from '@/domain/roster/team';
+import { useFormSheet } from '@/hooks/useFormSheet';
 import { describeMembers } from '@/utils/roster/describeTeam';
 
 import { useTeamActions } from './useTeamActions';
@@ -27,6 +29,7 @@ interface TeamActionSheetsProps {
 export function TeamActionSheets({ roster, team, onClose }: TeamActionSheetsProps) {
   const { listPairings, listMoves, listRemovals } = useTeamActions(roster);
   const [submenu, setSubmenu] = useState<{ name: SubmenuName; teamId: string } | null>(null);
+  const [inviteSheet, openInviteSheet] = useFormSheet();
   const closeSubmenu = () => setSubmenu(null);
   const getSubmenuTeam = (name: SubmenuName) =>
     submenu?.name === name ? findTeam(roster, submenu.teamId) : null;
@@ -46,6 +49,19 @@ export function TeamActionSheets({ roster, team, onClose }: TeamActionSheetsProp
     }));
   }
 
+  function listGuestActions(selectedTeam: Team): SheetAction[] {
+    const guests = selectedTeam.members.filter(({ id }) => isGuestId(id));
+    return guests.map((guest) => ({
+      label: `Invite ${guest.displayName}`,
+      description: 'Hand this guest spot to their account',
+      icon: 'account-arrow-right-outline',
+      onPress: () =>
+        openInviteSheet((state) => (
+          <InviteAccountSheet {...state} guest={guest} team={selectedTeam} />
+        )),
+    }));
+  }
+
   return (
     <>
       <ActionSheet
@@ -53,7 +69,9 @@ export function TeamActionSheets({ roster, team, onClose }: TeamActionSheetsProp
         onClose={onClose}
         title={team?.name ?? ''}
         subtitle={team ? describeMembers(team) : undefined}
-        actions={team ? [...listSubmenus(team), ...listRemovals(team)] : []}
+        actions={
+          team ? [...listSubmenus(team), ...listGuestActions(team), ...listRemovals(team)] : []
+        }
       />
       <ActionSheet
         isOpen={pairedTeam !== null}
@@ -70,6 +88,7 @@ export function TeamActionSheets({ roster, team, onClose }: TeamActionSheetsProp
         actions={movedTeam ? listMoves(movedTeam) : []}
       />
       <TeamFeeSheet team={getSubmenuTeam('fee')} onClose={closeSubmenu} />
+      {inviteSheet}
     </>
   );
 }

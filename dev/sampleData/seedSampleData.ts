@@ -2,6 +2,7 @@ import type { LocalServer } from '@/dev/LocalServer';
 
 import { seedOtherCities } from './discover';
 import { seedEvents } from './events';
+import { seedGuestLeague } from './guests';
 import { seedLadder } from './ladder';
 import { seedReturningLeague } from './newSeason';
 import { seedPaidLeagues } from './payments';
@@ -15,6 +16,7 @@ const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [
   seedLadder,
   seedReturningLeague,
   seedOpenLeagues,
+  seedGuestLeague,
   seedPaidLeagues,
   seedEvents,
   seedOtherCities,

@@ -52,6 +52,10 @@ export function getTeamPickerPath(eventId: string, competitionId: string): strin
   return appendCompetitionId(`/event/${eventId}/team`, competitionId);
 }
 
+export function getRosterImportPath(eventId: string, competitionId: string): string {
+  return appendCompetitionId(`/event/${eventId}/import`, competitionId);
+}
+
 export function getPaymentPath(registrationId: string): string {
   return `/pay/${registrationId}`;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineCollection, type DocumentKey } from '@/domain/core/collections';
 import { idSchema } from '@/domain/core/fieldSchemas';
 
-/** A reason why a user may read an invite-only event. The suffix is a team or match id. */
+/** A reason why a user may read an invite-only event. The suffix is a team, guest or match id. */
 export type AccessGrant = 'code' | `team:${string}` | `invite:${string}` | `match:${string}`;
 
 /** A user can read an invite-only event while `grants` is not empty. Server-only. */

@@ -94,6 +94,8 @@ function describeTeamChange(update: RosterUpdate, { before, after }: TeamChange)
     return cause === 'moved_in' ? describeStatus(update, after, title) : [];
   }
 
+  if (cause === 'guest_replaced') return [];
+
   const leavers = differenceBy(before.members, after.members, 'id');
   if (leavers.length > 0) {
     const title = `${formatNames(leavers)} is no longer on your team`;

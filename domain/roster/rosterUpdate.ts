@@ -27,6 +27,7 @@ export type RosterCause =
   | 'moved_out'
   | 'moved_in'
   | 'paid'
+  | 'guest_replaced'
   | 'edited';
 
 export interface RosterChange {

@@ -1,3 +1,4 @@
+import { closeGuestInvites } from '@/functions/guests/inviteCleanup';
 import { closeLadder } from '@/functions/ladder/ladderObservers';
 import { closeBalances } from '@/functions/payments/closeBalances';
 import { closeUnsettledMatches } from '@/functions/results/closeUnsettledMatches';
@@ -12,5 +13,6 @@ export const COMPETITION_OBSERVERS: CompetitionObserver[] = [
   closeUnsettledMatches,
   closeLadder,
   closeBalances,
+  closeGuestInvites,
   syncAdvancePerPool,
 ];

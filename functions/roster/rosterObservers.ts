@@ -1,3 +1,4 @@
+import { syncGuestInvites } from '@/functions/guests/inviteCleanup';
 import { applyRosterToLadder } from '@/functions/ladder/ladderObservers';
 import { syncBalances } from '@/functions/payments/syncBalances';
 import { applyRosterToSchedule } from '@/functions/schedule/applyRosterToSchedule';
@@ -15,4 +16,5 @@ export const ROSTER_OBSERVERS: RosterObserver[] = [
   applyRosterToLadder,
   forfeitWithdrawnTeams,
   syncBalances,
+  syncGuestInvites,
 ];

@@ -103,7 +103,7 @@ export function concatSources<Item>(...sources: LiveSource<Item[]>[]): LiveSourc
 /** Emits the documents that exist, in the order of `ids`. */
 export function observeDocuments<Data>(
   firestore: Firestore,
-  collection: Collection<Data>,
+  collection: Pick<Collection<Data>, 'getKey'>,
   ids: string[],
 ): LiveSource<Data[]> {
   const sources = ids.map((id) =>

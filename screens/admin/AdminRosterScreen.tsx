@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { RosterFooter } from '@/components/guests/RosterFooter';
 import { InviteShareCard } from '@/components/invites/InviteShareCard';
 import { ApprovalActions } from '@/components/roster/ApprovalActions';
 import { RosterList } from '@/components/roster/RosterList';
@@ -12,12 +13,15 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useAdminScope } from '@/context/AdminScopeContext';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
 import { joinDetails } from '@/domain/format/text';
+import { canAddGuests } from '@/domain/guests/addGuests';
 import { findTeam, needsApproval, type Roster } from '@/domain/roster/roster';
 import type { Team } from '@/domain/roster/team';
+import { useUsernameInvites } from '@/slices/guestsApi';
 import { useRoster } from '@/slices/rosterApi';
 import { describeMembers, getRosterBadge } from '@/utils/roster/describeTeam';
 
 const SECTIONS = ['approval', 'partner', 'spot', 'waitlist'] as const;
+const INVITED_BADGE = { label: 'Invited', tone: 'info' } as const;
 
 export function AdminRosterScreen() {
   const rosterQuery = useRoster(useAdminScope().competition.id);
@@ -29,10 +33,12 @@ export function AdminRosterScreen() {
 function AdminRoster({ roster }: { roster: Roster }) {
   const { event, competition } = useAdminScope();
   const [selectedTeamId, setSelectedTeamId] = useState<string | null>(null);
+  const invites = useUsernameInvites(event.id).data ?? [];
   const isEditable = !isCompetitionReadOnly(competition);
 
   function renderTeam(team: Team) {
-    const badge = getRosterBadge(roster, team);
+    const isInvited = invites.some(({ guestId }) => team.memberIds.includes(guestId));
+    const badge = getRosterBadge(roster, team) ?? (isInvited ? INVITED_BADGE : null);
     return (
       <>
         <TeamRow
@@ -60,13 +66,16 @@ function AdminRoster({ roster }: { roster: Roster }) {
         roster={roster}
         sections={SECTIONS}
         renderTeam={renderTeam}
+        footer={canAddGuests({ event, competition }) && <RosterFooter competition={competition} />}
         emptyState={
           <Column>
             <EmptyState
               icon="account-group-outline"
               title="Nobody has joined yet"
               message={
-                isEditable ? 'Share the invite code, and players sign themselves up.' : undefined
+                isEditable
+                  ? 'Share the invite code, and players sign themselves up. Or import the list you already have.'
+                  : undefined
               }
             />
             {isEditable && <InviteShareCard event={event} />}

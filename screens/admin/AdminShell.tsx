@@ -2,6 +2,7 @@ import { router, Slot } from 'expo-router';
 
 import { AdminTabs } from '@/components/admin/AdminTabs';
 import { OrganizerGate } from '@/components/admin/OrganizerGate';
+import { ExportButton } from '@/components/export/ExportButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { AdminScopeContext, type AdminScope } from '@/context/AdminScopeContext';
@@ -28,11 +29,14 @@ function AdminFrame({ scope, tab }: { scope: AdminScope; tab: string }) {
       title={event.name}
       subtitle={joinDetails('Organizer', inviteCode && `code ${inviteCode}`)}
       right={
-        <IconButton
-          icon="cog-outline"
-          label="Event settings"
-          onPress={() => router.push(getEventSettingsPath(event.id))}
-        />
+        <>
+          <ExportButton scope={scope} />
+          <IconButton
+            icon="cog-outline"
+            label="Event settings"
+            onPress={() => router.push(getEventSettingsPath(event.id))}
+          />
+        </>
       }
       subHeader={<AdminTabs scope={scope} pathSegment={tab} />}
       isScrollable={false}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { CalendarButton } from '@/components/export/CalendarButton';
 import { DatedList } from '@/components/match/DatedList';
 import { MatchRow } from '@/components/match/MatchRow';
 import { AbsenceNotice } from '@/components/schedule/AbsenceNotice';
@@ -26,17 +27,20 @@ export function MyScheduleScreen() {
         query={{ ...scheduleQuery, data: scheduleQuery.data ?? savedMatches }}
         skeleton={<SkeletonList rowHeight={128} />}
       >
-        {(matches) => <ScheduleEntries matches={matches} />}
+        {(matches) => (
+          <ScheduleEntries matches={matches} isComplete={matches === scheduleQuery.data} />
+        )}
       </QueryBoundary>
     </StackScreen>
   );
 }
 
-function ScheduleEntries({ matches }: { matches: Match[] }) {
+function ScheduleEntries({ matches, isComplete }: { matches: Match[]; isComplete: boolean }) {
   return (
     <DatedList
       entries={useScheduleEntries(matches)}
       renderEntry={renderEntry}
+      footer={isComplete && matches.length > 0 && <CalendarButton matches={matches} />}
       ListEmptyComponent={
         <EmptyState
           icon="calendar-blank-outline"

@@ -1,0 +1,1 @@
+export { RosterImportScreen as default } from '@/screens/admin/RosterImportScreen';
