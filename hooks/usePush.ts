@@ -6,8 +6,7 @@ import { AppState } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { logError } from '@/lib/logError';
-import { openAppPath } from '@/lib/navigation';
-import { showErrorToast, showNotificationToast, showSuccessToast } from '@/lib/toast';
+import { showErrorToast, showSuccessToast } from '@/lib/toast';
 import type { AppServices } from '@/services/appServices';
 import { PushRegistrar } from '@/services/PushRegistrar';
 import { createPushTokenApi } from '@/services/pushTokenApi';
@@ -46,20 +45,6 @@ export function usePushTokenSync(): void {
     });
     return () => subscription.remove();
   }, [registrar, userId, hasAsked, isOnline, setPermission]);
-}
-
-/** Shows a push that arrives in the foreground, and opens one that was tapped. */
-export function usePushMessages(): void {
-  const { pushReceiver } = useServices();
-  useEffect(
-    () =>
-      pushReceiver?.onReceive(({ kind, payload, wasOpened }) => {
-        const openScreen = () => openAppPath(payload.path);
-        if (wasOpened) openScreen();
-        else showNotificationToast(kind, payload, openScreen);
-      }),
-    [pushReceiver],
-  );
 }
 
 /** `permission` is `unsupported` in a build without a push adapter. */

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Card } from '@/components/ui/Card';
@@ -32,6 +32,7 @@ export function NotificationRow({ notification, now }: NotificationRowProps) {
   const { icon, tone } = NOTIFICATION_KINDS[kind];
   const isUnread = readAt === null;
   const { colors } = useAppTheme();
+  const { width: windowWidth } = useWindowDimensions();
   const markRead = useAccountWrite(markNotificationRead, { canQueue: true });
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiping = useRef(false);
@@ -53,6 +54,8 @@ export function NotificationRow({ notification, now }: NotificationRowProps) {
       ref={swipeable}
       enabled={isUnread}
       overshootRight={false}
+      // Leaves a drag to the right to the navigator's back gesture.
+      dragOffsetFromLeftEdge={windowWidth}
       renderRightActions={() => <SwipeHint />}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableWillOpen={finishSwipe}

@@ -54,7 +54,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindAppearance> = {
   },
   announcement: {
     icon: 'bullhorn-outline',
-    tone: 'neutral',
+    tone: 'info',
     label: 'Announcements',
     description: 'News from your organizers',
   },

@@ -3,17 +3,21 @@ import {
   arrayUnion,
   collection,
   doc,
+  getDocs,
   getDocsFromServer,
   query,
   updateDoc,
   where,
   writeBatch,
+  type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore';
 import chunk from 'lodash/chunk';
+import isEqual from 'lodash/isEqual';
 
 import { getUserSettingsKey, userCollection, type ProfileEdit } from '@/domain/account/user';
 import { notificationCollection, type NotificationKind } from '@/domain/notifications/notification';
+import type { PushMessage } from '@/domain/notifications/PushService';
 import type { Place } from '@/domain/places/place';
 
 // The writes that firestore.rules allows to a user's own documents.
@@ -51,17 +55,27 @@ export function markNotificationRead({ firestore }: OwnerContext, notificationId
   return updateDoc(doc(firestore, path), { readAt: Date.now() });
 }
 
-export async function markAllNotificationsRead({ firestore, userId }: OwnerContext) {
-  const { docs } = await getDocsFromServer(
-    query(
-      collection(firestore, notificationCollection.path),
-      where('userId', '==', userId),
-      where('readAt', '==', null),
-    ),
-  );
-  for (const documents of chunk(docs, WRITE_BATCH_SIZE)) {
+export async function markAllNotificationsRead(context: OwnerContext) {
+  const { docs } = await getDocsFromServer(createUnreadQuery(context));
+  await markDocumentsRead(context.firestore, docs);
+}
+
+/** A push carries no id, so its notification is found by content. */
+export async function markPushRead(context: OwnerContext, { kind, payload }: PushMessage) {
+  const { docs } = await getDocs(query(createUnreadQuery(context), where('kind', '==', kind)));
+  const matchingDocuments = docs.filter((document) => isEqual(document.get('payload'), payload));
+  await markDocumentsRead(context.firestore, matchingDocuments);
+}
+
+function createUnreadQuery({ firestore, userId }: OwnerContext) {
+  const notifications = collection(firestore, notificationCollection.path);
+  return query(notifications, where('userId', '==', userId), where('readAt', '==', null));
+}
+
+async function markDocumentsRead(firestore: Firestore, documents: DocumentSnapshot[]) {
+  for (const batchDocuments of chunk(documents, WRITE_BATCH_SIZE)) {
     const batch = writeBatch(firestore);
-    for (const { ref } of documents) batch.update(ref, { readAt: Date.now() });
+    for (const { ref } of batchDocuments) batch.update(ref, { readAt: Date.now() });
     await batch.commit();
   }
 }

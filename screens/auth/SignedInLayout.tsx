@@ -1,7 +1,7 @@
 import { Redirect, Stack, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useState } from 'react';
 
-import { usePushMessages } from '@/hooks/usePush';
+import { usePushMessages } from '@/hooks/usePushMessages';
 import { useUserId } from '@/hooks/useSession';
 import { useMyProfile } from '@/slices/accountApi';
 import { buildReturnPath } from '@/utils/returnPath';

@@ -9,13 +9,13 @@ import { pressButton } from './pressButton';
 
 const getPushOrigin = () => getServiceUrl(getRunningStack(), 'push');
 
-export async function listPushes(): Promise<GatewayPush[]> {
-  return (await fetch(`${getPushOrigin()}/pushes`)).json();
+export async function listPushes(origin = getPushOrigin()): Promise<GatewayPush[]> {
+  return (await fetch(`${origin}/pushes`)).json();
 }
 
-export async function tapLastPush(userId: string): Promise<void> {
-  const index = (await listPushes()).findLastIndex((push) => push.userId === userId);
-  await fetch(`${getPushOrigin()}/tap?index=${index}`, { method: 'POST' });
+export async function tapLastPush(userId: string, origin = getPushOrigin()): Promise<void> {
+  const index = (await listPushes(origin)).findLastIndex((push) => push.userId === userId);
+  await fetch(`${origin}/tap?index=${index}`, { method: 'POST' });
 }
 
 export async function enablePush(page: Page): Promise<void> {
