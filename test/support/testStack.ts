@@ -24,6 +24,8 @@ async function allocateStack() {
   }
   const stack = { projectId: 'demo-dinkwell-test', host: LOOPBACK_HOST, ports };
   setStackEnvironment(stack);
+  // In a run this short, the JVM's optimizing compiler uses more CPU time than it saves.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1';
   return stack;
 }
 
