@@ -15,7 +15,7 @@ export const absenceExtentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('match') }),
   z.object({ type: z.literal('late'), arrivalTime: localTimeSchema }),
 ]);
-export type AbsenceExtent = z.infer<typeof absenceExtentSchema>;
+type AbsenceExtent = z.infer<typeof absenceExtentSchema>;
 
 /** A player cannot start a match from `startsAt` until just before `endsAt`, within one date. */
 const absenceSchema = z.object({

@@ -5,7 +5,7 @@ import { getVenueDate, getVenueInstant, getVenueTime } from '@/domain/events/ven
 import { formatCount } from '@/domain/format/text';
 import type { Match } from '@/domain/matches/match';
 
-export type MatchInterval = Pick<Match, 'scheduledAt' | 'durationMinutes'>;
+type MatchInterval = Pick<Match, 'scheduledAt' | 'durationMinutes'>;
 
 export function getEndTime({ scheduledAt, durationMinutes }: MatchInterval): number {
   return scheduledAt + durationMinutes * MINUTE_MS;

@@ -16,7 +16,7 @@ import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { loadWritableCompetitionAs, type CompetitionScope } from '@/functions/events/loadEvent';
 import { loadRoster } from '@/functions/roster/loadRoster';
 
-export interface ScheduleScope extends CompetitionScope {
+interface ScheduleScope extends CompetitionScope {
   schedule: Schedule;
 }
 

@@ -20,7 +20,7 @@ import { loadSchedule, lockEventSchedule, updateSchedule } from './loadSchedule'
 import { applyOperations, operationSchema, type Operation } from './scheduleOperations';
 
 /** A commit holds 10 MiB, index entries included. An operation writes up to two matches. */
-export const OPERATIONS_PER_BATCH = 200;
+export const OPERATIONS_PER_BATCH = 150;
 
 /** A job that has applied no batch for this long is taken over by the sweep. */
 const JOB_TIMEOUT_MS = MINUTE_MS;

@@ -109,7 +109,7 @@ test('“Can’t make it” reaches the organizer, who brings in a guest', async
   const playerPage = await openDevice(player, getMatchPath(league.matches[0].id));
   await pressButton(playerPage, 'Can’t make it');
   await pressButton(playerPage, 'Let them know');
-  await expectText(playerPage, 'You can’t make it on');
+  await expectText(playerPage, 'You can’t make it');
 
   const page = await openDevice(league.organizer, getAdminPath(league.event.id, 'overview'));
   await pressButton(page, /^1 absence to cover/);

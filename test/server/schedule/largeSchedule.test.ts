@@ -49,7 +49,7 @@ test(
     await generateDraft(server, league);
     expect((await loadStoredSchedule(server, league)).job).toEqual({
       type: 'generate',
-      batchCount: 11,
+      batchCount: 14,
       appliedBatchCount: 3,
     });
     await expect(publishDraft(server, league)).rejects.toMatchObject({ code: 'aborted' });
