@@ -60,7 +60,7 @@ export function CheckoutNotice({
     <Notice
       tone="success"
       title="Your share is paid"
-      message="Your team is confirmed as soon as the rest is in."
+      message="You’re confirmed once the rest is paid."
     />
   );
 }
