@@ -81,6 +81,12 @@ export class Outbox {
     return this.lastSave;
   }
 
+  /** Writes the match's queue again. Unlike `waitForSave`, it rejects if the write fails. */
+  async flushQueue(matchId: string): Promise<void> {
+    const queue = this.getQueue(matchId);
+    if (queue) await this.options.storage.setItem(this.keyPrefix + matchId, JSON.stringify(queue));
+  }
+
   private saveQueue(queue: MatchQueue): void {
     const key = this.keyPrefix + queue.matchId;
     this.queuesByMatchId.set(queue.matchId, queue);
