@@ -9,6 +9,8 @@ const APPLICATION_ID = 'app.dinkwell';
 const webUrl = process.env.EXPO_PUBLIC_WEB_URL;
 const linkHosts = webUrl ? [new URL(webUrl).hostname] : [];
 
+const hasWatchApp = process.env.WATCH_APP !== 'off';
+
 const config: ExpoConfig = {
   name: 'Dinkwell',
   slug: 'dinkwell',
@@ -20,6 +22,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
@@ -50,6 +53,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    ...(hasWatchApp ? ['@bacons/apple-targets'] : []),
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     [
       'expo-location',

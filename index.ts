@@ -7,6 +7,7 @@ import { createFirebaseClient } from '@/lib/firebase/firebaseClient';
 import { FIREBASE_OPTIONS, listMissingFirebaseVariables } from '@/lib/firebase/firebaseOptions';
 import { ConfigurationErrorScreen } from '@/screens/app/ConfigurationErrorScreen';
 import { listIdentityProviders } from '@/services/identity/listIdentityProviders';
+import { loadWatchLink } from '@/services/watch/loadWatchLink';
 import { start } from '@/start';
 
 const missingNames = listMissingFirebaseVariables();
@@ -18,6 +19,7 @@ if (missingNames.length > 0) {
   start({
     firebase: createFirebaseClient(FIREBASE_OPTIONS),
     pushReceiver: null,
+    watchLink: loadWatchLink(),
     identityProviders: listIdentityProviders(),
   });
 }

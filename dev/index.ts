@@ -13,6 +13,7 @@ import { getAppStack } from './appStack';
 import { PollingPushReceiver } from './push/PollingPushReceiver';
 import { getServiceUrl } from './stackAddress';
 import { standInGoogleProvider } from './standInGoogleProvider';
+import { createStandInWatchLink } from './watch/standInWatchLink';
 
 const stack = getAppStack();
 
@@ -25,4 +26,5 @@ start({
   firebase,
   pushReceiver: new PollingPushReceiver(getServiceUrl(stack, 'push'), AsyncStorage, randomUUID),
   identityProviders: [standInGoogleProvider],
+  watchLink: createStandInWatchLink(stack),
 });

@@ -7,7 +7,11 @@ import {
   formatCall,
   MILESTONE_LABELS,
 } from '@/domain/scoring/describeScore';
-import { getScoringFormat, type ScoreState } from '@/domain/scoring/scoreState';
+import {
+  findSideAtWinningScore,
+  getScoringFormat,
+  type ScoreState,
+} from '@/domain/scoring/scoreState';
 import { getOppositeSide, getPoints, type Side } from '@/domain/scoring/scoringRules';
 import type { ScoringView } from '@/domain/scoring/scoringView';
 
@@ -31,8 +35,8 @@ export function buildWatchScore({ match, view, state }: MatchScore, userId: stri
     detail: isScoredElsewhere
       ? `${describeScorer(match, view.displayedSequence)} is scoring`
       : detail,
-    us: buildWatchSide(state, ownSide),
-    them: buildWatchSide(state, getOppositeSide(ownSide)),
+    us: buildWatchSide(match, state, ownSide),
+    them: buildWatchSide(match, state, getOppositeSide(ownSide)),
     isInPlay: view.scorer !== 'nobody',
     isScoredElsewhere,
     canScore: findMilestone(state, getScoringFormat(match))?.kind !== 'match_won',
@@ -40,8 +44,9 @@ export function buildWatchScore({ match, view, state }: MatchScore, userId: stri
   };
 }
 
-function buildWatchSide({ game, serve }: ScoreState, side: Side): WatchSide {
-  return { side, points: getPoints(game, side), isServing: serve.side === side };
+function buildWatchSide(match: Match, { game, serve }: ScoreState, side: Side): WatchSide {
+  const isServing = serve.side === side && !findSideAtWinningScore(game, match);
+  return { side, points: getPoints(game, side), isServing };
 }
 
 function describeSituation(match: Match, state: ScoreState, ownSide: Side) {

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { OverlayProvider } from '@/components/ui/overlay/OverlayProvider';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
+import { WatchSync } from '@/components/watch/WatchSync';
 import { fontAssets } from '@/constants/fontAssets';
 import { usePushTokenSync } from '@/hooks/usePush';
 import { logError } from '@/lib/logError';
@@ -33,6 +34,7 @@ export function RootLayout() {
           <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
         </OverlayProvider>
       </ThemeProvider>
+      <WatchSync />
     </GestureHandlerRootView>
   );
 }

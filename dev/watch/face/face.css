@@ -137,6 +137,7 @@ button {
   gap: 8px;
   min-height: 100%;
   text-align: center;
+  text-wrap: balance;
 }
 
 .title,
@@ -187,6 +188,16 @@ button {
     text-overflow: ellipsis;
     white-space: nowrap;
   }
+}
+
+.back {
+  position: absolute;
+  width: 44px;
+  height: 44px;
+  margin: -13px;
+  background: none;
+  color: var(--muted);
+  font-size: 22px;
 }
 
 .sides {

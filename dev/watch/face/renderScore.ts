@@ -23,6 +23,7 @@ export function renderScore(model: WatchModel, score: WatchScore, warning: strin
   return createElement(
     'div',
     'score',
+    createButton('back', { ariaLabel: 'Back', onclick: () => (model.isScoreOpen = false) }, '‹'),
     createElement('h1', 'headline', score.headline),
     createElement('p', warning ? 'warning' : 'muted', warning ?? score.detail),
     createElement(

@@ -45,6 +45,13 @@ test('scoring continues after a won game', () => {
   });
 });
 
+test('nobody is serving once a game is won', () => {
+  expect(buildScore(WON_GAME)).toMatchObject({
+    us: { isServing: false },
+    them: { isServing: false },
+  });
+});
+
 test('a won match allows only undo', () => {
   expect(buildScore(`${WON_GAME}e${WON_GAME}`)).toMatchObject({
     headline: 'You won',
