@@ -6,6 +6,7 @@ import type { Match } from '@/domain/matches/match';
 import { resultCommands } from '@/domain/results/commands';
 import { formatMatchTitle } from '@/domain/results/describeResult';
 import { rosterCommands } from '@/domain/roster/commands';
+import { scheduleCommands } from '@/domain/schedule/commands';
 import { getSidePlayerIds } from '@/domain/schedule/lineups';
 import { getEndTime } from '@/domain/schedule/matchTimes';
 import { DEFAULT_SCORING_RULES, type Side } from '@/domain/scoring/scoringRules';
@@ -184,4 +185,20 @@ test('undoing the bracket returns to completed pools', async () => {
     playedCount: 2,
     totalCount: 2,
   });
+});
+
+test.each([
+  ['the final before its semifinals', FINAL_SLOT, '08:00', 'The round before runs until'],
+  ['a semifinal after the final', 2, '18:00', 'Move that match first.'],
+])('an organizer cannot move %s', async (_, slot, time, message) => {
+  const setup = await setUpBracket(4);
+  const input = {
+    matchId: (await loadSlot(setup, slot)).id,
+    date: setup.event.date,
+    time,
+    court: 4,
+  };
+  await expect(
+    setup.server.run(setup.organizer.id, scheduleCommands.rescheduleMatch, input),
+  ).rejects.toThrow(message);
 });

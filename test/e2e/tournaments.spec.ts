@@ -1,0 +1,93 @@
+import { MINUTE_MS } from '@/domain/core/durations';
+import { getAdminPath, getCompetitionPath, getEventPath } from '@/domain/core/routes';
+import { getItem } from '@/domain/engine/getItem';
+import { getVenueDate } from '@/domain/events/venueTime';
+import { createTournament } from '@/test/fixtures/events';
+import { submitScore } from '@/test/fixtures/matches';
+import {
+  createFilledTournament,
+  drawPools,
+  favorEarlierTeams,
+  listDivisionMatches,
+  playStage,
+} from '@/test/fixtures/tournaments';
+import { expect, test } from '@/test/support/e2e/fixtures';
+import { pressButton } from '@/test/support/e2e/pressButton';
+
+test('acceptance 5: a tournament’s code opens it in lower case, and a wrong code is not found', async ({
+  server,
+  openDevice,
+}) => {
+  const organizer = await server.createUser();
+  const { event, inviteCode } = await createTournament(server, organizer.id, {
+    visibility: 'invite',
+  });
+  const page = await openDevice(await server.createUser(), '/discover');
+  const codeField = page.getByLabel('Enter invite code');
+
+  await codeField.fill('wrong1');
+  await codeField.press('Enter');
+  await expect(page.getByText('Code not found')).toBeVisible();
+
+  await codeField.fill(inviteCode.toLowerCase());
+  await codeField.press('Enter');
+  await expect(page).toHaveURL(getEventPath(event.id));
+  await expect(page.getByRole('heading', { name: event.name })).toBeVisible();
+});
+
+test('acceptance 8: three pools of four send six teams on, with byes for the top two seeds', async ({
+  server,
+  openDevice,
+}) => {
+  const division = { teamFormat: 'doubles', poolSize: 4, advancePerPool: 2 } as const;
+  const tournament = await createFilledTournament(server, 12, division);
+  const { event, organizer, teams } = tournament;
+  const page = await openDevice(organizer, getAdminPath(event.id, 'bracket'));
+
+  await expect(page.getByText('12 teams, 3 pools')).toBeVisible();
+  await pressButton(page, 'Preview pools');
+  await pressButton(page, 'Generate pools');
+  await expect(page.getByText('0 of 18 played')).toBeVisible();
+  await playStage(server, tournament, favorEarlierTeams(teams));
+  await pressButton(page, 'Advance to elimination');
+  await expect(page.getByText('6 teams', { exact: true })).toBeVisible();
+
+  await pressButton(page, 'View bracket');
+  const getCards = (name: RegExp) =>
+    page.getByRole('group', { name: 'Bracket chart' }).getByRole('button', { name });
+  await expect(getCards(/^Quarterfinal/)).toHaveText([/^4\D+5/, /^3\D+6/]);
+  await expect(getCards(/^Semifinal/)).toHaveText([/^1\D+Winner of 4 v 5/, /^2\D+Winner of 3 v 6/]);
+});
+
+test('a player checks in, and the organizer calls the match early and confirms its score', async ({
+  server,
+  openDevice,
+}) => {
+  const now = Date.now();
+  const date = getVenueDate(now, 'America/Chicago');
+  const tournament = await createFilledTournament(
+    server,
+    2,
+    {},
+    { date, startTime: '00:00', courtCount: 1 },
+  );
+  // Drawing with a later clock times the match ahead of the present.
+  server.setNow(now + 20 * MINUTE_MS);
+  await drawPools(server, tournament);
+  server.setNow(null);
+  const boardPath = getCompetitionPath(tournament.event.id, 'courts');
+  const playerPage = await openDevice(getItem(tournament.players, 0), boardPath);
+  const organizerPage = await openDevice(tournament.organizer, boardPath);
+
+  await pressButton(playerPage, 'Check in');
+  await expect(organizerPage.getByText('1 of 2 here')).toBeVisible();
+  await expect(organizerPage.getByText('Not checked in:')).toBeVisible();
+
+  await pressButton(organizerPage, 'Send to Court 1 now');
+  await expect(playerPage.getByText('On court', { exact: true })).toBeVisible();
+
+  await submitScore(server, getItem(await listDivisionMatches(server, tournament), 0));
+  await pressButton(organizerPage, 'Confirm 1 submitted score');
+  await pressButton(organizerPage, 'Make final');
+  await expect(playerPage.getByText('Nothing on court')).toBeVisible();
+});
