@@ -59,8 +59,8 @@ export function PreviewPoolsButton({ event, division, roster }: DivisionProps) {
         >
           {readyIds.length > 1 && (
             <SwitchField
-              label={`Draw all ${readyIds.length} ready divisions`}
-              hint="Planned together, they share the courts best."
+              label={`Draw ${readyIds.length} divisions together`}
+              hint="This makes the best use of the courts."
               value={isCombined}
               isDisabled={previewPools.isRunning}
               onChange={(isOn) => showPreview(isOn ? readyIds : [division.id])}

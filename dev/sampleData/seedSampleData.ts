@@ -9,6 +9,7 @@ import { seedPaidLeagues } from './payments';
 import { seedOpenLeagues } from './roster';
 import { createSampleTown, type SampleTown } from './sampleTown';
 import { seedSchedules } from './schedule';
+import { seedTournaments } from './tournaments';
 
 /** A seeder may set the server's clock to the past to create history. */
 const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [
@@ -18,6 +19,7 @@ const SEEDERS: ((town: SampleTown) => Promise<void>)[] = [
   seedOpenLeagues,
   seedGuestLeague,
   seedPaidLeagues,
+  seedTournaments,
   seedEvents,
   seedOtherCities,
 ];

@@ -17,7 +17,7 @@ export interface CourtStatus {
   suggestedMatch: Match | null;
 }
 
-export interface PlayState {
+interface PlayState {
   currentMatches: Match[];
   /** The other matches without a result, earliest first. */
   waitingMatches: Match[];

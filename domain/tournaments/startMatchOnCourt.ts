@@ -45,7 +45,8 @@ export function startMatchOnCourt(
       court: waitingMatch.court,
     });
     bookResources(delayedMatch);
-    delayedMatches.push(delayedMatch);
+    // Players who were already reminded receive a notice of the delay, and no second reminder.
+    delayedMatches.push({ ...delayedMatch, isReminded: waitingMatch.isReminded });
   }
   return { startedMatch, delayedMatches };
 }

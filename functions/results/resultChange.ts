@@ -11,8 +11,6 @@ export interface ResultChange extends CompetitionScope {
    * refused unless the organizer has agreed to all such sentences.
    */
   requireAgreement(explanation: string): void;
-  /** Saves another match's result as a consequence of this change, under the same agreement. */
-  saveDependentResult(match: Match): Promise<void>;
 }
 
 export type ResultObserver = (unit: UnitOfWork, change: ResultChange) => Promise<void>;

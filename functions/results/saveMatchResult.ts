@@ -43,8 +43,7 @@ async function stageResult(
   }
   if (!isSettled(before) && !isSettled(after)) return;
 
-  const saveDependentResult = (match: Match) => stageResult(unit, match, requireAgreement);
   for (const observe of RESULT_OBSERVERS) {
-    await observe(unit, { ...scope, before, after, requireAgreement, saveDependentResult });
+    await observe(unit, { ...scope, before, after, requireAgreement });
   }
 }

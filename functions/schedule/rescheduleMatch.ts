@@ -5,9 +5,11 @@ import { diffMatches } from '@/domain/schedule/matchChanges';
 import { getMatchDate, isMovable, moveMatch, resolveSlot } from '@/domain/schedule/matchTimes';
 import { isScheduledSeason } from '@/domain/schedule/schedule';
 import { extendSeason } from '@/domain/schedule/seasonDates';
+import { assertBracketOrder } from '@/domain/tournaments/assertBracketOrder';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 import { saveCompetition } from '@/functions/events/saveCompetition';
 import { loadMatch } from '@/functions/results/loadMatch';
+import { loadStageMatches } from '@/functions/tournaments/loadTournament';
 
 import { assertSlotsFree } from './loadMatches';
 import { loadEditableSchedule } from './loadSchedule';
@@ -30,6 +32,12 @@ export const rescheduleMatch = defineAtomicHandler(
     }
 
     const movedMatch = moveMatch(match, resolveSlot(scope.event, input));
+    if (match.stage === 'elimination') {
+      assertBracketOrder(
+        movedMatch,
+        await loadStageMatches(unit, match.competitionId, match.stage),
+      );
+    }
     await assertSlotsFree(unit, scope, [movedMatch]);
     await saveMatchChanges(unit, scope, diffMatches([match], [movedMatch]), { actorId: callerId });
   },

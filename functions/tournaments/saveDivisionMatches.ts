@@ -10,6 +10,7 @@ import { getSidePlayerIds } from '@/domain/schedule/lineups';
 import type { MatchChange } from '@/domain/schedule/matchChanges';
 import { applyMatch } from '@/domain/standings/recordedResults';
 import { listErasedMatches } from '@/domain/tournaments/erasedResults';
+import { updatePlayerRecords } from '@/functions/account/updatePlayerRecords';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import type { CompetitionScope } from '@/functions/events/loadEvent';
 import { notifyUsers } from '@/functions/notifications/notifyUsers';
@@ -17,9 +18,9 @@ import { saveMatchChanges, stageMatchChanges } from '@/functions/schedule/saveMa
 import { updateStandings } from '@/functions/standings/updateStandings';
 
 /**
- * Stages changes that may alter both the sides and the results of matches, with the standings and
- * the notifications. The result observers do not run: `changes` already hold every consequence.
- * `informedIds` are players who receive another notification about the cause.
+ * Stages changes that may alter both the sides and the results of matches, with the standings, the
+ * player records and the notifications. The result observers do not run, because `changes` already
+ * hold every consequence for the bracket. `informedIds` receive another notification instead.
  */
 export async function saveDivisionMatches(
   unit: UnitOfWork,
@@ -33,11 +34,13 @@ export async function saveDivisionMatches(
   await saveMatchChanges(unit, scope, otherChanges, { actorId: null, informedIds });
 
   const changedResults = changes.flatMap(({ before, after }) => {
-    if (after && isSettled(after)) return after;
-    return before && isSettled(before) ? { ...before, ...UNPLAYED_FIELDS } : [];
+    if (!before) return [];
+    const change = { before, after: after ?? { ...before, ...UNPLAYED_FIELDS } };
+    return isSettled(change.before) || isSettled(change.after) ? change : [];
   });
+  for (const change of changedResults) await updatePlayerRecords(unit, change);
   await updateStandings(unit, scope.competition.id, (record) =>
-    changedResults.reduce(applyMatch, record),
+    changedResults.map(({ after }) => after).reduce(applyMatch, record),
   );
   await Promise.all(changes.map((change) => notifyResultChange(unit, change, informedIds)));
 }

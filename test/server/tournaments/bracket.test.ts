@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { playerRecordCollection } from '@/domain/account/playerRecord';
 import { getItem } from '@/domain/engine/getItem';
 import { divisionCollection } from '@/domain/events/competition';
 import type { Match } from '@/domain/matches/match';
@@ -15,7 +16,7 @@ import { bracketCollection } from '@/domain/tournaments/bracket';
 import { BRONZE_SLOT, FINAL_SLOT } from '@/domain/tournaments/bracketNodes';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import { getSlotMatch } from '@/test/fixtures/bracketDocuments';
-import { playMatch } from '@/test/fixtures/matches';
+import { getFirstPlayerId, playMatch } from '@/test/fixtures/matches';
 import {
   buildWin,
   listDivisionMatches,
@@ -102,6 +103,13 @@ describe('correcting a semifinal after the final', () => {
       message: agreement,
     });
     expect(await loadStatus(setup)).toBe('finished');
+  });
+
+  test('once agreed, takes the erased final off the former champion’s record', async () => {
+    const { setup, agreement, semifinal } = await setUpFinished();
+    await setWinner(setup, semifinal, 'B', agreement);
+    const recordKey = playerRecordCollection.getKey(getFirstPlayerId(semifinal, 'A'));
+    expect(await setup.server.get(recordKey)).toMatchObject({ wins: 1, losses: 1 });
   });
 
   test('once agreed, replaces the finalist and reopens the division', async () => {
