@@ -17,6 +17,8 @@ const COMMAND_TIMEOUT_MS = 15 * SECOND_MS;
 const FAST_RETRY_DELAY_MS = 1.5 * SECOND_MS;
 const SLOW_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MAX_FAST_RETRY_COUNT = 40;
+/** Rules also deny a write when their own document lookup fails, so one denial is not final. */
+const DENIED_WRITE_RETRY_COUNT = 2;
 
 /**
  * Both operations are idempotent. A refusal rejects with a `CommandError`; after any other
@@ -105,8 +107,7 @@ export class SyncWorker {
     } catch (error) {
       // The rules refuse a superseded write that arrives after a longer one, which is harmless.
       if (!isCurrent()) return;
-      if (error instanceof CommandError) this.recordRefusal(matchId, request, error.message);
-      else this.scheduleRetry(matchId);
+      this.handleFailure(matchId, request, error);
       return;
     }
 
@@ -116,6 +117,16 @@ export class SyncWorker {
     if (!isCurrent()) return;
     this.clearFailures(matchId);
     this.restartMatch(matchId);
+  }
+
+  private handleFailure(matchId: string, request: SyncRequest, error: unknown): void {
+    const failureCount = this.failureCountsByMatchId.get(matchId) ?? 0;
+    const isFinal = request.commandId !== null || failureCount >= DENIED_WRITE_RETRY_COUNT;
+    if (error instanceof CommandError && isFinal) {
+      this.recordRefusal(matchId, request, error.message);
+    } else {
+      this.scheduleRetry(matchId);
+    }
   }
 
   private recordRefusal(matchId: string, { commandId }: SyncRequest, message: string): void {

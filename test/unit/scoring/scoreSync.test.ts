@@ -30,12 +30,15 @@ beforeEach(() => {
 async function launchApp({ userId = 'a1', hasSignal = true, serverSequences = [] } = {}) {
   const network = { hasSignal, reportsOnline: hasSignal };
   const received: string[] = [];
+  const refusedMatchIds = new Set<string>();
   const receiveRequest = async (description: string) => {
     if (!network.hasSignal) throw new Error('No signal');
     received.push(description);
   };
   const transport = {
-    writeSequences: vi.fn((_, [sequence]) => receiveRequest(sequence.entries)),
+    writeSequences: vi.fn((matchId, [sequence]) =>
+      refusedMatchIds.has(matchId) ? Promise.reject(REFUSAL) : receiveRequest(sequence.entries),
+    ),
     sendCommand: vi.fn(({ name }) => receiveRequest(name)),
   };
   const listeners = {
@@ -65,6 +68,7 @@ async function launchApp({ userId = 'a1', hasSignal = true, serverSequences = []
     ...listeners,
     network,
     received,
+    refusedMatchIds,
     transport,
     storage,
     outbox,
@@ -154,7 +158,7 @@ describe('the outbox', () => {
 
   it('evicts the oldest sent queues and never an unsent one', async () => {
     const app = await launchApp();
-    app.transport.writeSequences.mockRejectedValueOnce(REFUSAL);
+    app.refusedMatchIds.add(MATCH.id);
     for (let index = 1; index <= 22; index += 1) {
       app.tapEntries('A', buildMatch({ id: `match-${index}` }));
     }
@@ -243,6 +247,15 @@ describe('the sync worker', () => {
     expect(countUnsentItems(app.getQueue())).toBe(0);
   });
 
+  it('retries a single denied write without reporting it', async () => {
+    const app = await launchApp();
+    app.transport.writeSequences.mockRejectedValueOnce(REFUSAL);
+    app.tapEntries('A');
+    await clock.advance(2 * SECOND_MS);
+    expect(app.received).toEqual(['A']);
+    expect(app.onRefusal).not.toHaveBeenCalled();
+  });
+
   it('keeps a refused queue and reports the refusal once', async () => {
     const app = await launchApp();
     app.transport.writeSequences.mockRejectedValue(REFUSAL);
@@ -256,7 +269,7 @@ describe('the sync worker', () => {
 
   it('sends another match while one is refused', async () => {
     const app = await launchApp();
-    app.transport.writeSequences.mockRejectedValueOnce(REFUSAL);
+    app.refusedMatchIds.add(MATCH.id);
     app.tapEntries('A');
     app.tapEntries('B', buildMatch({ id: 'match-2' }));
     await clock.advance(MINUTE_MS);
@@ -265,10 +278,12 @@ describe('the sync worker', () => {
 
   it('clears a refusal when a retry is accepted', async () => {
     const app = await launchApp();
-    app.transport.writeSequences.mockRejectedValueOnce(REFUSAL);
+    app.refusedMatchIds.add(MATCH.id);
     app.tapEntries('A');
-    await clock.advance(SECOND_MS);
+    await clock.advance(MINUTE_MS);
+    expect(app.getQueue().refusal).not.toBeNull();
 
+    app.refusedMatchIds.clear();
     app.worker.retryAll();
     await clock.advance(SECOND_MS);
     expect(app.getQueue().refusal).toBeNull();
