@@ -1,5 +1,5 @@
 import { FirebaseError } from 'firebase/app';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { logError } from '@/lib/logError';
@@ -12,13 +12,13 @@ const EXPECTED_ERROR_CODES = ['auth/user-token-expired', 'auth/network-request-f
  */
 export function useSignInAccount(onDisplayName: (displayName: string) => void): void {
   const { auth } = useServices().firebase;
-  const reportDisplayName = useEffectEvent(onDisplayName);
+  const initialListener = useRef(onDisplayName);
 
   useEffect(() => {
     async function reloadAccount() {
       await auth.authStateReady();
       await auth.currentUser?.reload();
-      if (auth.currentUser?.displayName) reportDisplayName(auth.currentUser.displayName);
+      if (auth.currentUser?.displayName) initialListener.current(auth.currentUser.displayName);
     }
     reloadAccount().catch((error: unknown) => {
       const isExpected =

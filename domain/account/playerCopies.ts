@@ -15,7 +15,7 @@ export function createDeletedPlayer(id: string): Player {
   return { id, displayName: DELETED_PLAYER_NAME, username: null, skillRating: null };
 }
 
-export function isDeletedPlayer({ id, username }: Player): boolean {
+function isDeletedPlayer({ id, username }: Player): boolean {
   return username === null && !isGuestId(id);
 }
 

@@ -7,6 +7,7 @@ import { usernameCollection } from '@/domain/account/username';
 import type { Collection } from '@/domain/core/collections';
 import { announcementCollection } from '@/domain/events/announcement';
 import { membershipCollection } from '@/domain/events/membership';
+import { guestInviteCollection } from '@/domain/guests/guestInvite';
 import { inviteGuessLogCollection } from '@/domain/invites/guessLimit';
 import { matchCollection } from '@/domain/matches/match';
 import { notificationCollection } from '@/domain/notifications/notification';
@@ -42,6 +43,7 @@ export async function erasePersonalData(server: ServerContext, userId: string): 
 /** Deletes the documents that serve only `userId`. Leaving events and refunds create more. */
 export async function deleteUserDocuments(server: ServerContext, userId: string): Promise<void> {
   await deleteWhere(server, notificationCollection, 'userId', '==', userId);
+  await deleteWhere(server, guestInviteCollection, 'inviteeId', '==', userId);
   await deleteWhere(server, membershipCollection, 'userId', '==', userId);
   await deleteWhere(server, absenceCollection, 'playerId', '==', userId);
   await deleteWhere(server, commandReceiptCollection, 'callerId', '==', userId);

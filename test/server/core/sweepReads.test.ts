@@ -3,9 +3,11 @@ import sumBy from 'lodash/sumBy';
 import { expect, test, vi } from 'vitest';
 
 import { accountCommands } from '@/domain/account/commands';
-import { DAY_MS } from '@/domain/core/durations';
+import { DAY_MS, MINUTE_MS } from '@/domain/core/durations';
+import { guestCommands } from '@/domain/guests/commands';
 import { rosterCommands } from '@/domain/roster/commands';
 import { createLeague } from '@/test/fixtures/events';
+import { createRunningLadder, sendChallenge } from '@/test/fixtures/ladder';
 import { createPublishedMatch, playMatch, submitScore } from '@/test/fixtures/matches';
 import { createPaidOrganizer, payInFull } from '@/test/fixtures/payments';
 import { enterDoubles } from '@/test/fixtures/roster';
@@ -21,6 +23,15 @@ async function storeActivity(server) {
   await server.run(players[0].id, accountCommands.requestDeletion, {});
   await createPublishedMatch(server);
   await drawPools(server, await createFilledTournament(server, 4));
+
+  const ladder = await createRunningLadder(server, 2);
+  await sendChallenge(server, ladder.teams[1], ladder.teams[0]);
+  await server.run(ladder.organizer.id, guestCommands.addGuest, {
+    competitionId: ladder.competition.id,
+    name: 'Pat Neighbor',
+    skillRating: 3,
+    contact: players[1].username,
+  });
 
   const organizer = await createPaidOrganizer(server);
   const { competition } = await createLeague(server, organizer.id, {
@@ -53,19 +64,23 @@ async function measureSweeps(server) {
   return { idleReadCount, reminderReadCount: await countSweepReads(server) };
 }
 
-test('the reads of all sweeps do not grow with past or pending activity', async () => {
-  const server = createTestServer();
-  const baseline = await measureSweeps(server);
+test(
+  'the reads of all sweeps do not grow with past or pending activity',
+  { timeout: 5 * MINUTE_MS },
+  async () => {
+    const server = createTestServer();
+    const baseline = await measureSweeps(server);
 
-  for (const elapsedMs of [120 * DAY_MS, 10 * DAY_MS, 0]) {
-    await storeActivity(server);
-    // A timed rule can start another, such as the last stage of a deletion.
-    for (let step = 0; step < 2; step += 1) {
-      server.advanceTime(elapsedMs);
-      await server.runSweeps();
+    for (const elapsedMs of [120 * DAY_MS, 10 * DAY_MS, 0]) {
+      await storeActivity(server);
+      // A timed rule can start another, such as the last stage of a deletion.
+      for (let step = 0; step < 2; step += 1) {
+        server.advanceTime(elapsedMs);
+        await server.runSweeps();
+      }
     }
-  }
 
-  expect(baseline.reminderReadCount).toBeGreaterThan(baseline.idleReadCount);
-  expect(await measureSweeps(server)).toEqual(baseline);
-});
+    expect(baseline.reminderReadCount).toBeGreaterThan(baseline.idleReadCount);
+    expect(await measureSweeps(server)).toEqual(baseline);
+  },
+);

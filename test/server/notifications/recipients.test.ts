@@ -3,9 +3,13 @@ import { describe, expect, test, vi } from 'vitest';
 import { getUserSettingsKey } from '@/domain/account/user';
 import { HOUR_MS } from '@/domain/core/durations';
 import { eventCommands } from '@/domain/events/commands';
-import { notificationCollection } from '@/domain/notifications/notification';
+import {
+  notificationCollection,
+  notificationKindSchema,
+} from '@/domain/notifications/notification';
 import { rosterCommands } from '@/domain/roster/commands';
 import { createLeague } from '@/test/fixtures/events';
+import { createRunningLadder, sendChallenge } from '@/test/fixtures/ladder';
 import { reloadMatch, submitScore } from '@/test/fixtures/matches';
 import { rescheduleMatch } from '@/test/fixtures/notifications';
 import { createPaidOrganizer, payInFull } from '@/test/fixtures/payments';
@@ -76,6 +80,13 @@ const SCENARIOS_BY_KIND = {
       trigger: () => server.run(organizer.id, eventCommands.postAnnouncement, input),
     };
   },
+  async challenge(server) {
+    const [, defender, challenger] = (await createRunningLadder(server, 3)).teams;
+    return {
+      expectedIds: defender.memberIds,
+      trigger: () => sendChallenge(server, challenger, defender),
+    };
+  },
   async registration(server) {
     const { competition, players } = await createFilledLeague(server, 4, { capacity: 2 });
     const input = { competitionId: competition.id };
@@ -93,7 +104,9 @@ async function listPushRecipients(server, kind, trigger): Promise<string[]> {
   return sentPushes.flatMap((push) => (push.kind === kind ? push.userId : [])).sort();
 }
 
-describe.each(Object.entries(SCENARIOS_BY_KIND))('%s', (kind, createScenario) => {
+describe.each(notificationKindSchema.options)('%s', (kind) => {
+  const createScenario = SCENARIOS_BY_KIND[kind];
+
   test('reaches exactly the people concerned', async () => {
     const server = createTestServer();
     const { expectedIds, trigger } = await createScenario(server);
