@@ -1,6 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CheckInCard } from '@/components/courts/CheckInCard';
@@ -50,16 +51,24 @@ interface CourtBoardProps {
 
 function CourtBoard({ event, matches, checkedInIds }: CourtBoardProps) {
   const now = useNow(REFRESH_INTERVAL_MS);
-  const isOrganizing = isOrganizer(event, useUserId());
+  const userId = useUserId();
+  const isOrganizing = isOrganizer(event, userId);
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
   const board = buildCourtBoard(matches, { courtCount: event.courtCount, checkedInIds, now });
+  // A player's own court comes first. An organizer's board keeps its positions between taps.
+  const orderedBoard = isOrganizing
+    ? board
+    : sortBy(board, [
+        ({ currentMatch }) => !currentMatch?.playerIds.includes(userId),
+        ({ nextMatch }) => !nextMatch?.playerIds.includes(userId),
+      ]);
   const submittedMatches = matches.filter(({ status }) => status === 'submitted');
   const canSendMatch = isOrganizing && isMatchDay(event, now);
 
   return (
     <ScreenList
-      data={matches.length > 0 ? chunk(board, columnCount) : []}
+      data={matches.length > 0 ? chunk(orderedBoard, columnCount) : []}
       ListHeaderComponent={<CheckInCard event={event} />}
       ListEmptyComponent={<IdleCourts event={event} isOrganizing={isOrganizing} />}
       footer={
