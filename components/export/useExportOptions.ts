@@ -1,3 +1,6 @@
+import groupBy from 'lodash/groupBy';
+import { useMemo } from 'react';
+
 import type { IconName } from '@/components/ui/Icon';
 import type { Competition } from '@/domain/events/competition';
 import type { SportEvent } from '@/domain/events/event';
@@ -21,8 +24,6 @@ import {
 import { renderBracket } from '@/utils/print/bracketDocument';
 import { renderPoolSheets } from '@/utils/print/poolSheetsDocument';
 import { renderSchedule } from '@/utils/print/scheduleDocument';
-import groupBy from 'lodash/groupBy';
-import { useMemo } from 'react';
 
 export interface ExportOption {
   title: string;

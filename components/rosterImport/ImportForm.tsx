@@ -18,11 +18,11 @@ export function ImportForm({ rosterImport, hasPartners }: ImportFormProps) {
     <ScreenBody footer={<Button label="Preview" isLoading={isChecking} onPress={previewText} />}>
       <TextField
         label="Paste your list"
-        hint="Cells copied from a spreadsheet, or one name on each line."
+        hint="Cells from a spreadsheet, or one name a line."
         placeholder={
           hasPartners
-            ? 'Dana Reyes & Sam Okafor\nLee Park & Ana Ruiz'
-            : 'Dana Reyes 3.5\nSam Okafor 3.0'
+            ? 'For example:\nDana Reyes & Sam Okafor\nLee Park & Ana Ruiz'
+            : 'For example:\nDana Reyes 3.5\nSam Okafor 3.0'
         }
         multiline
         autoCorrect={false}

@@ -33,6 +33,8 @@ export function ImportPreview({ plan, competition, footer }: ImportPreviewProps)
     <ScreenList
       data={items}
       gap="none"
+      // No row takes focus, so the list does, for scrolling by keyboard.
+      tabIndex={0}
       footer={footer}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
@@ -45,7 +47,7 @@ export function ImportPreview({ plan, competition, footer }: ImportPreviewProps)
 function listSectionItems(title: string, rows: PreviewRow[]): PreviewItem[] {
   if (rows.length === 0) return [];
   return [
-    { type: 'heading', key: title, title: `${title} (${rows.length})` },
+    { type: 'heading', key: title, title: `${title} · ${rows.length}` },
     ...rows.map((row, index) => ({
       type: 'row' as const,
       key: String(row.rowNumber),

@@ -1,7 +1,7 @@
 import type { TeamFormat } from '@/domain/events/competition';
 
 import { countKnownHeadings, hasNameColumn, parseColumns } from './columns';
-import { createSkippedRow, quoteValue, RowError, type ImportRow } from './importRow';
+import { createSkippedRow, RowError, type ImportRow } from './importRow';
 import { assertReadableName, parseGuest } from './parseGuest';
 import { readColumns, readLine, type RawTeam } from './readPlayers';
 import { readTable, refuseList, type TableRow } from './readTable';

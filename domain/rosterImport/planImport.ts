@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import uniqueId from 'lodash/uniqueId';
 
+import { getItem } from '@/domain/engine/getItem';
 import { formatCount } from '@/domain/format/text';
 import { addGuestTeams, assignGuestIds, listMembers } from '@/domain/guests/addGuests';
 import type { NewGuest, NewGuestTeam } from '@/domain/guests/commands';
@@ -10,7 +11,6 @@ import type { Roster } from '@/domain/roster/roster';
 import type { RosterContext } from '@/domain/roster/rosterUpdate';
 import { settleRoster } from '@/domain/roster/settleRoster';
 import { generateTeamName, type TeamStatus } from '@/domain/roster/team';
-import { getItem } from '@/domain/engine/getItem';
 
 import { groupTeams } from './groupTeams';
 import { isSkipped, type ImportRow } from './importRow';

@@ -21,7 +21,7 @@ export const declineGuestInvite = defineRosterHandler(
       body: `They stay in ${event.name} as a guest unless you remove them.`,
       path: getAdminPath(event.id, 'roster', competition.id),
       deduplicationKey: `guest-declined:${commandId}`,
-      mentionedUserIds: [],
+      mentionedUserIds: [guest.id],
     });
   },
 );

@@ -57,7 +57,7 @@ function sendGuestInvite(
     body: `The organizer listed you as ${guest.name}. Accept to get your schedule and results.`,
     path: getEventPath(event.id),
     deduplicationKey: `guest-invite:${guest.id}`,
-    mentionedUserIds: [],
+    mentionedUserIds: [guest.id],
   });
 }
 

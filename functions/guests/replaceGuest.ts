@@ -14,6 +14,7 @@ import { checkInListCollection } from '@/domain/tournaments/checkIn';
 import { updatePlayerRecords } from '@/functions/account/updatePlayerRecords';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import type { CompetitionScope } from '@/functions/events/loadEvent';
+import { transferMentions } from '@/functions/notifications/transferMentions';
 import { saveBalance } from '@/functions/payments/saveBalance';
 import { changeRoster } from '@/functions/roster/changeRoster';
 import { loadAbsences, loadEditableSchedule } from '@/functions/schedule/loadSchedule';
@@ -34,6 +35,7 @@ export async function replaceGuest(unit: UnitOfWork, replacement: Replacement): 
     transferBalance(unit, replacement),
     transferAbsences(unit, replacement),
     transferCheckIn(unit, replacement),
+    transferMentions(unit, guestId, player.id),
   ]);
   await changeRoster(unit, replacement, {
     cause: 'guest_replaced',

@@ -1,4 +1,5 @@
 import { router, Slot } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { AdminTabs } from '@/components/admin/AdminTabs';
 import { OrganizerGate } from '@/components/admin/OrganizerGate';
@@ -10,6 +11,9 @@ import { getEventSettingsPath } from '@/domain/core/routes';
 import { joinDetails } from '@/domain/format/text';
 import { useEventRoute } from '@/hooks/useEventRoute';
 import { useInviteCode } from '@/slices/invitesApi';
+
+/** In a narrower window, the subtitle omits the role so that the invite code is not cut off. */
+const MIN_WIDTH_FOR_ROLE = 360;
 
 /** The layout of Event Admin. Each tab is a child route that reads `useAdminScope`. */
 export function AdminShell() {
@@ -24,10 +28,12 @@ export function AdminShell() {
 function AdminFrame({ scope, tab }: { scope: AdminScope; tab: string }) {
   const { event } = scope;
   const inviteCode = useInviteCode(event.id).data;
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForRole = width / fontScale >= MIN_WIDTH_FOR_ROLE;
   return (
     <StackScreen
       title={event.name}
-      subtitle={joinDetails('Organizer', inviteCode && `code ${inviteCode}`)}
+      subtitle={joinDetails(hasRoomForRole && 'Organizer', inviteCode && `code ${inviteCode}`)}
       right={
         <>
           <ExportButton scope={scope} />

@@ -68,10 +68,7 @@ test('a messy 40-row roster becomes a shuffle night with standings', async ({
     await pressButton(page, 'Set final score');
     await page.getByLabel(`Game 1, ${firstMatch.lineups.A.name}`).fill('11');
     await page.getByLabel(`Game 1, ${firstMatch.lineups.B.name}`).fill('6');
-    await page
-      .getByRole('dialog')
-      .getByRole('button', { name: /final score/ })
-      .click();
+    await pressButton(page, 'Save final score');
     await expect(page.getByRole('dialog')).toBeHidden();
     for (const { id: matchId } of otherMatches) {
       await server.run(organizer.id, resultCommands.submitResult, {

@@ -1,3 +1,5 @@
+import range from 'lodash/range';
+
 import { getVenueTime } from '@/domain/events/venueTime';
 import { createCsv, type CsvCell } from '@/domain/format/csv';
 import { formatRating } from '@/domain/format/rating';
@@ -8,7 +10,6 @@ import { SIDES } from '@/domain/scoring/scoringRules';
 import type { Placing, Standings } from '@/domain/standings/standings';
 import { getStatusBadge } from '@/utils/describeMatch';
 import { describeTeamStatus } from '@/utils/roster/describeTeam';
-import range from 'lodash/range';
 
 const PLACING_HEADER = [
   'Wins',

@@ -11,6 +11,7 @@ import { createLeague } from '@/test/fixtures/events';
 import { findGuest, importList } from '@/test/fixtures/guests';
 import { enterSingles } from '@/test/fixtures/roster';
 import { createFilledTournament, drawPools } from '@/test/fixtures/tournaments';
+import { findDocumentsContaining } from '@/test/support/searchDocuments';
 import { createTestServer } from '@/test/support/testServer';
 
 let server, organizer, player, league, competitionId;
@@ -60,10 +61,7 @@ test.each(['username', 'email'])(
 
 test('no document stores an imported e-mail address', async () => {
   await importList(server, league, `Pat Lee ${player.email}\nKim Ito kim@example.com`);
-  const collections = await server.firestore.listCollections();
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  const documents = snapshots.flatMap(({ docs }) => docs.map((document) => document.data()));
-  expect(JSON.stringify(documents)).not.toContain('@example.com');
+  expect(await findDocumentsContaining(server, ['@example.com'])).toEqual([]);
 });
 
 test('an unverified address is not invited', async () => {
