@@ -19,7 +19,9 @@ export async function exportWebApp() {
 }
 
 export async function serveWebApp(stack) {
-  const server = createServer(sirv(path.join(DEV_PROJECT_DIRECTORY, 'dist'), { single: true }));
+  const server = createServer(
+    sirv(path.join(DEV_PROJECT_DIRECTORY, 'dist'), { single: true, dev: true }),
+  );
   await once(server.listen(stack.ports.app, stack.host), 'listening');
   return async () => {
     server.close();
