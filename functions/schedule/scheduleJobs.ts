@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 import { z } from 'zod';
 
 import { defineCollection } from '@/domain/core/collections';
-import { MINUTE_MS } from '@/domain/core/durations';
+import { MINUTE_MS, SECOND_MS } from '@/domain/core/durations';
 import { isCompetitionReadOnly, type Season } from '@/domain/events/competition';
 import {
   isScheduledSeason,
@@ -24,6 +24,9 @@ export const OPERATIONS_PER_BATCH = 150;
 
 /** A job that has applied no batch for this long is taken over by the sweep. */
 const JOB_TIMEOUT_MS = MINUTE_MS;
+
+/** A callable times out after 60 s, so its request leaves any later batches to the sweep. */
+const REQUEST_BUDGET_MS = 40 * SECOND_MS;
 
 /** The write-ahead log of the running jobs. Server-only. */
 export const scheduleBatchCollection = defineCollection(
@@ -48,7 +51,8 @@ export async function startJob(
   const job = { type, batchCount: batches.length, appliedBatchCount: 0 };
   await updateSchedule(unit, season, { job });
   const hasMoreBatches = await applyNextBatch(unit, season.id);
-  if (hasMoreBatches) unit.afterCommit(() => completeJob(unit.server, season.id));
+  const deadline = unit.now + REQUEST_BUDGET_MS;
+  if (hasMoreBatches) unit.afterCommit(() => applyBatches(unit.server, season.id, deadline));
 }
 
 export function resumeScheduleJobs(server: ServerContext): Promise<void> {
@@ -56,13 +60,13 @@ export function resumeScheduleJobs(server: ServerContext): Promise<void> {
     server,
     scheduleCollection,
     (schedules) => schedules.where('jobResumesAt', '<=', server.getNow()),
-    ({ id }) => completeJob(server, id),
+    ({ id }) => applyBatches(server, id),
   );
 }
 
-async function completeJob(server: ServerContext, seasonId: string): Promise<void> {
+async function applyBatches(server: ServerContext, seasonId: string, deadline = Infinity) {
   let hasMoreBatches = true;
-  while (hasMoreBatches) {
+  while (hasMoreBatches && server.getNow() < deadline) {
     hasMoreBatches = await runAtomically(server, (unit) => applyNextBatch(unit, seasonId));
   }
 }
