@@ -7,7 +7,6 @@ import { formatTimeLeft } from '@/domain/format/duration';
 import { joinDetails } from '@/domain/format/text';
 import type { ChallengeTurn } from '@/domain/ladder/challengeTurn';
 import { useNow } from '@/hooks/useNow';
-import { useEvent } from '@/slices/eventsApi';
 import { useTeam } from '@/slices/scheduleApi';
 import { getChallengeHeadline } from '@/utils/ladder/describeChallenge';
 import { preventLineBreaks } from '@/utils/preventLineBreaks';
@@ -16,7 +15,6 @@ import { preventLineBreaks } from '@/utils/preventLineBreaks';
 export function PendingChallengeRow({ turn }: { turn: ChallengeTurn }) {
   const { eventId, seasonId, challenge, step, opponentId } = turn;
   const timeLeft = formatTimeLeft(challenge.deadline, useNow());
-  const event = useEvent(eventId).data;
   const opponent = useTeam(opponentId).data;
   const title = opponent ? getChallengeHeadline(step, opponent.name) : 'Your ladder challenge';
   const label = step === 'propose_time' ? 'Suggest' : 'Answer';
@@ -25,7 +23,7 @@ export function PendingChallengeRow({ turn }: { turn: ChallengeTurn }) {
       icon="stairs-up"
       tone="warning"
       title={title}
-      subtitle={joinDetails(event?.name, preventLineBreaks(timeLeft))}
+      subtitle={joinDetails('Ladder', preventLineBreaks(timeLeft))}
       action={
         <Button
           label={label}

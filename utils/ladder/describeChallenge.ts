@@ -27,6 +27,9 @@ export function describeChallengeDeadline(
   if (challenge.proposal && isProposalExpired(challenge.proposal, now)) {
     return `That time has passed. Play by ${deadline}.`;
   }
+  if (step === 'review_time' && !challenge.hasMatch) {
+    return `Play by ${deadline}. If you don’t answer, you risk a forfeit.`;
+  }
   return challenge.deadline > now ? `Play by ${deadline}.` : 'Enter the score once you’ve played.';
 }
 

@@ -1,0 +1,39 @@
+import { getAdminPath } from '@/domain/core/routes';
+import { seasonCollection } from '@/domain/events/competition';
+import { playMatch } from '@/test/fixtures/matches';
+import { createScheduledLeague } from '@/test/fixtures/schedule';
+import { expect, test } from '@/test/support/e2e/fixtures';
+import { pressButton } from '@/test/support/e2e/pressButton';
+
+test('acceptance 12: New Season archives the old one and lists the same teams at zero', async ({
+  server,
+  openDevice,
+}) => {
+  const league = await createScheduledLeague(server, 3, { teamFormat: 'doubles' });
+  const { lineups } = await playMatch(server, league.matches[0]);
+  const page = await openDevice(league.organizer, getAdminPath(league.event.id, 'overview'));
+
+  await pressButton(page, /^New season/);
+  await page.getByLabel('Season name').fill('Season 2');
+  await pressButton(page, 'Next');
+  await page.getByText('Step 2 of 3').waitFor();
+  await pressButton(page, 'Next');
+  await expect(page.getByRole('switch', { name: 'Copy the roster' })).toBeChecked();
+  await expect(page.getByText('2 unplayed matches are cancelled')).toBeVisible();
+  await pressButton(page, 'Start new season');
+  await pressButton(page, 'Archive and start');
+
+  await expect(page.getByRole('button', { name: 'Season: Season 2' })).toBeVisible();
+  await pressButton(page, 'Standings');
+  for (const { name } of league.teams) {
+    const row = page.getByRole('group', { name: `${name}, 0 wins, 0 losses, 0 games won` });
+    await expect(row).toBeVisible();
+  }
+
+  await pressButton(page, 'Season: Season 2');
+  await page.getByRole('radio', { name: /^Season 1/ }).click();
+  await expect(page.getByText('Archived', { exact: true })).toBeVisible();
+  await expect(page.getByRole('group', { name: `${lineups.A.name}, 1 win` })).toBeVisible();
+  const previousSeason = await server.get(seasonCollection.getKey(league.competition.id));
+  expect(previousSeason.status).toBe('archived');
+});
