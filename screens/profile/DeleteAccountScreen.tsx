@@ -21,15 +21,11 @@ import { formatDeletionTime } from '@/utils/formatDeletionTime';
 
 export function DeleteAccountScreen() {
   const query = combineQueries({ account: useMyAccount(), events: useOrganizedEvents() });
-  const requestedAt = query.data?.account.deletionRequestedAt;
 
   return (
-    <StackScreen
-      title="Delete account"
-      footer={query.data && (requestedAt ? <KeepAccountButton /> : <DeleteAccountButton />)}
-    >
+    <StackScreen title="Delete account">
       <QueryBoundary query={query}>
-        {({ events }) => (
+        {({ account: { deletionRequestedAt: requestedAt }, events }) => (
           <>
             {requestedAt ? (
               <Notice
@@ -44,8 +40,10 @@ export function DeleteAccountScreen() {
                 message="After that, your account is deleted for good."
               />
             )}
+            {requestedAt !== null && <KeepAccountButton />}
             <OwnedEventOutcomes events={events} />
             <DeletionEffects />
+            {requestedAt === null && <DeleteAccountButton />}
           </>
         )}
       </QueryBoundary>
