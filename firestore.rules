@@ -236,19 +236,19 @@ service cloud.firestore {
               || !isSeasonReadOnly(matchData.seasonId));
         }
 
-        function isValidSequence(sequence) {
+        function isValidNewSequence(sequence) {
           return sequence.keys().hasOnly(['id', 'ownerId', 'attempt', 'entries', 'takenOver'])
             && sequence.id == sequenceId && sequenceId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,63}')
             && sequence.attempt is int && sequence.attempt <= getMatch().attempt
-            && sequence.entries is string && sequence.entries.size() <= 2000
-            && sequence.entries.matches('[ABabseuTVFGnpXYw]*')
             && sequence.takenOver is list && sequence.takenOver.size() <= 100
             && sequence.takenOver.join(',').matches('([A-Za-z0-9-]{1,64}:[0-9]{1,4},?)*')
             && sequence.takenOver.join(',').size() <= 7000;
         }
 
         function canWriteSequence(sequence) {
-          return isUser(sequence.ownerId) && canScoreMatch(getMatch()) && isValidSequence(sequence);
+          return isUser(sequence.ownerId) && canScoreMatch(getMatch())
+            && sequence.entries is string && sequence.entries.size() <= 2000
+            && sequence.entries.matches('[ABabseuTVFGnpXYw]*');
         }
 
         function isAppendOnly() {
@@ -259,7 +259,8 @@ service cloud.firestore {
         }
 
         allow read: if canViewMatch(getMatch());
-        allow create: if canWriteSequence(request.resource.data);
+        allow create: if canWriteSequence(request.resource.data)
+          && isValidNewSequence(request.resource.data);
         allow update: if canWriteSequence(request.resource.data) && isAppendOnly();
       }
     }
