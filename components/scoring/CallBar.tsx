@@ -10,12 +10,12 @@ import { usePreference } from '@/hooks/usePreference';
 import { speakCall } from '@/services/courtFeedback';
 
 import { EndedGamesPill } from './EndedGamesPill';
-import { useScoreboardScore } from './ScoreboardContext';
+import { useDeferredScore } from './ScoreboardContext';
 import { useScoreboardLayout } from './useScoreboardLayout';
 
 /** Earlier games and the call for the next serve, which it speaks if that is turned on. */
 export function CallBar() {
-  const { match, state } = useScoreboardScore();
+  const { match, state } = useDeferredScore();
   const { isCompact } = useScoreboardLayout();
   const [isCallSpoken] = usePreference('isCallSpoken');
   const spokenCall = getSpokenCall(match, state);

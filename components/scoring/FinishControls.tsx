@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo, useLayoutEffect, useRef, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -57,25 +58,43 @@ export function FinishControls() {
     else void submitResult();
   }
 
+  // The handlers change with every point, which must not render the buttons again.
+  const handlersRef = useRef({ endGame, submitResult });
+  useLayoutEffect(() => {
+    handlersRef.current = { endGame, submitResult };
+  });
+
+  return <FinishButtons isNextGameDue={isNextGameDue} handlersRef={handlersRef} />;
+}
+
+interface FinishButtonsProps {
+  isNextGameDue: boolean;
+  handlersRef: RefObject<{ endGame(): void; submitResult(): void }>;
+}
+
+const FinishButtons = memo(function FinishButtons({
+  isNextGameDue,
+  handlersRef,
+}: FinishButtonsProps) {
   return (
     <Row>
       <Button
         label="End game"
         variant={isNextGameDue ? 'primary' : 'outline'}
         isFlexible
-        onPress={endGame}
+        onPress={() => handlersRef.current.endGame()}
         style={styles.equalWidth}
       />
       <Button
         label="Submit"
         variant={isNextGameDue ? 'outline' : 'primary'}
         isFlexible
-        onPress={submitResult}
+        onPress={() => handlersRef.current.submitResult()}
         style={styles.equalWidth}
       />
     </Row>
   );
-}
+});
 
 function showRejection(reason: string): void {
   playHaptic('warning');

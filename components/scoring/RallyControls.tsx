@@ -11,13 +11,13 @@ import { ENTRY } from '@/domain/scoring/entries';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useRecordEntry } from '@/hooks/useRecordEntry';
 
-import { useScoreboardScore } from './ScoreboardContext';
+import { useDeferredScore } from './ScoreboardContext';
 import { TimeOutSheet } from './TimeOutSheet';
 import { useScoreboardLayout } from './useScoreboardLayout';
 
 /** Undo, the button for a rally that the server lost, and time-outs. */
 export function RallyControls() {
-  const score = useScoreboardScore();
+  const score = useDeferredScore();
   const [isTimeOutOpen, setIsTimeOutOpen] = useState(false);
   const { match, state } = score;
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -13,7 +13,7 @@ interface ScoreDigitsProps {
 }
 
 /** Draws a score as large as the free space allows. */
-export function ScoreDigits({ points, label }: ScoreDigitsProps) {
+export const ScoreDigits = memo(function ScoreDigits({ points, label }: ScoreDigitsProps) {
   const [size, setSize] = useState({ width: 100, height: 60 });
   const digitCount = Math.max(2, String(points).length);
   const fontSize = Math.floor(
@@ -41,7 +41,7 @@ export function ScoreDigits({ points, label }: ScoreDigitsProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignSelf: 'stretch', minHeight: 60, pointerEvents: 'none' },

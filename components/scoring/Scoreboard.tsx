@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { memo, type PropsWithChildren } from 'react';
+import { memo, useDeferredValue, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
@@ -19,7 +19,7 @@ import { FinishControls } from './FinishControls';
 import { RallyControls } from './RallyControls';
 import { ScoreAnnouncer } from './ScoreAnnouncer';
 import { ScoreboardAlert } from './ScoreboardAlert';
-import { ScoreboardContext } from './ScoreboardContext';
+import { DeferredScoreContext, ScoreboardContext } from './ScoreboardContext';
 import { ServeControl } from './ServeControl';
 import { SidePanel } from './SidePanel';
 import { SyncPill } from './SyncPill';
@@ -37,18 +37,21 @@ export function Scoreboard({ match, canScore }: ScoreboardProps) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useFreeRotation();
   const score = useLiveScore(match);
+  const deferredScore = useDeferredValue(score);
   const { state, format, view } = score;
 
   return (
     <ScoreboardContext value={score}>
-      <ScoreboardLayout
-        match={match}
-        canScore={canScore}
-        isEditable={canScore && view.scorer !== 'other_device'}
-        isSynced={score.isSynced}
-        gameNumber={state.endedGames.length + 1}
-        leftEndSide={getLeftEndSide(state, format)}
-      />
+      <DeferredScoreContext value={deferredScore}>
+        <ScoreboardLayout
+          match={match}
+          canScore={canScore}
+          isEditable={canScore && view.scorer !== 'other_device'}
+          isSynced={score.isSynced}
+          gameNumber={state.endedGames.length + 1}
+          leftEndSide={getLeftEndSide(state, format)}
+        />
+      </DeferredScoreContext>
       <ScoreAnnouncer message={getScoreAnnouncement(match, state)} />
     </ScoreboardContext>
   );

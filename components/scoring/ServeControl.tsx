@@ -5,7 +5,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { describeServe } from '@/domain/scoring/describeScore';
 
 import { CourtDiagram } from './CourtDiagram';
-import { useScoreboardScore } from './ScoreboardContext';
+import { useDeferredScore } from './ScoreboardContext';
 import { ServeSheet } from './ServeSheet';
 import { useScoreboardLayout } from './useScoreboardLayout';
 
@@ -15,7 +15,7 @@ interface ServeControlProps {
 
 /** The court diagram. For the scorer it opens the choice, or the correction, of the server. */
 export function ServeControl({ isEditable }: ServeControlProps) {
-  const score = useScoreboardScore();
+  const score = useDeferredScore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const style = useScoreboardLayout().isLandscape && styles.growing;
   const serveDescription = describeServe(score.match, score.state);

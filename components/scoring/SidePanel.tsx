@@ -13,7 +13,7 @@ import { getPoints, type Side } from '@/domain/scoring/scoringRules';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { AddPointButton, RemovePointButton } from './PointButtons';
-import { useScoreboardScore } from './ScoreboardContext';
+import { useDeferredScore, useScoreboardScore } from './ScoreboardContext';
 import { ScoreDigits } from './ScoreDigits';
 import { SideStatusPill } from './SideStatusPill';
 import { useScoreboardLayout } from './useScoreboardLayout';
@@ -25,7 +25,7 @@ interface SidePanelProps {
 
 /** One side's name, score and point buttons. The serving side is lit. */
 export function SidePanel({ side, isEditable }: SidePanelProps) {
-  const score = useScoreboardScore();
+  const score = useDeferredScore();
   const { colors, gradients, shadows } = useAppTheme();
   const { isLandscape, isCompact } = useScoreboardLayout();
   const { match, state } = score;
@@ -33,7 +33,7 @@ export function SidePanel({ side, isEditable }: SidePanelProps) {
   const points = getPoints(state.game, side);
   const isServing = state.serve.side === side;
 
-  const digits = <ScoreDigits points={points} label={`${name}: ${formatCount(points, 'point')}`} />;
+  const digits = <SideDigits side={side} />;
   const hasDigitsBetweenButtons = isEditable && !isLandscape;
 
   // Only the background changes with the serve, so a screen reader's focus stays on its button.
@@ -80,6 +80,13 @@ export function SidePanel({ side, isEditable }: SidePanelProps) {
       </OnHeroContext>
     </Column>
   );
+}
+
+function SideDigits({ side }: { side: Side }) {
+  const { match, state } = useScoreboardScore();
+  const points = getPoints(state.game, side);
+  const label = `${match.lineups[side].name}: ${formatCount(points, 'point')}`;
+  return <ScoreDigits points={points} label={label} />;
 }
 
 const LineupNames = memo(function LineupNames({ match, side }: { match: Match; side: Side }) {

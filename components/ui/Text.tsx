@@ -1,6 +1,10 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import { textStyles, type TextVariant } from '@/constants/typography';
@@ -20,14 +24,15 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color, align, style, children, ...textProps }: TextProps) {
   const isMutedByDefault = variant === 'secondary' || variant === 'caption';
   const textColor = useContentColor(color ?? (isMutedByDefault ? 'muted' : 'text'));
-  const textStyle = textStyles[variant];
+  const textStyle = variantStyles[variant];
   const maxScale = Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / textStyle.fontSize);
 
   return (
-    <PaperText
+    <NativeText
       maxFontSizeMultiplier={Math.max(1, maxScale)}
       {...textProps}
       style={[
+        styles.base,
         textStyle,
         isNumeric(children) && styles.tabular,
         { color: textColor, textAlign: align },
@@ -35,7 +40,7 @@ export function Text({ variant = 'body', color, align, style, children, ...textP
       ]}
     >
       {children}
-    </PaperText>
+    </NativeText>
   );
 }
 
@@ -46,6 +51,10 @@ function isNumeric(children: ReactNode): boolean {
   );
 }
 
+const variantStyles = StyleSheet.create(textStyles);
+
 const styles = StyleSheet.create({
+  // A name in a right-to-left script must not realign the English text around it.
+  base: { textAlign: 'left', writingDirection: 'ltr' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,9 +1,12 @@
 export const DELETED_PLAYER_NAME = 'Deleted player';
 
+// `toLocaleString` builds a formatter on each call, which is slow.
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "a", "a and b", "a, b and c". */
