@@ -1,8 +1,7 @@
 import union from 'lodash/union';
 
-import { isActivePhase } from '@/domain/events/summarizeEvent';
 import type { LiveQueryResult } from '@/slices/defineLiveQuery';
-import { useOrganizedEvents } from '@/slices/organizerApi';
+import { useActiveOrganizedEvents } from '@/slices/organizerApi';
 import { useMyRegistrations } from '@/slices/rosterApi';
 
 import { combineQueries } from './combineQueries';
@@ -11,15 +10,14 @@ import { combineQueries } from './combineQueries';
 export function useMyEventIds(): LiveQueryResult<string[] | null> {
   const query = combineQueries({
     registrations: useMyRegistrations(),
-    organizedEvents: useOrganizedEvents(),
+    organizedEvents: useActiveOrganizedEvents(),
   });
   if (!query.data) return { ...query, data: query.data };
 
   const { registrations, organizedEvents } = query.data;
-  const activeEvents = organizedEvents.filter(({ summary }) => isActivePhase(summary.phase));
   const eventIds = union(
     registrations.map(({ eventId }) => eventId),
-    activeEvents.map(({ id }) => id),
+    organizedEvents.map(({ id }) => id),
   );
   return { ...query, data: eventIds };
 }

@@ -18,8 +18,10 @@ import { defineLiveQuery, type LiveQueryContext, type LiveQueryResult } from './
 import type { SavedQuery } from './savedQueriesSlice';
 
 const MY_STARTED_MATCH_LIMIT = 10;
-const MY_UPCOMING_MATCH_LIMIT = 10;
 const EVENT_MATCH_LIMIT = 100;
+
+/** Covers a three-hour league night. Each is a read when Home opens. */
+const MY_UPCOMING_MATCH_LIMIT = 6;
 
 /** How long after its start time an unplayed match still counts as upcoming. */
 const LATE_START_MS = 12 * HOUR_MS;

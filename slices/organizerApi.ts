@@ -1,7 +1,8 @@
-import { limit, where } from 'firebase/firestore';
+import { limit, where, type QueryConstraint } from 'firebase/firestore';
 
 import { userCollection } from '@/domain/account/user';
 import { leagueCollection, tournamentCollection, type SportEvent } from '@/domain/events/event';
+import { ACTIVE_PHASES } from '@/domain/events/summarizeEvent';
 import { matchCollection } from '@/domain/matches/match';
 import { standingsCollection } from '@/domain/standings/standings';
 import {
@@ -11,7 +12,7 @@ import {
   observeQuery,
 } from '@/lib/firebase/liveSource';
 
-import { defineLiveQuery } from './defineLiveQuery';
+import { defineLiveQuery, type LiveQueryContext } from './defineLiveQuery';
 
 interface MatchFilter {
   eventId: string;
@@ -22,13 +23,14 @@ interface MatchFilter {
 /** The events that the user owns or co-organizes, in no particular order. */
 export const useOrganizedEvents = defineLiveQuery(
   'getOrganizedEvents',
-  ({ firestore, userId }) => {
-    const isOrganizedByUser = where('organizerIds', 'array-contains', userId);
-    return concatSources(
-      observeQuery<SportEvent>(firestore, leagueCollection, isOrganizedByUser),
-      observeQuery<SportEvent>(firestore, tournamentCollection, isOrganizedByUser),
-    );
-  },
+  (context) => observeOrganizedEvents(context),
+  'essential',
+);
+
+/** Excludes past events on the server, so that Home's reads do not grow with them. */
+export const useActiveOrganizedEvents = defineLiveQuery(
+  'getActiveOrganizedEvents',
+  (context) => observeOrganizedEvents(context, where('summary.phase', 'in', ACTIVE_PHASES)),
   'essential',
 );
 
@@ -59,3 +61,14 @@ export const useHasMatches = defineLiveQuery(
     return mapSource(matches, ({ length }) => length > 0);
   },
 );
+
+function observeOrganizedEvents(
+  { firestore, userId }: LiveQueryContext,
+  ...filters: QueryConstraint[]
+) {
+  const constraints = [where('organizerIds', 'array-contains', userId), ...filters];
+  return concatSources(
+    observeQuery<SportEvent>(firestore, leagueCollection, ...constraints),
+    observeQuery<SportEvent>(firestore, tournamentCollection, ...constraints),
+  );
+}

@@ -96,6 +96,8 @@ function getClockPhase(startsAt: number, finishesAt: number, now: number): Event
   return now >= startsAt ? 'running' : 'open';
 }
 
+export const ACTIVE_PHASES: EventPhase[] = ['open', 'running'];
+
 export function isActivePhase(phase: EventPhase): boolean {
-  return phase === 'open' || phase === 'running';
+  return ACTIVE_PHASES.includes(phase);
 }
