@@ -23,7 +23,8 @@ export function DeleteAccountScreen() {
   const query = combineQueries({ account: useMyAccount(), events: useOrganizedEvents() });
 
   return (
-    <StackScreen title="Delete account">
+    // The key resets the scroll position, so that a new request shows its notice.
+    <StackScreen key={query.data?.account.deletionRequestedAt} title="Delete account">
       <QueryBoundary query={query}>
         {({ account: { deletionRequestedAt: requestedAt }, events }) => (
           <>
