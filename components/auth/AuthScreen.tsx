@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { Image, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Hero } from '@/components/ui/Hero';
+import { KeyboardAvoider } from '@/components/ui/screen/KeyboardAvoider';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 
@@ -22,7 +23,7 @@ export function AuthScreen({ title, subtitle, children, footer }: AuthScreenProp
   return (
     <Hero isBand style={styles.background}>
       <StatusBar style="light" />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoider style={styles.fill}>
         <SafeAreaView style={styles.fill}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Column gap="xs" align="center" style={styles.brand}>
@@ -48,7 +49,7 @@ export function AuthScreen({ title, subtitle, children, footer }: AuthScreenProp
             {footer}
           </ScrollView>
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Hero>
   );
 }

@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { IconRow } from '@/components/ui/IconRow';
 import { ScrollIntoViewContext } from '@/components/ui/screen/useScrollIntoView';
@@ -10,11 +10,20 @@ import type { FieldLabels } from './fieldTypes';
 
 interface FieldFrameProps extends FieldLabels {
   isLabelHidden?: boolean;
+  /** True while the control is a text input that has the keyboard's focus. */
+  isEditing?: boolean;
   children: ReactNode;
 }
 
 /** Puts a label above a control, and its error or hint below. */
-export function FieldFrame({ label, error, hint, isLabelHidden, children }: FieldFrameProps) {
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  isLabelHidden,
+  isEditing,
+  children,
+}: FieldFrameProps) {
   const frameRef = useRef<View>(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
   useAnnouncement(error);
@@ -23,6 +32,15 @@ export function FieldFrame({ label, error, hint, isLabelHidden, children }: Fiel
   useEffect(() => {
     if (error && frameRef.current) scrollIntoView?.(frameRef.current);
   }, [error, scrollIntoView]);
+
+  // The system reveals at most the caret, and iOS does not scroll to a multiline input at all.
+  useEffect(() => {
+    if (!isEditing) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (frameRef.current) scrollIntoView?.(frameRef.current);
+    });
+    return () => subscription.remove();
+  }, [isEditing, scrollIntoView]);
 
   return (
     <View ref={frameRef} style={styles.frame}>

@@ -52,7 +52,7 @@ export function TextField({
   useSheetEditTracking(inputProps.value);
 
   return (
-    <FieldFrame label={label} error={error} hint={hint}>
+    <FieldFrame label={label} error={error} hint={hint} isEditing={isFocused}>
       <View style={[boxStyle, icon && styles.boxWithIcon, isPassword && styles.boxWithButton]}>
         {icon && <Icon name={icon} color="muted" />}
         <BareInput

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Flex';
@@ -12,6 +12,7 @@ import { OnHeroContext } from '@/context/ThemeContext';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { ActionBar } from './ActionBar';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { OfflineBanner } from './OfflineBanner';
 import { usePagePadding, useScrollContentPadding } from './screenLayout';
 import { StackHeader } from './StackHeader';
@@ -46,10 +47,7 @@ export function HeroScreen({
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { backgroundColor: colors.page }]}
-    >
+    <KeyboardAvoider style={[styles.screen, { backgroundColor: colors.page }]}>
       {isFocused && <StatusBar style="light" />}
       <View
         style={[
@@ -76,7 +74,7 @@ export function HeroScreen({
         <Column style={[contentPadding, styles.content]}>{children}</Column>
       </ScrollView>
       <ActionBar>{footer}</ActionBar>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

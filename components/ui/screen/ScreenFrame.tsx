@@ -1,5 +1,5 @@
 import { useContext, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Flex';
@@ -7,6 +7,7 @@ import { spacing } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { ActionBar } from './ActionBar';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenBody } from './ScreenBody';
 import {
@@ -43,11 +44,7 @@ export function ScreenFrame({
 
   return (
     <FullWidthContext value={isFullWidth}>
-      {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { backgroundColor: colors.page }]}
-      >
+      <KeyboardAvoider style={[styles.fill, { backgroundColor: colors.page }]}>
         <HeaderArea>
           {header}
           {hasOfflineBanner && <OfflineBanner />}
@@ -61,7 +58,7 @@ export function ScreenFrame({
           </PaddedContentContext>
         </BottomBarContext>
         <ActionBar>{footer}</ActionBar>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </FullWidthContext>
   );
 }
