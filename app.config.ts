@@ -16,8 +16,8 @@ const config: ExpoConfig = {
   slug: 'dinkwell',
   scheme: 'dinkwell',
   version,
-  // The scoreboard unlocks landscape while it is open.
-  orientation: 'portrait',
+  // The navigators keep every screen but the scoreboard in portrait.
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
@@ -54,7 +54,6 @@ const config: ExpoConfig = {
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     ...(hasWatchApp ? ['@bacons/apple-targets'] : []),
-    ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     [
       'expo-location',
       {

@@ -1,21 +1,14 @@
-import { useFocusEffect } from 'expo-router';
-import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
-import { Platform } from 'react-native';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 
-import { logError } from '@/lib/logError';
-
-/** Lets the phone rotate while the calling screen has focus. The rest of the app is portrait. */
+/**
+ * Lets the phone rotate on the calling screen. The rest of the app is portrait. This is a screen
+ * option because iOS ignores an imperative lock that is requested during a transition.
+ */
 export function useFreeRotation(): void {
-  useFocusEffect(unlockOrientation);
-}
-
-function unlockOrientation(): (() => void) | undefined {
-  // A browser always rotates, and refuses a lock outside full screen.
-  if (Platform.OS === 'web') return undefined;
-  unlockAsync().catch(reportOrientationError);
-  return () => void lockAsync(OrientationLock.PORTRAIT_UP).catch(reportOrientationError);
-}
-
-function reportOrientationError(error: unknown): void {
-  logError('Changing the orientation lock', error);
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ orientation: 'default' });
+    return () => navigation.setOptions({ orientation: 'portrait_up' });
+  }, [navigation]);
 }

@@ -31,7 +31,9 @@ export function RootLayout() {
     <GestureHandlerRootView>
       <ThemeProvider>
         <OverlayProvider>
-          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+          <Stack
+            screenOptions={{ headerShown: false, animation: 'fade', orientation: 'portrait_up' }}
+          />
         </OverlayProvider>
       </ThemeProvider>
       <WatchSync />

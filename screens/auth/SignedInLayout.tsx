@@ -27,7 +27,7 @@ export function SignedInLayout() {
 
 function SignedInStack() {
   usePushMessages();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={{ headerShown: false, orientation: 'portrait_up' }} />;
 }
 
 function SignInAndReturn() {

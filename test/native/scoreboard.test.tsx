@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
 import * as Speech from 'expo-speech';
 import { AccessibilityInfo } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { Scoreboard } from '@/components/scoring/Scoreboard';
@@ -23,11 +23,6 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn().mockResolvedValue(undefined),
   notificationAsync: jest.fn().mockResolvedValue(undefined),
-}));
-jest.mock('expo-screen-orientation', () => ({
-  ...jest.requireActual('expo-screen-orientation'),
-  lockAsync: jest.fn().mockResolvedValue(undefined),
-  unlockAsync: jest.fn().mockResolvedValue(undefined),
 }));
 
 // A signed-in player whose phone has no signal.
@@ -50,7 +45,11 @@ async function renderScoreboard() {
   jest.useFakeTimers();
   const { store } = createStore({ firebase: {}, pushReceiver: null });
   renderRouter(
-    { index: () => <Scoreboard match={MATCH} canScore />, other: () => null },
+    {
+      _layout: () => <Stack screenOptions={{ orientation: 'portrait_up' }} />,
+      index: () => <Scoreboard match={MATCH} canScore />,
+      other: () => null,
+    },
     {
       wrapper: ({ children }) => (
         <StoreProvider store={store}>
@@ -118,8 +117,8 @@ test('the screen stays awake', () => {
 });
 
 test('the phone rotates only while the scoreboard is shown', () => {
-  expect(unlockAsync).toHaveBeenCalledTimes(1);
-  expect(lockAsync).not.toHaveBeenCalled();
+  const listOrientations = () =>
+    screen.UNSAFE_getAllByType(ScreenStackItem).map(({ props }) => props.screenOrientation);
   act(() => router.push('/other'));
-  expect(lockAsync).toHaveBeenCalledWith(OrientationLock.PORTRAIT_UP);
+  expect(listOrientations().slice(-2)).toEqual(['default', 'portrait_up']);
 });
