@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
@@ -32,17 +33,18 @@ export function WizardForm<Values extends FieldValues, Output>({
   const { form, pages } = pagedFormProps;
   const { page, pageIndex, setPageIndex, submitForm } = usePagedForm(pagedFormProps);
   const [isSubmitDelayed, setIsSubmitDelayed] = useState(false);
+  const isFocused = useIsFocused();
   const isLastPage = pageIndex === pages.length - 1;
   const stepLabel = `Step ${pageIndex + 1} of ${pages.length}`;
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || pageIndex === 0) return;
+    if (Platform.OS !== 'android' || !isFocused || pageIndex === 0) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       setPageIndex(pageIndex - 1);
       return true;
     });
     return () => subscription.remove();
-  }, [pageIndex, setPageIndex]);
+  }, [isFocused, pageIndex, setPageIndex]);
 
   useEffect(() => {
     if (!isSubmitDelayed) return;
