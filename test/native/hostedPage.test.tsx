@@ -53,3 +53,8 @@ test.each(['error', 'httpError', 'renderProcessGone'])('reports the %s event', (
   fireEvent(renderWebView(onError), eventName);
   expect(onError).toHaveBeenCalledTimes(1);
 });
+
+test('explains a blocked link in place, because the modal would cover a toast', () => {
+  fireEvent(renderWebView(), 'openWindow');
+  expect(screen.getByText('Links can’t be opened from this page.')).toBeOnTheScreen();
+});
