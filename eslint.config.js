@@ -13,12 +13,27 @@ const APP_LAYERS = [
   ['lib', 'utils', 'constants'],
 ];
 const APP_DIRECTORIES = APP_LAYERS.flat();
+const APP_ROOT_FILES = ['index.ts', 'start.tsx', 'store.ts'];
 const VIEW_DIRECTORIES = ['app', 'screens', 'components'];
 const TOOLING_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];
 
 const CLIENT_FIREBASE_PACKAGES = ['firebase/.*'];
 const SERVER_PACKAGES = ['firebase-admin.*', 'firebase-functions.*', 'node:.*'];
 const UI_PACKAGES = ['react.*', 'expo.*', '@reduxjs/.*'];
+
+/** Hermes 0.14 lacks these, although the compiler, Node and Chromium accept them. */
+const SELECTORS_MISSING_FROM_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|isWellFormed|toWellFormed)$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="Promise"][property.name=/^(withResolvers|try)$/]',
+  'MemberExpression[object.name="AbortSignal"]',
+  'MemberExpression[object.name="crypto"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  // Set methods and iterator helpers.
+  'CallExpression[callee.object.name!="z"][callee.property.name=/^(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+];
 
 function restrictImports(directory, forbiddenDirectories, forbiddenPackages) {
   const patterns = [
@@ -80,7 +95,20 @@ module.exports = defineConfig([
   ...appLayerConfigs,
   {
     ...restrictImports('.', ['functions'], SERVER_PACKAGES),
-    files: ['index.ts', 'start.tsx', 'store.ts'],
+    files: APP_ROOT_FILES,
+  },
+  {
+    files: [...APP_ROOT_FILES, `{${[...APP_DIRECTORIES, 'domain'].join(',')}}/**/*.{ts,tsx}`],
+    ignores: ['**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...SELECTORS_MISSING_FROM_HERMES.map((selector) => ({
+          selector,
+          message: 'Hermes, the JavaScript engine on phones, lacks this API.',
+        })),
+      ],
+    },
   },
   restrictImports('functions', APP_DIRECTORIES, [...UI_PACKAGES, ...CLIENT_FIREBASE_PACKAGES]),
   restrictImports(

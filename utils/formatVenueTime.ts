@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { DateTime } from 'luxon';
 
 import { formatTimeRange } from '@/domain/format/calendar';
@@ -25,5 +26,13 @@ export function formatVenueTimeRange(
 function getZoneSuffix(timestamp: number, timeZone: string): string {
   const deviceTime = DateTime.fromMillis(timestamp, { locale: 'en-US' });
   const venueTime = deviceTime.setZone(timeZone);
-  return venueTime.offset === deviceTime.offset ? '' : ` ${venueTime.offsetNameShort}`;
+  if (venueTime.offset === deviceTime.offset) return '';
+  // On iOS, Hermes's `formatToParts` truncates a name such as "GMT-3:30" to "GMT".
+  return ` ${getZoneFormat(timeZone).format(timestamp).split(/\s/).at(-1)}`;
 }
+
+// Constructing an Intl.DateTimeFormat is slow on Hermes, and lists format one time per row.
+const getZoneFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', timeZoneName: 'short' }),
+);

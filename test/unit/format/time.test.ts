@@ -61,6 +61,12 @@ describe('formatVenueTime', () => {
     Settings.defaultZone = deviceZone;
     expect(formatVenueTime(Date.parse('2027-03-09T18:30-06:00'), CHICAGO)).toBe(expected);
   });
+
+  test('gives the whole offset of a zone that has no abbreviation', () => {
+    Settings.defaultZone = CHICAGO;
+    const timestamp = Date.parse('2027-03-09T18:30-03:30');
+    expect(formatVenueTime(timestamp, 'America/St_Johns')).toBe('6:30 PM GMT-3:30');
+  });
 });
 
 test.each([
