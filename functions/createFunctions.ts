@@ -1,4 +1,5 @@
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { CommandError } from '@/domain/core/CommandError';
@@ -10,6 +11,10 @@ import { runSweeps } from './runSweeps';
 
 /** Builds every Cloud Function, keyed by deployed name: one callable per command area. */
 export function createFunctions(server: ServerContext): Record<string, unknown> {
+  // An instance serves up to 80 requests at once, and one request can load a whole season's
+  // matches. The default of 256 MiB leaves little room beside the Admin SDK.
+  setGlobalOptions({ memory: '1GiB' });
+
   const functionsByName: Record<string, unknown> = {
     runSweeps: onSchedule({ schedule: 'every 1 minutes', timeoutSeconds: 540 }, () =>
       runSweeps(server),

@@ -16,6 +16,8 @@ const MESSAGES_BY_FIREBASE_CODE: Record<string, string> = {
   'auth/account-exists-with-different-credential':
     'That e-mail already has an account. Sign in the way you did before.',
   'auth/weak-password': 'Choose a longer password.',
+  'auth/password-does-not-meet-requirements':
+    'Choose a longer password, with capitals, numbers and symbols.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes and try again.',
   'auth/user-disabled': 'This account has been turned off.',
   'auth/network-request-failed': UNREACHABLE,
