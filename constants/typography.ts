@@ -27,5 +27,8 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+/** Text follows the system's text size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 /** Mobile browsers zoom in on a focused input whose text is smaller than 16 px. */
 export const inputTextStyle = { fontFamily: medium, fontSize: 16 };

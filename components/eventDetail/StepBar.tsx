@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useJoin } from '@/hooks/useJoin';
 import type { NextStep } from '@/utils/roster/nextStep';
 
@@ -23,7 +24,7 @@ interface StepBarProps {
 export function StepBar({ step, competitionName, onChooseDivision, onFinish }: StepBarProps) {
   const { title, detail, label, action, isPrimary } = step;
   const { joinCompetition, isJoining } = useJoin();
-  const minWidth = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = MIN_TEXT_WIDTH * useFontScale();
 
   async function runAction() {
     if (action.type === 'choose_division') return onChooseDivision?.();

@@ -1,9 +1,10 @@
 import { Children, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/layout';
+import { useFontScale } from '@/hooks/useFontScale';
 
 /** The width below which a date or a time is clipped, at the default font scale. */
 const MIN_FIELD_WIDTH = 160;
@@ -19,7 +20,7 @@ export function FormSection({ title, children }: PropsWithChildren<{ title: stri
 
 /** Places fields side by side, or stacks them where they would be too narrow. */
 export function FieldRow({ children }: PropsWithChildren) {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
     <Row gap="md" align="flex-start" isWrapping>
       {Children.map(children, (field) => (

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-nati
 
 import { SheetContext } from '@/components/ui/overlay/sheetContexts';
 import { spacing } from '@/constants/layout';
-import { inputTextStyle } from '@/constants/typography';
+import { inputTextStyle, MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 export interface BareInputProps extends TextInputProps {
@@ -24,7 +24,7 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
     <Input
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}
     />

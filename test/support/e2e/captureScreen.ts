@@ -3,8 +3,11 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { emulateFontScale } from './emulateFontScale';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const SMALL_VIEWPORT = { width: 320, height: 640 };
+const LARGE_FONT_SCALE = 2;
 
 /** Covers the sheet and theme transitions, which run in JavaScript and cannot be disabled. */
 const TRANSITION_MS = 450;
@@ -36,7 +39,7 @@ async function saveSideBySide(page: Page, images: Buffer[], outputPath: string) 
   await sheet.close();
 }
 
-/** Saves the screen in light, in dark and at 320 px as one image, and checks its accessibility. */
+/** Checks the screen's accessibility, and saves it as one image: light, dark, 320 px, 200% text. */
 export async function captureScreen(page: Page, name: string) {
   // The pointer rests on the last clicked control, which would show its hover state.
   await page.mouse.move(0, 0);
@@ -45,6 +48,9 @@ export async function captureScreen(page: Page, name: string) {
   const darkImage = await takeScreenshot(page, 'dark', viewport);
   const lightImage = await takeScreenshot(page, 'light', viewport);
   await checkAccessibility(page, name);
+  const restoreFontScale = await emulateFontScale(page, LARGE_FONT_SCALE);
+  const largeTextImage = await takeScreenshot(page, 'light', viewport);
+  await restoreFontScale();
   const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
-  await saveSideBySide(page, [lightImage, darkImage, smallImage], outputPath);
+  await saveSideBySide(page, [lightImage, darkImage, smallImage, largeTextImage], outputPath);
 }
