@@ -17,7 +17,7 @@ import type { Match } from '@/domain/matches/match';
 import { formatMatchTitle } from '@/domain/results/describeResult';
 import { listPlayers } from '@/domain/schedule/lineups';
 import { tournamentCommands } from '@/domain/tournaments/commands';
-import type { CourtStatus } from '@/domain/tournaments/courtBoard';
+import { isOverdue, type CourtStatus } from '@/domain/tournaments/courtBoard';
 import { useCommand } from '@/hooks/useCommand';
 import { useUserId } from '@/hooks/useSession';
 import { showSuccessToast } from '@/lib/toast';
@@ -28,13 +28,15 @@ interface CourtCardProps {
   status: CourtStatus;
   checkedInIds: string[];
   canSendMatch: boolean;
+  now: number;
 }
 
-export function CourtCard({ status, checkedInIds, canSendMatch }: CourtCardProps) {
+export function CourtCard({ status, checkedInIds, canSendMatch, now }: CourtCardProps) {
   const { court, currentMatch } = status;
   const suggestedMatch = canSendMatch ? status.suggestedMatch : null;
   const nextMatch = suggestedMatch ?? status.nextMatch;
   const badge = getCourtBadge(currentMatch);
+  const matchProps = { checkedInIds, now };
 
   return (
     <Card railTone={badge.tone} accessibilityLabel={`Court ${court}`} style={styles.card}>
@@ -44,11 +46,28 @@ export function CourtCard({ status, checkedInIds, canSendMatch }: CourtCardProps
         </Text>
         <Pill {...badge} />
       </Row>
-      {currentMatch && <BoardMatch match={currentMatch} checkedInIds={checkedInIds} isCurrent />}
+      {currentMatch && <BoardMatch match={currentMatch} {...matchProps} isCurrent />}
+      {canSendMatch && currentMatch && isOverdue(currentMatch, now) && (
+        <SendButton
+          key={currentMatch.id}
+          match={currentMatch}
+          court={court}
+          label={`Starting late? Call to Court ${court}`}
+          variant="text"
+        />
+      )}
       {currentMatch && nextMatch && <Divider />}
-      {nextMatch && <BoardMatch match={nextMatch} checkedInIds={checkedInIds} isCurrent={false} />}
+      {nextMatch && <BoardMatch match={nextMatch} {...matchProps} isCurrent={false} />}
       {!currentMatch && !nextMatch && <Text variant="secondary">Nothing is planned here.</Text>}
-      {suggestedMatch && <SendButton key={court} match={suggestedMatch} court={court} />}
+      {suggestedMatch && (
+        <SendButton
+          key={court}
+          match={suggestedMatch}
+          court={court}
+          label={`Send to Court ${court} now`}
+          variant="primary"
+        />
+      )}
     </Card>
   );
 }
@@ -62,17 +81,20 @@ function getCourtBadge(currentMatch: Match | null): ReturnType<typeof getStatusB
 interface BoardMatchProps {
   match: Match;
   checkedInIds: string[];
+  now: number;
   isCurrent: boolean;
 }
 
-function BoardMatch({ match, checkedInIds, isCurrent }: BoardMatchProps) {
+function BoardMatch({ match, checkedInIds, now, isCurrent }: BoardMatchProps) {
   const isMine = match.playerIds.includes(useUserId());
   // A tournament at which nobody has checked in is not using check-in.
   const showsCheckIn = checkedInIds.length > 0 && match.status === 'scheduled';
   const missingNames = listPlayers(match)
     .filter(({ id }) => showsCheckIn && !checkedInIds.includes(id))
     .map(({ displayName }) => getFirstName(displayName));
-  const nextLabel = `${isMine ? 'You’re next' : 'Next'} at ${formatVenueTime(match.scheduledAt, match.timeZone)}`;
+  const time = formatVenueTime(match.scheduledAt, match.timeZone);
+  const timing = isOverdue(match, now) ? `, was due ${time}` : ` at ${time}`;
+  const nextLabel = `${isMine ? 'You’re next' : 'Next'}${timing}`;
 
   return (
     <Touchable onPress={() => router.push(getMatchPath(match.id))} style={styles.match}>
@@ -97,7 +119,14 @@ function BoardMatch({ match, checkedInIds, isCurrent }: BoardMatchProps) {
   );
 }
 
-function SendButton({ match, court }: { match: Match; court: number }) {
+interface SendButtonProps {
+  match: Match;
+  court: number;
+  label: string;
+  variant: 'primary' | 'text';
+}
+
+function SendButton({ match, court, ...buttonProps }: SendButtonProps) {
   const { run, isRunning } = useCommand(tournamentCommands.sendToCourt);
 
   async function sendMatch() {
@@ -107,7 +136,7 @@ function SendButton({ match, court }: { match: Match; court: number }) {
 
   return (
     <Button
-      label={`Send to Court ${court} now`}
+      {...buttonProps}
       icon="bullhorn-outline"
       size="small"
       isLoading={isRunning}

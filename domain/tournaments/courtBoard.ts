@@ -1,12 +1,13 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
-import { HOUR_MS } from '@/domain/core/durations';
+import { HOUR_MS, MINUTE_MS } from '@/domain/core/durations';
 import { listMatchesToPlay } from '@/domain/matches/listMatchesToPlay';
 import { hasBothLineups, type Match } from '@/domain/matches/match';
 
 /** A match planned further ahead than this belongs to another day of play. */
 const MAX_EARLY_START_MS = 12 * HOUR_MS;
+const MIN_LATE_START_MS = 5 * MINUTE_MS;
 
 export interface CourtStatus {
   court: number;
@@ -46,6 +47,11 @@ export function canStart(match: Match, currentMatches: Match[], now: number): bo
     match.scheduledAt - now < MAX_EARLY_START_MS &&
     currentMatches.every(({ playerIds }) => playerIds.every((id) => !match.playerIds.includes(id)))
   );
+}
+
+/** True if the start time of `match` has passed with no point scored, so it may not have begun. */
+export function isOverdue({ status, scheduledAt }: Match, now: number): boolean {
+  return status === 'scheduled' && now - scheduledAt >= MIN_LATE_START_MS;
 }
 
 interface BoardOptions {

@@ -1,3 +1,5 @@
+import partition from 'lodash/partition';
+
 import { CommandError } from '@/domain/core/CommandError';
 import { MINUTE_MS } from '@/domain/core/durations';
 import type { Match } from '@/domain/matches/match';
@@ -13,15 +15,20 @@ interface CourtCall {
 }
 
 /**
- * Moves a waiting match to `court` at `now`, and delays the waiting matches that would then share
- * a court or a player with an earlier one. `matches` are the event's unsettled matches.
+ * Moves a match without points to `court` at `now`, and delays the waiting matches that would then
+ * share a court or a player with an earlier one. `matches` are the event's unsettled matches.
  */
 export function startMatchOnCourt(
   matches: Match[],
   { matchId, court, now }: CourtCall,
 ): { startedMatch: Match; delayedMatches: Match[] } {
-  const { currentMatches, waitingMatches } = getPlayState(matches, now);
-  const match = waitingMatches.find(({ id }) => id === matchId);
+  const { currentMatches: matchesOnCourt, waitingMatches } = getPlayState(matches, now);
+  // When play runs late, an overdue match counts as on its court before its players are called.
+  const [overdueMatches, currentMatches] = partition(
+    matchesOnCourt,
+    (other) => other.id === matchId && other.court === court && other.status === 'scheduled',
+  );
+  const match = [...overdueMatches, ...waitingMatches].find(({ id }) => id === matchId);
   if (!match) refuseStart('That match has already started.');
   if (currentMatches.some((other) => other.court === court))
     refuseStart(`Court ${court} is in use.`);

@@ -2,7 +2,6 @@ import partition from 'lodash/partition';
 import unionBy from 'lodash/unionBy';
 
 import { CommandError } from '@/domain/core/CommandError';
-import { HOUR_MS } from '@/domain/core/durations';
 import { getMatchPath } from '@/domain/core/routes';
 import { formatMatchTitle } from '@/domain/results/describeResult';
 import { diffMatches } from '@/domain/schedule/matchChanges';
@@ -15,9 +14,6 @@ import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
 import { saveMatchChanges, stageMatchChanges } from '@/functions/schedule/saveMatchChanges';
 
 import { loadOrganizedDivision, loadUnsettledMatches } from './loadTournament';
-
-/** Times further ahead than this shift repeatedly during a day, so their delays send no notice. */
-const DELAY_NOTICE_HORIZON_MS = HOUR_MS;
 
 export const sendToCourt = defineAtomicHandler(
   tournamentCommands.sendToCourt,
@@ -34,16 +30,13 @@ export const sendToCourt = defineAtomicHandler(
       now: unit.now,
     });
 
-    const [imminentChanges, laterChanges] = partition(
+    const [startChanges, delays] = partition(
       diffMatches(matches, unionBy([startedMatch], delayedMatches, matches, 'id')),
-      ({ before }) => before && before.scheduledAt < unit.now + DELAY_NOTICE_HORIZON_MS,
+      ({ after }) => after?.id === startedMatch.id,
     );
     const { playerIds } = startedMatch;
-    await stageMatchChanges(unit, scope, laterChanges);
-    await saveMatchChanges(unit, scope, imminentChanges, {
-      actorId: callerId,
-      informedIds: playerIds,
-    });
+    await stageMatchChanges(unit, scope, startChanges);
+    await saveMatchChanges(unit, scope, delays, { actorId: callerId });
     await notifyUsers(unit, {
       userIds: playerIds.filter((id) => id !== callerId),
       kind: 'schedule_change',

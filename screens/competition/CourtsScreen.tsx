@@ -86,6 +86,7 @@ function CourtBoard({ event, matches, checkedInIds }: CourtBoardProps) {
                   status={statuses[column]}
                   checkedInIds={checkedInIds}
                   canSendMatch={canSendMatch}
+                  now={now}
                 />
               )}
             </View>

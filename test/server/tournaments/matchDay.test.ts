@@ -1,6 +1,7 @@
+import uniq from 'lodash/uniq';
 import { describe, expect, test } from 'vitest';
 
-import { MINUTE_MS } from '@/domain/core/durations';
+import { HOUR_MS, MINUTE_MS } from '@/domain/core/durations';
 import { getItem } from '@/domain/engine/getItem';
 import { checkInListCollection } from '@/domain/tournaments/checkIn';
 import { tournamentCommands } from '@/domain/tournaments/commands';
@@ -44,6 +45,27 @@ describe('sendToCourt', () => {
     const setup = await setUpMorning();
     await setup.sendToCourt(getItem(setup.matches, 5).id, 1);
     expect(listClashMessages(await listDivisionMatches(setup.server, setup))).toEqual([]);
+  });
+
+  test('a late start notifies the players of every delayed match, however far ahead', async () => {
+    const setup = await setUpPools(24);
+    const { server, organizer, competition } = setup;
+    const matches = await listDivisionMatches(server, setup);
+    const { id: matchId, court } = getItem(matches, 0);
+    server.setNow(competition.startsAt + 10 * MINUTE_MS);
+    await server.run(organizer.id, tournamentCommands.sendToCourt, { matchId, court });
+
+    const plannedTimes = new Map(matches.map(({ id, scheduledAt }) => [id, scheduledAt]));
+    const delayedMatches = (await listDivisionMatches(server, setup)).filter(
+      ({ id, scheduledAt }) => id !== matchId && scheduledAt !== plannedTimes.get(id),
+    );
+    const notifiedIds = ['New time', 'Schedule change'].flatMap((title) =>
+      listRecipientIds(server, title),
+    );
+    expect(delayedMatches.at(-1)?.scheduledAt).toBeGreaterThan(server.getNow() + 2 * HOUR_MS);
+    expect(notifiedIds.sort()).toEqual(
+      uniq(delayedMatches.flatMap(({ playerIds }) => playerIds)).sort(),
+    );
   });
 
   test('of two matches sent to one court at once, one is refused', async () => {

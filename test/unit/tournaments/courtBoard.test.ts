@@ -108,6 +108,20 @@ describe('startMatchOnCourt', () => {
     expect(delayedMatches).toMatchObject([{ id: 'cd', scheduledAt: NOW + 30 * MINUTE_MS }]);
   });
 
+  test('a late start on the planned court delays the rest of that court', () => {
+    const { delayedMatches } = startMatchOnCourt(matches, { matchId: 'ab', court: 1, now: NOW });
+    expect(delayedMatches).toMatchObject([
+      { id: 'ae', scheduledAt: NOW + 30 * MINUTE_MS },
+      { id: 'fg', scheduledAt: NOW + 60 * MINUTE_MS },
+    ]);
+  });
+
+  test('refuses a late start of a match that has points', () => {
+    const liveMatches = [buildSingles('ab', 1, -10, { status: 'live' })];
+    const call = { matchId: 'ab', court: 1, now: NOW };
+    expect(() => startMatchOnCourt(liveMatches, call)).toThrow('already started');
+  });
+
   test.each([
     ['a busy court', 'cd', 1, 'Court 1 is in use.'],
     ['a busy player', 'ae', 2, 'isn’t ready'],
