@@ -38,6 +38,9 @@ export function useEventOverview(): LiveQueryResult<EventOverview | null> {
     uncoveredAbsenceCount: uncoveredAbsences.length,
     playedMatchCount: sumBy(matchCounts, 'playedCount'),
     totalMatchCount: sumBy(matchCounts, 'totalCount'),
+    fullyPlayedIds: matchCounts
+      .filter(({ playedCount, totalCount }) => playedCount === totalCount)
+      .map(({ id }) => id),
   };
   return { ...query, data: overview };
 }

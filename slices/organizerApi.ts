@@ -43,7 +43,7 @@ export const useMatchCounts = defineLiveQuery(
   'getMatchCounts',
   ({ firestore }, competitionIds: string[]) =>
     mapSource(observeDocuments(firestore, standingsCollection, competitionIds), (standingsList) =>
-      standingsList.map(({ playedCount, totalCount }) => ({ playedCount, totalCount })),
+      standingsList.map(({ id, playedCount, totalCount }) => ({ id, playedCount, totalCount })),
     ),
 );
 

@@ -34,6 +34,13 @@ const PRESENTATIONS: Record<AttentionKind, Presentation> = {
     hint: 'The other side hasn’t answered',
     getTitle: (count) => formatCount(count, 'unconfirmed score'),
   },
+  completed_pools: {
+    icon: 'tournament',
+    tone: 'warning',
+    tab: 'bracket',
+    hint: 'Every pool score is final',
+    getTitle: (count) => `${formatCount(count, 'division')} ready to advance`,
+  },
   absences: {
     icon: 'calendar-remove-outline',
     tone: 'warning',

@@ -22,6 +22,8 @@ export interface EventOverview {
   submittedCount: number;
   playedMatchCount: number;
   totalMatchCount: number;
+  /** The competitions in which every match is settled. */
+  fullyPlayedIds: string[];
   hasDraftMatches: boolean;
   hasPublishedMatches: boolean;
   uncoveredAbsenceCount: number;
@@ -33,6 +35,7 @@ export type AttentionKind =
   | 'disputes'
   | 'approvals'
   | 'confirmations'
+  | 'completed_pools'
   | 'absences'
   | 'dropouts'
   | 'late_joiners'
@@ -74,6 +77,9 @@ export function listAttentionItems(overview: EventOverview): AttentionItem[] {
   ];
   const isScheduled = event.type === 'league' && !isLadder(event);
   const setupItems: AttentionItem[] = [
+    createItem('completed_pools', ({ id, status }) =>
+      Number(status === 'pools' && overview.fullyPlayedIds.includes(id)),
+    ),
     { kind: 'absences', count: overview.uncoveredAbsenceCount, competitions: [] },
     createItem('dropouts', () => listUndecidedDropouts(schedule).length),
     createRosterItem('late_joiners', (roster) => listLateJoiners(schedule, roster)),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { localTimeSchema, nameSchema, weekdaySchema } from '@/domain/core/fieldSchemas';
+import { LIMITS } from '@/domain/core/limits';
 
 import type { TeamFormat } from './competition';
 import { leagueFormatSchema, leagueSchema, type LeagueFormat } from './event';
@@ -14,6 +15,7 @@ import {
   eventDetailsSchema,
   slotMinutesSchema,
 } from './eventSettings';
+import { getEntrantNoun } from './labels';
 import { listPlayingDates } from './playingDates';
 import { addDays, getMinuteOfDay } from './venueTime';
 
@@ -48,6 +50,7 @@ export type SeasonSettings = z.infer<typeof seasonFieldsSchema>;
 export const seasonSettingsSchema = seasonFieldsSchema.superRefine((settings, context) => {
   checkSkillRange(settings, context);
   checkDeadlines(settings, settings.endDate, context);
+  checkRoundRobinCapacity(settings, context);
   if (!TEAM_FORMATS_BY_LEAGUE_FORMAT[settings.format].includes(settings.teamFormat)) {
     addFieldIssue(context, 'teamFormat', 'That doesn’t fit this league’s format.');
   }
@@ -77,6 +80,17 @@ export function isValidDateRange({
 
 export function getLatestEndDate(startDate: string): string {
   return addDays(startDate, MAX_SEASON_DAYS);
+}
+
+function checkRoundRobinCapacity(settings: SeasonSettings, context: z.RefinementCtx): void {
+  const isGenerated = settings.schedulingMode === 'auto_rr' && settings.format !== 'ladder';
+  if (!isGenerated || settings.capacity <= LIMITS.teamsPerRoundRobin) return;
+  const limit = `${LIMITS.teamsPerRoundRobin} ${getEntrantNoun(settings.teamFormat)}s`;
+  addFieldIssue(
+    context,
+    'capacity',
+    `A round robin holds up to ${limit}. For more, schedule by hand.`,
+  );
 }
 
 function checkPlayingTimes(settings: SeasonSettings, context: z.RefinementCtx): void {

@@ -23,7 +23,11 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   player = await server.createUser();
-  league = await createLeague(server, organizer.id, { requiresApproval: true, capacity: 256 });
+  league = await createLeague(server, organizer.id, {
+    requiresApproval: true,
+    schedulingMode: 'manual',
+    capacity: 256,
+  });
   competitionId = league.competition.id;
 });
 

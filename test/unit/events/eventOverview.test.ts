@@ -23,6 +23,7 @@ function buildOverview(
     ),
     disputedCount: 0,
     submittedCount: 0,
+    fullyPlayedIds: [],
     hasDraftMatches: false,
     hasPublishedMatches: true,
     uncoveredAbsenceCount: 0,
@@ -100,4 +101,14 @@ test.each([
   const overview = buildOverview(buildLeagueScope(), ['a', 'b']);
   const schedule = { ...overview.schedule, ...scheduleFields };
   expect(listCounts({ ...overview, schedule })).toEqual(expectedCounts);
+});
+
+test.each([
+  ['pools', ['division-1'], [['completed_pools', 1]]],
+  ['pools', [], []],
+  ['finished', ['division-1'], []],
+])('a division in %s with %j fully played lists %j', (status, fullyPlayedIds, expected) => {
+  const { event, competition } = buildTournamentScope();
+  const overview = buildOverview({ event, competition: { ...competition, status } });
+  expect(listCounts({ ...overview, fullyPlayedIds })).toEqual(expected);
 });

@@ -48,11 +48,21 @@ describe('league settings', () => {
     ['hours shorter than one slot', { endTime: '18:20' }, 'endTime'],
     ['a closing date after the end', { closingDate: '2027-12-01' }, 'closingDate'],
     ['a refund date after the end', { refundDate: '2027-12-01' }, 'refundDate'],
-    ['257 teams', { capacity: 257 }, 'capacity'],
+    ['an automatic round robin of 65', { capacity: 65 }, 'capacity'],
+    ['257 teams', { schedulingMode: 'manual', capacity: 257 }, 'capacity'],
     ['a fee over $1,000', { feeCents: 100_001 }, 'feeCents'],
   ])('rejects %s', (_, overrides, field) => {
     const settings = buildLeagueSettings(EVENT_CREATED_AT, overrides);
     expect(listInvalidFields(leagueSettingsSchema, settings)).toEqual([field]);
+  });
+
+  test.each([
+    { capacity: 64 },
+    { capacity: 256, schedulingMode: 'manual' },
+    { capacity: 256, format: 'ladder' },
+  ])('accepts %o', (overrides) => {
+    const settings = buildLeagueSettings(EVENT_CREATED_AT, overrides);
+    expect(listInvalidFields(leagueSettingsSchema, settings)).toEqual([]);
   });
 
   test('accepts a ladder without playing days', () => {
