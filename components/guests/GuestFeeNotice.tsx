@@ -13,7 +13,7 @@ export function GuestFeeNotice({ competition }: { competition: Competition }) {
     <Notice
       icon="cash"
       title={`Each ${getEntrantNoun(teamFormat)} owes ${formatMoney(feeCents, currency)}`}
-      message={`Guests can’t pay in the app. Record their cash or waive the fee under Payouts ${deadline}, or the spot is released.`}
+      message={`Guests can’t pay in the app. On the roster, record their cash or waive the fee ${deadline}, or the spot is released.`}
     />
   );
 }

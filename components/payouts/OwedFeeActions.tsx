@@ -11,25 +11,14 @@ import { useNow } from '@/hooks/useNow';
 import { showSuccessToast } from '@/lib/toast';
 import { formatVenueDateTime } from '@/utils/formatVenueTime';
 
-import { CREDIT_ICONS, type BalanceSectionProps } from './balanceSection';
+import {
+  CREDIT_ICONS,
+  CREDIT_KINDS,
+  CREDIT_TEXTS,
+  type BalanceSectionProps,
+  type CreditKind,
+} from './balanceSection';
 import { ExtendHoldSheet } from './ExtendHoldSheet';
-
-const CREDIT_TEXTS = {
-  cash: {
-    title: 'Mark as paid in cash',
-    subtitle: 'You keep the cash. It stays out of payouts.',
-    confirmation: 'Cash recorded',
-  },
-  waiver: {
-    title: 'Waive the fee',
-    subtitle: 'They keep their spot without paying.',
-    confirmation: 'Fee waived',
-  },
-};
-
-type CreditKind = keyof typeof CREDIT_TEXTS;
-
-const CREDIT_KINDS: CreditKind[] = ['cash', 'waiver'];
 
 /** What an organizer can do about a fee that is still owed. */
 export function OwedFeeActions({ balance, timeZone, getPlayerName }: BalanceSectionProps) {

@@ -12,3 +12,20 @@ export const CREDIT_ICONS = { cash: 'cash', waiver: 'gift-outline' } satisfies R
   string,
   IconName
 >;
+
+export const CREDIT_TEXTS = {
+  cash: {
+    title: 'Mark as paid in cash',
+    subtitle: 'You keep the cash. It stays out of payouts.',
+    confirmation: 'Cash recorded',
+  },
+  waiver: {
+    title: 'Waive the fee',
+    subtitle: 'They keep their spot without paying.',
+    confirmation: 'Fee waived',
+  },
+};
+
+export type CreditKind = keyof typeof CREDIT_TEXTS;
+
+export const CREDIT_KINDS: CreditKind[] = ['cash', 'waiver'];

@@ -27,6 +27,8 @@ interface RosterListProps {
   renderTeam(team: Team): ReactElement;
   /** Shown while the roster has no team. */
   emptyState: ReactElement;
+  /** Shown between the occupancy and the search field. */
+  notice?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function RosterList({
   sections,
   renderTeam,
   emptyState,
+  notice,
   footer,
 }: RosterListProps) {
   const [searchText, setSearchText] = useState('');
@@ -68,6 +71,7 @@ export function RosterList({
         hasTeams ? (
           <>
             <OccupancyCard competition={competition} roster={roster} />
+            {notice}
             <SearchField label="Search by name" value={searchText} onChange={setSearchText} />
           </>
         ) : null

@@ -34,9 +34,9 @@ export function assignGuestIds(team: NewGuestTeam, generateId: () => string): Gu
   return { ...team, id: generateId(), guests };
 }
 
-/** Adds approved teams of guests. Guests cannot pay in the app, so a hold lasts until the start. */
+/** Adds approved teams of guests. */
 export function addGuestTeams(roster: Roster, context: RosterContext, teams: GuestTeam[]): Roster {
-  const { competition, now } = context;
+  const { competition } = context;
   if (!canAddGuests(context)) {
     throw new CommandError(
       'failed-precondition',
@@ -52,7 +52,6 @@ export function addGuestTeams(roster: Roster, context: RosterContext, teams: Gue
         members: guests.map(toGuestPlayer),
         mode: guests.length > 2 ? 'rotating' : 'fixed',
         isApproved: true,
-        holdExpiresAt: now < competition.startsAt ? competition.startsAt : undefined,
       }),
     roster,
   );

@@ -11,6 +11,8 @@ const amountInputSchema = z
   .min(1, 'Enter an amount above zero.')
   .max(LIMITS.feeCents, 'That is more than any entry fee.');
 
+const creditKindSchema = z.enum(['cash', 'waiver']);
+
 const noInputSchema = z.object({});
 
 export const paymentCommands = defineCommands('payments', {
@@ -40,9 +42,18 @@ export const paymentCommands = defineCommands('payments', {
   recordCredit: {
     input: z.object({
       teamId: idSchema,
-      kind: z.enum(['cash', 'waiver']),
+      kind: creditKindSchema,
       playerId: idSchema.nullable(),
       amountCents: amountInputSchema,
+    }),
+    output: z.void(),
+  },
+  /** Settles all that each of `teamIds` owes. A team that is not awaiting payment is skipped. */
+  recordTeamCredits: {
+    input: z.object({
+      competitionId: idSchema,
+      teamIds: z.array(idSchema).min(1).max(LIMITS.teamsPerCompetition),
+      kind: creditKindSchema,
     }),
     output: z.void(),
   },

@@ -67,6 +67,23 @@ export function createReleaseNotice(event: NoticeEvent, balance: Balance): Payme
   };
 }
 
+/** Words for the organizers what guests cannot be told. It covers every hold that ends together. */
+export function describeGuestHolds(
+  event: NoticeEvent,
+  { competitionId }: Balance,
+  holdExpiresAt: number,
+  now: number,
+): NotificationPayload {
+  const path = getAdminPath(event.id, 'roster', competitionId);
+  if (holdExpiresAt <= now) {
+    const body = `No fee was recorded for them in ${event.name}. You can add them again.`;
+    return { title: 'Unpaid guests were released', body, path };
+  }
+  const deadline = formatDateTime(holdExpiresAt, event.timeZone);
+  const body = `Record their cash or waive the fee by ${deadline} to keep them in ${event.name}.`;
+  return { title: 'Guests still owe their fee', body, path };
+}
+
 export function createPayoutNotice(event: NoticeEvent, payout: Payout): PaymentNotice {
   const amount = formatMoney(payout.amountCents, payout.currency);
   return payout.status === 'failed'

@@ -46,6 +46,6 @@ function getPlacement(team: Team, context: RosterContext): Partial<Team> {
   if (context.competition.feeCents <= coveredCents) {
     return { status: 'confirmed', holdExpiresAt: null };
   }
-  const holdExpiresAt = Math.max(team.holdExpiresAt ?? 0, getHoldDeadline(context));
+  const holdExpiresAt = Math.max(team.holdExpiresAt ?? 0, getHoldDeadline(context, team));
   return { status: 'awaiting_payment', holdExpiresAt };
 }

@@ -81,7 +81,7 @@ function assignSpot(team: Team, context: RosterContext): Team {
     ...team,
     status: team.feeCents > 0 ? 'awaiting_payment' : 'confirmed',
     queueNumber: null,
-    holdExpiresAt: team.holdExpiresAt ?? getHoldDeadline(context),
+    holdExpiresAt: team.holdExpiresAt ?? getHoldDeadline(context, team),
   };
 }
 

@@ -26,6 +26,11 @@ export function isGuestId(playerId: string): boolean {
   return playerId.startsWith('guest-');
 }
 
+/** True if no member has an account, so that nobody can pay or be notified in the app. */
+export function hasOnlyGuests({ memberIds }: { memberIds: string[] }): boolean {
+  return memberIds.every(isGuestId);
+}
+
 export function toPlayer({ id, displayName, username, skillRating }: User): Player {
   return { id, displayName, username, skillRating };
 }

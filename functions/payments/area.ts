@@ -13,6 +13,7 @@ import { sweepDuePayouts, sweepPendingPayouts } from './payouts';
 import { sweepBalances } from './processBalance';
 import { receiveWebhook } from './receiveWebhook';
 import { recordCredit } from './recordCredit';
+import { recordTeamCredits } from './recordTeamCredits';
 import { refundPayment } from './refundPayment';
 import { remindOwingPlayers } from './remindOwingPlayers';
 import { retryPayout } from './retryPayout';
@@ -31,6 +32,7 @@ export const paymentsArea: ServerArea = {
     })),
     refundPayment,
     recordCredit,
+    recordTeamCredits,
     undoCredit,
     extendPaymentHold,
     remindOwingPlayers,

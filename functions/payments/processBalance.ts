@@ -1,13 +1,19 @@
 import { balanceCollection, type Balance } from '@/domain/payments/balance';
-import { createReleaseNotice, listOwingNotices } from '@/domain/payments/paymentNotices';
+import {
+  createReleaseNotice,
+  describeGuestHolds,
+  listOwingNotices,
+} from '@/domain/payments/paymentNotices';
 import { getNextReminderAt } from '@/domain/payments/reminders';
 import { withdrawTeam } from '@/domain/roster/departures';
 import { findTeam } from '@/domain/roster/roster';
+import { hasOnlyGuests } from '@/domain/roster/team';
 import { runAtomically } from '@/functions/core/runAtomically';
 import type { ServerContext } from '@/functions/core/serverContext';
 import { sweepDocuments } from '@/functions/core/sweepDocuments';
 import { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { loadEvent } from '@/functions/events/loadEvent';
+import { notifyUsers } from '@/functions/notifications/notifyUsers';
 import { changeRoster } from '@/functions/roster/changeRoster';
 import { loadRosterScope } from '@/functions/roster/loadRoster';
 
@@ -42,9 +48,10 @@ export async function processBalance(server: ServerContext, teamId: string): Pro
     // An empty change applies a cancellation and schedules the due refunds.
     const balance = await changeBalance(unit, teamId, (storedBalance) => storedBalance);
     const { holdExpiresAt, nextReminderAt } = balance;
-    if (holdExpiresAt === null) return;
+    if (holdExpiresAt === null || Math.min(holdExpiresAt, nextReminderAt ?? Infinity) > now) return;
     if (holdExpiresAt <= now) await releaseTeam(unit, balance);
-    else if ((nextReminderAt ?? Infinity) <= now) await remindTeam(unit, balance, holdExpiresAt);
+    else await remindTeam(unit, balance, holdExpiresAt);
+    if (hasOnlyGuests(balance)) await notifyOrganizers(unit, balance, holdExpiresAt, now);
   });
 }
 
@@ -69,4 +76,22 @@ async function remindTeam(
   const nextReminderAt = getNextReminderAt(holdExpiresAt, unit.now);
   await stageBalance(unit, { ...balance, nextReminderAt });
   await sendPaymentNotices(unit, listOwingNotices(event, balance, 'Don’t lose your spot'));
+}
+
+/** The teams of one import share their deadlines, so the key yields one notice for all of them. */
+async function notifyOrganizers(
+  unit: UnitOfWork,
+  balance: Balance,
+  holdExpiresAt: number,
+  now: number,
+): Promise<void> {
+  const event = await loadEvent(unit, balance.eventId);
+  const dueAt = holdExpiresAt <= now ? holdExpiresAt : balance.nextReminderAt;
+  await notifyUsers(unit, {
+    ...describeGuestHolds(event, balance, holdExpiresAt, now),
+    userIds: event.organizerIds,
+    kind: 'payment',
+    deduplicationKey: `guest-holds:${balance.competitionId}:${dueAt}`,
+    mentionedUserIds: [],
+  });
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { RosterFooter } from '@/components/guests/RosterFooter';
+import { UnpaidGuestsNotice } from '@/components/guests/UnpaidGuestsNotice';
 import { InviteShareCard } from '@/components/invites/InviteShareCard';
 import { ApprovalActions } from '@/components/roster/ApprovalActions';
 import { RosterList } from '@/components/roster/RosterList';
@@ -66,6 +67,7 @@ function AdminRoster({ roster }: { roster: Roster }) {
         roster={roster}
         sections={SECTIONS}
         renderTeam={renderTeam}
+        notice={isEditable && <UnpaidGuestsNotice competition={competition} roster={roster} />}
         footer={canAddGuests({ event, competition }) && <RosterFooter competition={competition} />}
         emptyState={
           <Column>

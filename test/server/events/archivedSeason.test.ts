@@ -70,6 +70,7 @@ async function setUpArchivedSeason() {
     competitionId: seasonId,
     targetCompetitionId: next.competition.id,
     teamId: teams[0].id,
+    teamIds: [teams[2].id],
     otherTeamId: teams[1].id,
     defenderId: teams[1].id,
     sideA: [teams[0].id],
