@@ -24,7 +24,8 @@ export function usePlayerResults(match: Match) {
   }
 
   function queueDispute(ownResult: MatchResult | null, note: string) {
-    outbox.queueCommand(resultCommands.disputeResult, { matchId, ownResult, note });
+    const submissionId = opposingSubmission?.id;
+    outbox.queueCommand(resultCommands.disputeResult, { matchId, submissionId, ownResult, note });
   }
 
   return {

@@ -78,8 +78,14 @@ export function describeBalance(balance: Balance, timeZone: string, now: number)
   );
 }
 
-export function describeRefundTerms(balance: Balance, timeZone: string, now: number): string {
-  return now < balance.refundUntil
-    ? `Full refund if you leave by ${formatVenueDateTime(balance.refundUntil, timeZone, now)}.`
-    : 'The refund date has passed. If you leave, the organizer decides on a refund.';
+export function describeRefundTerms({ refundUntil }: Balance, timeZone: string, now: number) {
+  return now < refundUntil
+    ? {
+        title: 'Full refund if you leave',
+        subtitle: `Until ${formatVenueDateTime(refundUntil, timeZone, now)}`,
+      }
+    : {
+        title: 'The refund date has passed',
+        subtitle: 'If you leave, the organizer decides on a refund.',
+      };
 }

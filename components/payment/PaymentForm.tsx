@@ -3,17 +3,18 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
-import { IconRow } from '@/components/ui/IconRow';
+import { Notice } from '@/components/ui/Notice';
 import { ScreenBody } from '@/components/ui/screen/ScreenBody';
 import { RECEIPTS_PATH } from '@/domain/core/routes';
+import type { SportEvent } from '@/domain/events/event';
 import { formatExactMoney } from '@/domain/format/money';
 import type { Balance } from '@/domain/payments/balance';
-import { findPendingPayment } from '@/domain/payments/checkout';
+import { findPendingPayment, isHoldExpired } from '@/domain/payments/checkout';
 import { isCollected } from '@/domain/payments/payment';
 import {
   getPaymentOptions,
   getShares,
-  isSharePaid,
+  isOwnSharePaid,
   type PaymentOption,
 } from '@/domain/payments/shares';
 import type { Registration } from '@/domain/roster/registration';
@@ -22,22 +23,22 @@ import { useCheckout } from '@/hooks/useCheckout';
 import { useNow } from '@/hooks/useNow';
 import { useIsOnline } from '@/hooks/useSession';
 import { goBack } from '@/lib/navigation';
-import { describeRefundTerms } from '@/utils/describeBalance';
+import { describeCheckout } from '@/utils/describeCheckout';
 
-import { CheckoutNotice } from './CheckoutNotice';
 import { FeeHero } from './FeeHero';
 import { HostedPageModal } from './HostedPageModal';
 import { PaymentOptionField } from './PaymentOptionField';
+import { PaymentTerms } from './PaymentTerms';
 import { ShareList } from './ShareList';
 
 interface PaymentFormProps {
   registration: Registration;
   team: Team;
   balance: Balance;
-  timeZone: string;
+  event: SportEvent;
 }
 
-export function PaymentForm({ registration, team, balance, timeZone }: PaymentFormProps) {
+export function PaymentForm({ registration, team, balance, event }: PaymentFormProps) {
   const { userId } = registration;
   const now = useNow();
   const isOnline = useIsOnline();
@@ -51,7 +52,9 @@ export function PaymentForm({ registration, team, balance, timeZone }: PaymentFo
   const hasReceipt = balance.payments.filter(isCollected).some(({ payerId }) => payerId === userId);
 
   const shares = getShares(balance, userId, now);
-  const isOwnSharePaid = shares.some((share) => share.playerId === userId && isSharePaid(share));
+  const hasPaidShare = isOwnSharePaid(balance, userId, now);
+  const { errorMessage } = checkout;
+  const notice = describeCheckout(balance, { userId, now, isOnline, errorMessage });
   const amount = formatExactMoney(option?.amountCents ?? 0, balance.currency);
 
   const footer = (
@@ -59,26 +62,21 @@ export function PaymentForm({ registration, team, balance, timeZone }: PaymentFo
       {option && !isProcessing && (
         <Button
           icon="lock-outline"
-          label={isOwnSharePaid ? `Pay the rest: ${amount}` : `Pay ${amount}`}
-          variant={isOwnSharePaid ? 'outline' : 'primary'}
+          label={hasPaidShare ? `Pay the rest: ${amount}` : `Pay ${amount}`}
+          variant={hasPaidShare ? 'outline' : 'primary'}
           isLoading={checkout.isBusy}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || isHoldExpired(balance, now)}
           onPress={() => checkout.openCheckout(option.amountCents)}
         />
       )}
-      {(isOwnSharePaid || isProcessing || !option) && <ExitActions hasReceipt={hasReceipt} />}
+      {(hasPaidShare || isProcessing || !option) && <ExitActions hasReceipt={hasReceipt} />}
     </>
   );
 
   return (
     <ScreenBody footer={footer}>
-      <FeeHero balance={balance} team={team} timeZone={timeZone} now={now} />
-      <CheckoutNotice
-        balance={balance}
-        errorMessage={checkout.errorMessage}
-        canPay={option !== undefined}
-        isOwnSharePaid={isOwnSharePaid}
-      />
+      <FeeHero balance={balance} team={team} timeZone={event.timeZone} now={now} />
+      {notice && <Notice {...notice} />}
       {options.length > 1 && !isProcessing && (
         <PaymentOptionField
           balance={balance}
@@ -89,17 +87,7 @@ export function PaymentForm({ registration, team, balance, timeZone }: PaymentFo
         />
       )}
       {partners.length > 0 && <ShareList team={team} shares={shares} selectedOption={option} />}
-      <IconRow icon="cash-refund" text={describeRefundTerms(balance, timeZone, now)} />
-      {balance.isOwing && (
-        <IconRow
-          icon="timer-sand"
-          text={
-            partners.length > 0
-              ? 'We’ll remind whoever owes. If time runs out, the spot is released and any share paid by card is refunded.'
-              : 'If the fee isn’t paid in time, your spot is released.'
-          }
-        />
-      )}
+      <PaymentTerms event={event} balance={balance} now={now} />
       <HostedPageModal
         page={checkout.page}
         title="Secure checkout"

@@ -24,13 +24,18 @@ export function findPendingPayment(balance: Balance, payerId: string): Payment |
   );
 }
 
+/** True from the deadline on, although the sweep releases the spot a little later. */
+export function isHoldExpired({ holdExpiresAt }: Balance, now: number): boolean {
+  return holdExpiresAt !== null && holdExpiresAt <= now;
+}
+
 /** Returns the option whose amount is exactly `amountCents`, and refuses any other amount. */
 export function getOptionOrRefuse(
   balance: Balance,
   { payerId, amountCents }: Pick<Payment, 'payerId' | 'amountCents'>,
   now: number,
 ): PaymentOption {
-  if (balance.closedAt !== null || (balance.holdExpiresAt ?? Infinity) <= now) {
+  if (balance.closedAt !== null || isHoldExpired(balance, now)) {
     throw new CommandError('failed-precondition', 'This spot is no longer held.');
   }
   if (getOwedCents(balance) === 0) {

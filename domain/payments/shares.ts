@@ -42,8 +42,11 @@ export function getUnreservedShares(balance: Balance): Share[] {
   return computeShares(balance, balance.memberIds, []);
 }
 
-export function isSharePaid({ owedCents, reservedCents }: Share): boolean {
-  return owedCents + reservedCents === 0;
+export function isOwnSharePaid(balance: Balance, payerId: string, now: number): boolean {
+  return getShares(balance, payerId, now).some(
+    ({ playerId, owedCents, reservedCents }) =>
+      playerId === payerId && owedCents + reservedCents === 0,
+  );
 }
 
 export function getOwingPlayerIds(balance: Balance): string[] {
@@ -92,7 +95,7 @@ function computeShares(balance: Balance, memberIds: string[], reservations: Paym
   return shares.map((share, index) => ({ ...share, owedCents: owedAmounts[index] ?? 0 }));
 }
 
-function sumCoveredCents(
+export function sumCoveredCents(
   items: { coverage: Coverage; amountCents: number }[],
   playerId: string,
 ): number {

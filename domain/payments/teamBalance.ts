@@ -91,7 +91,7 @@ export function createPaidStatusChange(balances: Balance[]): RosterChange {
  * Returns null if a refund is left to the organizer. That needs a fully paid fee, because a partial
  * one is never paid out and would be refunded at the end of the hold in any case.
  */
-function getDepartureRefundReason(
+export function getDepartureRefundReason(
   balance: Balance,
   cause: RosterCause,
   now: number,

@@ -34,6 +34,8 @@ export const resultCommands = defineCommands('results', {
   disputeResult: {
     input: z.object({
       matchId: idSchema,
+      /** The submission that the player saw. A change or a void since then refuses the dispute. */
+      submissionId: idSchema.optional(),
       ownResult: matchResultSchema.nullable().default(null),
       note,
     }),

@@ -74,12 +74,7 @@ export function applyRefereeSubmission(
 export function applyConfirmation(match: Match, submissionId: string, action: PlayerAction): Match {
   const side = getActorSide(match, action);
   const submission = match.submissions.find(({ id }) => id === submissionId);
-  if (!submission) {
-    throw new CommandError(
-      'failed-precondition',
-      'The score changed after you saw it. Open the match and check it again.',
-    );
-  }
+  if (!submission) throw createScoreChangedError();
   if (submission.side === side) {
     throw new CommandError('permission-denied', 'Only the other side can confirm this score.');
   }
@@ -96,7 +91,7 @@ export function applyConfirmation(match: Match, submissionId: string, action: Pl
 export function applyDispute(
   match: Match,
   ownReport: MatchResult | null,
-  action: PlayerAction & { note: string },
+  action: PlayerAction & { note: string; submissionId?: string },
 ): Match {
   const side = getActorSide(match, action);
   if (isSettled(match)) throw createAlreadyFinalError();
@@ -104,6 +99,9 @@ export function applyDispute(
   const opposingSubmission = findSubmission(match, getOppositeSide(side));
   if (!opposingSubmission) {
     throw new CommandError('failed-precondition', 'The other side hasn’t sent a score to dispute.');
+  }
+  if ((action.submissionId ?? opposingSubmission.id) !== opposingSubmission.id) {
+    throw createScoreChangedError();
   }
   const ownResult = ownReport && resolvePlayerReport(ownReport, match);
   const counteredMatch = ownResult
@@ -144,6 +142,13 @@ function putSubmission(
 function keepMatchingFinal(match: Match, result: MatchResult): Match {
   if (!isSameResult(getShownResult(match), result)) throw createAlreadyFinalError();
   return match;
+}
+
+function createScoreChangedError(): CommandError {
+  return new CommandError(
+    'failed-precondition',
+    'The score changed after you saw it. Open the match and check it again.',
+  );
 }
 
 function createAlreadyFinalError(): CommandError {

@@ -9,7 +9,12 @@ export const disputeResult = defineAtomicHandler(
   resultCommands.disputeResult,
   async (unit, { callerId, input }) => {
     const { match } = await loadScorableMatch(unit, callerId, input.matchId);
-    const action = { actorId: callerId, now: unit.now, note: input.note };
+    const action = {
+      actorId: callerId,
+      now: unit.now,
+      note: input.note,
+      submissionId: input.submissionId,
+    };
     await saveMatchResult(unit, applyDispute(match, input.ownResult, action));
   },
 );

@@ -64,7 +64,7 @@ export function PaymentScreen() {
             registration={data.registration}
             team={data.team}
             balance={data.balance}
-            timeZone={data.event.timeZone}
+            event={data.event}
           />
         )}
       </QueryBoundary>

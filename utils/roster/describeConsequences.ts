@@ -1,11 +1,12 @@
 import type { Competition } from '@/domain/events/competition';
-import { formatDate } from '@/domain/format/instant';
 import { formatMoney } from '@/domain/format/money';
+import type { Balance } from '@/domain/payments/balance';
 import { canFillSpots } from '@/domain/roster/eligibility';
 import type { Participation } from '@/domain/roster/participation';
 import { getWaitlist, type Roster } from '@/domain/roster/roster';
 import { holdsSpot, isPlaced, type Player, type Team } from '@/domain/roster/team';
 
+import { describeLeavingRefund } from './describeLeavingRefund';
 import { formatFirstNames } from './describeTeam';
 
 // The texts of the confirmations that precede destructive roster commands.
@@ -15,13 +16,14 @@ interface RosterScope {
   roster: Roster;
 }
 
-export function describeLeaving(participation: Participation, team: Team): string {
-  const { event, player, now } = participation;
-  const outcome = describeDeparture(participation, team, [player]);
-  if (!mayHavePaid(team)) return outcome;
-  if (now < team.refundUntil) return `${outcome} Anything paid for you is refunded.`;
-  const refundDate = formatDate(team.refundUntil, event.timeZone);
-  return `${outcome} Refunds ended ${refundDate}, so the organizer decides whether you get one.`;
+/** `balance` is null for a team that holds no paid spot. */
+export function describeLeaving(
+  participation: Participation,
+  team: Team,
+  balance: Balance | null,
+): string {
+  const outcome = describeDeparture(participation, team, [participation.player]);
+  return balance ? `${outcome} ${describeLeavingRefund(participation, team, balance)}` : outcome;
 }
 
 export function describeRemoval(scope: RosterScope, team: Team, players: Player[]): string {
@@ -70,6 +72,6 @@ function describeDeparture(
     : spotOutcome;
 }
 
-function mayHavePaid(team: Team): boolean {
+export function mayHavePaid(team: Team): boolean {
   return holdsSpot(team) && team.feeCents > 0;
 }

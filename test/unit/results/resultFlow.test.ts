@@ -116,6 +116,21 @@ describe('submissions', () => {
   });
 });
 
+describe('a queued dispute', () => {
+  const action = { actorId: 'b1', now: NOW, note: '', submissionId: submitted.submissions[0]?.id };
+
+  test('applies to the submission that it names', () => {
+    expect(applyDispute(submitted, null, action).status).toBe('disputed');
+  });
+
+  test.each([
+    ['corrected its score', submitScore(submitted, 'a1', 9)],
+    ['sent the score of a replay', submitScore(voidMatchResult(submitted, BY_ORGANIZER), 'a1', 7)],
+  ])('is refused after the other side %s', (_description, match) => {
+    expect(() => applyDispute(match, null, action)).toThrow('The score changed after you saw it');
+  });
+});
+
 describe('the log', () => {
   test('records a correction after the earlier steps', () => {
     const corrected = recordFinalResult(final, buildResult(9), BY_ORGANIZER);
