@@ -59,7 +59,12 @@ export function describeRefundTerms({ event, competition, team, now }: Participa
   return {
     title: `Full refund until ${refundDate}`,
     subtitle: isSplittable
-      ? `Pay it all, or ${formatMoney(splitFee(feeCents)[0], currency)} each`
+      ? `Pay it all, or ${describeHalves(feeCents, currency)}`
       : 'You only pay once you have a spot',
   };
+}
+
+function describeHalves(feeCents: number, currency: string): string {
+  const [first, second] = splitFee(feeCents).map((cents) => formatMoney(cents, currency));
+  return first === second ? `${first} each` : `split it ${first} and ${second}`;
 }

@@ -1,11 +1,10 @@
-import { Button } from '@/components/ui/Button';
+import { DirectionsButton } from '@/components/event/DirectionsButton';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatMiles } from '@/domain/format/distance';
 import { formatCount, joinDetails } from '@/domain/format/text';
 import { useDistanceMiles } from '@/hooks/useDistanceMiles';
 import type { EventParticipations } from '@/hooks/useParticipations';
-import { openDirections } from '@/services/directions';
 import { describeCalendar, describeRefundTerms, describeScoring } from '@/utils/describeEventTerms';
 
 export function EventInfoCard({ participations }: Pick<EventParticipations, 'participations'>) {
@@ -27,14 +26,7 @@ export function EventInfoCard({ participations }: Pick<EventParticipations, 'par
         icon="map-marker-outline"
         title={event.venueName}
         subtitle={event.address ? `${event.address}\n${venueDetails}` : venueDetails}
-        action={
-          <Button
-            label="Directions"
-            variant="text"
-            size="small"
-            onPress={() => openDirections(event)}
-          />
-        }
+        action={<DirectionsButton event={event} />}
       />
       {event.type === 'league' && (
         <ListRow icon="scoreboard-outline" {...describeScoring(competition.scoringRules)} />

@@ -9,11 +9,16 @@ import { getAdminPath, getEventPath } from '@/domain/core/routes';
 import { formatDateRange } from '@/domain/format/calendar';
 import type { Registration } from '@/domain/roster/registration';
 import { useEvent } from '@/slices/eventsApi';
+import { usePendingPayments } from '@/slices/paymentsApi';
 import { useMyRegistrations } from '@/slices/rosterApi';
 
-const BADGES: Record<Registration['status'] | 'organizing', { label: string; tone: Tone }> = {
+const BADGES: Record<
+  Registration['status'] | 'owing' | 'organizing',
+  { label: string; tone: Tone }
+> = {
   confirmed: { label: 'You’re in', tone: 'success' },
   pending: { label: 'Not in yet', tone: 'warning' },
+  owing: { label: 'Fee due', tone: 'warning' },
   waitlist: { label: 'Waitlist', tone: 'warning' },
   withdrawn: { label: 'Left', tone: 'neutral' },
   organizing: { label: 'Organizing', tone: 'info' },
@@ -22,6 +27,7 @@ const BADGES: Record<Registration['status'] | 'organizing', { label: string; ton
 export function MyEventRow({ eventId }: { eventId: string }) {
   const { data: event, errorMessage } = useEvent(eventId);
   const registration = useMyRegistrations().data?.find((entry) => entry.eventId === eventId);
+  const isOwing = usePendingPayments().data?.some((balance) => balance.eventId === eventId);
   if (!event) return errorMessage ? null : <Skeleton height={MIN_TOUCH_SIZE} />;
 
   const path = registration ? getEventPath(eventId) : getAdminPath(eventId, 'overview');
@@ -30,7 +36,7 @@ export function MyEventRow({ eventId }: { eventId: string }) {
       icon={event.type === 'tournament' ? 'trophy-outline' : 'calendar-sync-outline'}
       title={event.name}
       subtitle={formatDateRange(event.summary.startDate, event.summary.endDate)}
-      right={<Pill {...BADGES[registration?.status ?? 'organizing']} />}
+      right={<Pill {...BADGES[isOwing ? 'owing' : (registration?.status ?? 'organizing')]} />}
       onPress={() => router.push(path)}
     />
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { DirectionsButton } from '@/components/event/DirectionsButton';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { getCompetitionPath } from '@/domain/core/routes';
@@ -29,7 +30,12 @@ export function MatchDetails({ match, event }: MatchDetailsProps) {
         subtitle={formatScoringRules(match)}
       />
       {place !== '' && (
-        <ListRow icon="map-marker-outline" title={place} subtitle={event?.address} />
+        <ListRow
+          icon="map-marker-outline"
+          title={place}
+          subtitle={event?.address}
+          action={event && match.status === 'scheduled' && <DirectionsButton event={event} />}
+        />
       )}
       <ListRow
         icon={tab === 'bracket' ? 'tournament' : 'podium'}

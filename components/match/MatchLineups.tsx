@@ -1,8 +1,6 @@
-import { StyleSheet } from 'react-native';
-
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
+import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import type { Match } from '@/domain/matches/match';
@@ -16,28 +14,14 @@ export function MatchLineups({ match }: { match: Match }) {
   return (
     <>
       <SectionHeader title="Line-ups" />
-      <Row align="stretch" isWrapping>
-        {lineups.map(({ name, players }, index) => (
-          <Card key={index} style={styles.lineup}>
-            <Text variant="caption" numberOfLines={1}>
-              {name}
-            </Text>
-            {players.map(({ id, displayName }) => (
-              <Row key={id}>
-                <Avatar name={displayName} size={32} />
-                <Text variant="label" style={styles.playerName}>
-                  {displayName}
-                </Text>
-              </Row>
-            ))}
-          </Card>
-        ))}
-      </Row>
+      {lineups.map(({ name, players }, index) => (
+        <Card key={index}>
+          <Text variant="caption">{name}</Text>
+          {players.map(({ id, displayName }) => (
+            <ListRow key={id} left={<Avatar name={displayName} />} title={displayName} />
+          ))}
+        </Card>
+      ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  lineup: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-  playerName: { flex: 1 },
-});

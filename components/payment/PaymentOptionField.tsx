@@ -50,7 +50,7 @@ function describeRest(balance: Balance, amountCents: number) {
     label: amountCents === balance.feeCents ? 'Pay the full fee' : 'Pay the rest',
     description:
       amountCents === getOwedCents(balance)
-        ? 'Your team is confirmed now'
+        ? 'Confirms your team at once'
         : 'Confirmed once your teammate finishes',
   };
 }

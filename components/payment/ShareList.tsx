@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { formatExactMoney } from '@/domain/format/money';
+import { getFirstName } from '@/domain/format/text';
 import type { PaymentOption, Share } from '@/domain/payments/shares';
 import type { Team } from '@/domain/roster/team';
 import { useUserId } from '@/hooks/useSession';
@@ -31,7 +32,7 @@ export function ShareList({ team, shares, selectedOption }: ShareListProps) {
           <ListRow
             key={playerId}
             left={<Avatar name={name} />}
-            title={playerId === userId ? 'You' : name}
+            title={playerId === userId ? 'You' : getFirstName(name)}
             subtitle={formatExactMoney(owedCents + reservedCents || settledCents, team.currency)}
             right={<Pill {...getShareBadge(share, payingIds.includes(playerId))} />}
           />

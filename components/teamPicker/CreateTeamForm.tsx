@@ -16,6 +16,7 @@ import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 
 import { AvailablePartners } from './AvailablePartners';
+import { ShareSignUpLinkRow } from './ShareSignUpLinkRow';
 import { PARTNER_USERNAME_FIELD, TEAM_MODE_FIELD, TEAM_NAME_FIELD } from './teamFields';
 
 /** The Team Picker of a viewer without a team. `children` precede the form. */
@@ -69,6 +70,7 @@ export function CreateTeamForm({
       <FormTextField control={form.control} {...PARTNER_USERNAME_FIELD} />
       <FormTextField control={form.control} {...TEAM_NAME_FIELD} />
       <FormOptionCardsField control={form.control} {...TEAM_MODE_FIELD} />
+      <ShareSignUpLinkRow event={participation.event} />
       <AvailablePartners
         participation={participation}
         onInvite={(partnerUsername) => run({ ...form.getValues(), partnerUsername })}

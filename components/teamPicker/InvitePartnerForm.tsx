@@ -11,6 +11,7 @@ import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 
 import { AvailablePartners } from './AvailablePartners';
+import { ShareSignUpLinkRow } from './ShareSignUpLinkRow';
 import { PARTNER_USERNAME_FIELD } from './teamFields';
 
 interface InvitePartnerFormProps {
@@ -47,6 +48,7 @@ export function InvitePartnerForm({ participation, isFirstInvite }: InvitePartne
         isLoading={form.formState.isSubmitting}
         onPress={submitForm}
       />
+      <ShareSignUpLinkRow event={participation.event} />
       <AvailablePartners
         participation={participation}
         onInvite={(partnerUsername) => run({ competitionId, partnerUsername })}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { usernameSchema } from '@/domain/account/username';
+import { usernameLookupSchema } from '@/domain/account/username';
 import { defineCommands } from '@/domain/core/commands';
 import { descriptionSchema, idSchema } from '@/domain/core/fieldSchemas';
 
@@ -46,7 +46,7 @@ export const eventCommands = defineCommands('events', {
     output: z.void(),
   },
   addCoOrganizer: {
-    input: eventReferenceSchema.extend({ username: usernameSchema }),
+    input: eventReferenceSchema.extend({ username: usernameLookupSchema }),
     output: z.void(),
   },
   removeCoOrganizer: { input: eventReferenceSchema.extend({ userId: idSchema }), output: z.void() },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { usernameSchema } from '@/domain/account/username';
+import { usernameLookupSchema } from '@/domain/account/username';
 import { defineCommands } from '@/domain/core/commands';
 import { idSchema, nameSchema } from '@/domain/core/fieldSchemas';
 import { LIMITS } from '@/domain/core/limits';
@@ -24,7 +24,7 @@ export const rosterCommands = defineCommands('roster', {
     input: competitionInput.extend({
       name: teamNameSchema,
       mode: teamModeSchema,
-      partnerUsername: usernameSchema,
+      partnerUsername: usernameLookupSchema,
     }),
     output: entryOutput,
   },
@@ -33,7 +33,7 @@ export const rosterCommands = defineCommands('roster', {
     output: z.void(),
   },
   invitePartner: {
-    input: competitionInput.extend({ partnerUsername: usernameSchema }),
+    input: competitionInput.extend({ partnerUsername: usernameLookupSchema }),
     output: z.void(),
   },
   withdrawInvite: { input: competitionInput.extend({ inviteeId: idSchema }), output: z.void() },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { usernameSchema } from '@/domain/account/username';
+import { usernameLookupSchema } from '@/domain/account/username';
 import { defineCommands } from '@/domain/core/commands';
 import { idSchema, localTimeSchema, nameSchema } from '@/domain/core/fieldSchemas';
 import { LIMITS } from '@/domain/core/limits';
@@ -72,7 +72,7 @@ export const scheduleCommands = defineCommands('schedule', {
     input: matchInput.extend({
       playerId: choiceSchema,
       substitute: z.discriminatedUnion('type', [
-        z.object({ type: z.literal('user'), username: usernameSchema }),
+        z.object({ type: z.literal('user'), username: usernameLookupSchema }),
         z.object({ type: z.literal('guest'), name: nameSchema }),
       ]),
       /** Also replaces the player in their other upcoming matches of that date. */

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { CheckInCard } from '@/components/courts/CheckInCard';
 import { ApprovalNotice } from '@/components/eventDetail/ApprovalNotice';
+import { CancellationNotice } from '@/components/eventDetail/CancellationNotice';
 import { DivisionCard } from '@/components/eventDetail/DivisionCard';
 import { EntryCard } from '@/components/eventDetail/EntryCard';
 import { EventFacts } from '@/components/eventDetail/EventFacts';
@@ -36,15 +37,17 @@ export function EventDetailScreen({ eventId }: { eventId: string }) {
 
 function EventDetail({ event, competitions, participations }: EventParticipations) {
   const [{ competition, now }] = participations;
+  const isCancelled = event.summary.phase === 'cancelled';
   return (
     <HeroScreen
       title={event.name}
       hue={getEventHue(event)}
       hero={<EventHero event={event} competition={competition} now={now} />}
-      right={<ShareEventButton event={event} />}
+      right={!isCancelled && <ShareEventButton event={event} />}
       footer={<MainAction participations={participations} />}
     >
       <EventFacts participations={participations} />
+      {isCancelled && <CancellationNotice event={event} />}
       {event.type === 'tournament' && <CheckInCard event={event} />}
       {participations.map((participation) => (
         <EntryCard key={participation.competition.id} participation={participation} />

@@ -5,6 +5,7 @@ import { GettingStarted } from '@/components/home/GettingStarted';
 import { MyEventRow } from '@/components/home/MyEventRow';
 import { NextMatchHero } from '@/components/home/NextMatchHero';
 import { PendingActions } from '@/components/home/PendingActions';
+import { SentResults } from '@/components/home/SentResults';
 import { UpcomingMatchRow } from '@/components/home/UpcomingMatchRow';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { PushOffer } from '@/components/notifications/PushOffer';
@@ -61,6 +62,7 @@ function HomeContent({ matches, eventIds }: { matches: Match[]; eventIds: string
     <>
       {nextMatch && <NextMatchHero key={nextMatch.id} match={nextMatch} />}
       <PendingActions />
+      <SentResults />
       <PushOffer />
       <SectionHeader
         title="Coming up"

@@ -6,11 +6,12 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { getEventPath, RECEIPTS_PATH } from '@/domain/core/routes';
+import type { SportEvent } from '@/domain/events/event';
 import { joinDetails } from '@/domain/format/text';
 import type { Registration } from '@/domain/roster/registration';
 import { holdsSpot } from '@/domain/roster/team';
 import { combineQueries } from '@/hooks/combineQueries';
-import { useUserId } from '@/hooks/useSession';
+import { useIsOnline, useUserId } from '@/hooks/useSession';
 import { useCompetition, useEvent } from '@/slices/eventsApi';
 import { useBalance, useRegistration, useTeam } from '@/slices/paymentsApi';
 
@@ -20,14 +21,16 @@ export function PaymentScreen() {
   const { registrationId } = useLocalSearchParams<{ registrationId: string }>();
   const userId = useUserId();
   const registrationQuery = useRegistration(registrationId);
-  const registration = registrationQuery.data;
+  const isOnline = useIsOnline();
+  // A saved registration may name a team that the player has since left, with that team's balance.
+  const registration = isOnline && !registrationQuery.isSynced ? undefined : registrationQuery.data;
 
-  // A player who has withdrawn may have lost access to the event.
+  // A player who has withdrawn may have lost access to the event and its documents.
   const isEntered = registration?.userId === userId && registration.status !== 'withdrawn';
   const entry = isEntered ? registration : null;
   const queries = {
-    registration: registrationQuery,
-    event: useEvent(entry?.eventId ?? null),
+    registration: { ...registrationQuery, data: registration },
+    event: useEvent(registration?.eventId ?? null),
     competition: useCompetition(entry?.competitionId ?? null),
     team: useTeam(entry?.teamId ?? null),
     balance: useBalance(entry?.teamId ?? null),
@@ -42,12 +45,7 @@ export function PaymentScreen() {
         {hasNoFeeDue ? (
           <NoFeeDue registration={registration} isFree={team.feeCents === 0} />
         ) : (
-          <EmptyState
-            icon="timer-off-outline"
-            title="This spot is no longer held"
-            message="There’s nothing more to pay. Any refund shows in your receipts."
-            action={{ label: 'View receipts', onPress: () => router.replace(RECEIPTS_PATH) }}
-          />
+          <SpotReleased event={queries.event.data ?? null} />
         )}
       </StackScreen>
     );
@@ -72,6 +70,23 @@ export function PaymentScreen() {
   );
 }
 
+/** `event` is null if the player can no longer read it. */
+function SpotReleased({ event }: { event: SportEvent | null }) {
+  return (
+    <EmptyState
+      icon="timer-off-outline"
+      title={
+        event?.summary.phase === 'cancelled'
+          ? 'This event was cancelled'
+          : 'This spot is no longer held'
+      }
+      message="There’s nothing more to pay. Any refund shows in your receipts."
+      action={{ label: 'View receipts', onPress: () => router.replace(RECEIPTS_PATH) }}
+      secondaryAction={event ? createViewEventAction(event.id) : undefined}
+    />
+  );
+}
+
 function NoFeeDue({ registration, isFree }: { registration: Registration; isFree: boolean }) {
   return (
     <EmptyState
@@ -80,10 +95,11 @@ function NoFeeDue({ registration, isFree }: { registration: Registration; isFree
       message={
         isFree ? 'Your entry is free.' : 'You only pay once you have a spot. We’ll tell you when.'
       }
-      action={{
-        label: 'View event',
-        onPress: () => router.dismissTo(getEventPath(registration.eventId)),
-      }}
+      action={createViewEventAction(registration.eventId)}
     />
   );
+}
+
+function createViewEventAction(eventId: string) {
+  return { label: 'View event', onPress: () => router.dismissTo(getEventPath(eventId)) };
 }

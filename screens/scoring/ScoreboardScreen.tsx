@@ -10,6 +10,7 @@ import { SkeletonList } from '@/components/ui/Skeleton';
 import { getMatchPath } from '@/domain/core/routes';
 import { isOrganizer } from '@/domain/events/event';
 import { resultCommands } from '@/domain/results/commands';
+import { isAwaitingResponse } from '@/domain/results/matchActions';
 import { findClosedReason } from '@/domain/scoring/findClosedReason';
 import { useIsCommandPending } from '@/hooks/useMatchOutbox';
 import { useUserId } from '@/hooks/useSession';
@@ -34,7 +35,8 @@ export function ScoreboardScreen() {
   }
 
   const skeleton = <SkeletonList count={2} rowHeight={220} />;
-  const action = { label: 'View match', onPress: () => router.dismissTo(getMatchPath(matchId)) };
+  const label = match && isAwaitingResponse(match, userId) ? 'Confirm or dispute' : 'View match';
+  const action = { label, onPress: () => router.dismissTo(getMatchPath(matchId)) };
   return (
     <StackScreen title="Scoreboard">
       <OutboxNotice match={{ id: matchId }} />

@@ -5,7 +5,7 @@ import { signWebhook } from '@/dev/payments/webhookSignature';
 import { getRunningStack } from '@/dev/stack/stackEnvironment';
 import { getFunctionUrl } from '@/dev/stackAddress';
 import { DAY_MS } from '@/domain/core/durations';
-import { getAdminPath, RECEIPTS_PATH } from '@/domain/core/routes';
+import { getAdminPath, getEventPath, RECEIPTS_PATH } from '@/domain/core/routes';
 import { paymentCollection } from '@/domain/payments/payment';
 import { createLeague, createTournament } from '@/test/fixtures/events';
 import { createPaidEntry, loadRegistration } from '@/test/fixtures/paidEntry';
@@ -88,6 +88,27 @@ test('leaving the hosted page cancels its checkout', async ({ server, openDevice
   await expect
     .poll(() => server.list(paymentCollection, { payerId: dana.id }))
     .toMatchObject([{ status: 'failed', failureReason: 'cancelled' }]);
+});
+
+test('a singles player joins, pays, and is quoted the refund before leaving', async ({
+  server,
+  openDevice,
+}) => {
+  const organizer = await createPaidOrganizer(server);
+  const { event } = await createLeague(server, organizer.id, { feeCents: 2500 });
+  const player = await server.createUser();
+  const page = await openDevice(player, getEventPath(event.id));
+  await page.getByRole('button', { name: 'Join league' }).click();
+  await payOnHostedPage(page, '$25.00');
+  await expect(page.getByText('Your spot is confirmed.')).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await page.getByRole('button', { name: 'Leave' }).click();
+  await expect(page.getByRole('dialog')).toContainText('$25 goes back to your card.');
+  await page.getByRole('dialog').getByRole('button', { name: 'Leave' }).click();
+  await expect
+    .poll(() => server.list(paymentCollection, { payerId: player.id }))
+    .toMatchObject([{ status: 'refunded' }]);
 });
 
 test('an organizer’s partial refund reaches the player’s receipt', async ({

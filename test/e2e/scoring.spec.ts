@@ -110,6 +110,19 @@ test('a whole match is started, scored and submitted offline', async ({ server, 
   await expectStoredMatch(server, match, { status: 'submitted', gameScores });
 });
 
+test('a point after the winning one is flagged until it is undone', async ({
+  server,
+  openDevice,
+}) => {
+  const { path, player } = await createDoublesMatch(server, 3);
+  const page = await openDevice(player, path);
+  await tapPoints(page, 'A'.repeat(12));
+  await expect(page.getByText('Too many points')).toBeVisible();
+
+  await getButton(page, 'Undo').click();
+  await expect(page.getByText('Won the game', { exact: true })).toBeVisible();
+});
+
 test('taking over makes the first scorer a watcher', async ({ server, openDevice }) => {
   const { match, path, player, opponent } = await createDoublesMatch(server);
   const first = await openDevice(player, path);
