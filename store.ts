@@ -27,8 +27,8 @@ const rootReducer = combineSlices(
   { preferences: preferencesReducer },
 );
 
-export type RootState = ReturnType<typeof rootReducer>;
-export type AppStore = ReturnType<typeof configureAppStore>;
+type RootState = ReturnType<typeof rootReducer>;
+type AppStore = ReturnType<typeof configureAppStore>;
 
 interface StoreServices extends AppServices {
   scoreSync: ScoreSync;

@@ -19,7 +19,7 @@ export type ColorName =
   | 'warning'
   | 'danger';
 
-export interface ColorPair {
+interface ColorPair {
   foreground: string;
   background: string;
 }

@@ -15,7 +15,7 @@ const DEV_PORTS = {
   watch: 4630,
 };
 
-export type StackPorts = typeof DEV_PORTS;
+type StackPorts = typeof DEV_PORTS;
 
 /** Locates one running set of emulators and stand-ins. */
 export interface StackAddress {

@@ -18,7 +18,7 @@ export interface CommandFailure {
 
 export type CommandOutcome<Output> = { ok: true; output: Output } | { ok: false };
 
-export interface CommandRunner<C extends Command> {
+interface CommandRunner<C extends Command> {
   /**
    * Never rejects. A failure goes to `handleFailure`, which defaults to a toast. While a call is
    * in flight, a second call with equal input is ignored and resolves to `{ ok: false }`.

@@ -17,7 +17,7 @@ import { useIsOnline } from './useSession';
 
 const useOutboxSelector = useSelector.withTypes<{ outbox: OutboxState }>();
 
-export interface MatchOutbox {
+interface MatchOutbox {
   /** Saves the command on the device. It is sent after the match's points, from any screen. */
   queueCommand<C extends Command>(command: C, input: CommandInput<C>): void;
   /** Returns the input of the latest such command that is neither answered nor refused. */

@@ -7,7 +7,7 @@ import { logError } from '@/lib/logError';
 
 import { monitorReachability } from './monitorReachability';
 
-export interface ConnectionListener {
+interface ConnectionListener {
   onOnlineChange(isOnline: boolean): void;
   /** The route to the server was restored or replaced, so whatever failed is worth retrying. */
   onReconnect(): void;

@@ -10,7 +10,7 @@ const HAPTIC_PATTERNS = {
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
-export type HapticPattern = keyof typeof HAPTIC_PATTERNS;
+type HapticPattern = keyof typeof HAPTIC_PATTERNS;
 
 export function playHaptic(pattern: HapticPattern): void {
   HAPTIC_PATTERNS[pattern]().catch((error: unknown) => logError('Playing a haptic', error));

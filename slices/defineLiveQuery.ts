@@ -28,7 +28,7 @@ export interface LiveQueryResult<Value> {
 }
 
 /** Passing null as the argument skips the query. */
-export type LiveQueryHook<Argument, Value> = (argument: Argument | null) => LiveQueryResult<Value>;
+type LiveQueryHook<Argument, Value> = (argument: Argument | null) => LiveQueryResult<Value>;
 
 export interface LiveQueryContext {
   firestore: Firestore;

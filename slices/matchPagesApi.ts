@@ -27,7 +27,7 @@ export interface MatchListQuery {
   filter: 'unsettled' | 'settled' | 'mine' | 'draft';
 }
 
-export type MatchCursor = [scheduledAt: number, court: number | null, matchId: string];
+type MatchCursor = [scheduledAt: number, court: number | null, matchId: string];
 
 /**
  * A page without `through` holds the next `MATCH_PAGE_SIZE` matches. Every earlier page is a fixed

@@ -6,7 +6,7 @@ const sessionUserSchema = z.object({
   email: z.string().nullable(),
   isEmailVerified: z.boolean(),
 });
-export type SessionUser = z.infer<typeof sessionUserSchema>;
+type SessionUser = z.infer<typeof sessionUserSchema>;
 
 export const sessionStateSchema = z.object({ user: sessionUserSchema.nullable() });
 

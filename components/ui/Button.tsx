@@ -19,7 +19,7 @@ const CONTENT_COLORS = {
   text: 'primary',
 } satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof CONTENT_COLORS;
+type ButtonVariant = keyof typeof CONTENT_COLORS;
 
 export interface ButtonAction {
   label: string;

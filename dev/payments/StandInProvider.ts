@@ -20,7 +20,7 @@ import { verifyWebhookSignature } from './webhookSignature';
  * `error` throws before the call takes effect, and `timeout` after. For transfers, `reject` is a
  * definite failure and `delay` reports a completed one as pending.
  */
-export type Fault = 'error' | 'timeout' | 'reject' | 'delay';
+type Fault = 'error' | 'timeout' | 'reject' | 'delay';
 
 export type Operation = Exclude<keyof PaymentProvider, 'verifyWebhook'>;
 

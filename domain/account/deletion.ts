@@ -29,7 +29,7 @@ export function getDeletionTime(requestedAt: number): number {
   return requestedAt + DELETION_GRACE_DAYS * DAY_MS;
 }
 
-export type EventOutcome =
+type EventOutcome =
   | { type: 'keep' }
   | { type: 'transfer'; successorId: string }
   | { type: 'cancel'; hasFee: boolean };

@@ -11,7 +11,7 @@ const playerRecordSchema = z.object({
   gamesWon: z.int(),
   pointDiff: z.int(),
 });
-export type PlayerRecord = z.infer<typeof playerRecordSchema>;
+type PlayerRecord = z.infer<typeof playerRecordSchema>;
 
 export const playerRecordCollection = defineCollection('playerRecords', playerRecordSchema);
 

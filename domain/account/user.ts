@@ -13,7 +13,7 @@ import {
 import { notificationKindSchema } from '@/domain/notifications/notification';
 
 /** The public profile. The server creates it; the owner may edit `displayName` and `skillRating`. */
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   displayName: nameSchema,
   username: z.string(),
@@ -28,7 +28,7 @@ export type ProfileEdit = z.infer<typeof profileEditSchema>;
 export const userCollection = defineCollection('users', userSchema);
 
 /** Private fields that the owner writes. The server creates the document with the profile. */
-export const userSettingsSchema = z.object({
+const userSettingsSchema = z.object({
   homeLat: latitudeSchema.nullable(),
   homeLng: longitudeSchema.nullable(),
   homePlaceName: z.string().max(100).nullable(),
@@ -42,7 +42,7 @@ export function getUserSettingsKey(userId: string): DocumentKey<UserSettings> {
 }
 
 /** Private fields that only the server writes. Created with the profile. */
-export const userAccountSchema = z.object({
+const userAccountSchema = z.object({
   payoutAccountId: z.string().nullable(),
   payoutAccountStatus: z.enum(['none', 'pending', 'active', 'needs_attention']),
   payoutCurrency: currencySchema.nullable(),

@@ -1,4 +1,4 @@
-export type CommandErrorCode =
+type CommandErrorCode =
   | 'invalid-argument'
   | 'unauthenticated'
   | 'permission-denied'

@@ -11,7 +11,7 @@ import { LEAGUE_FORMAT_LABELS, TEAM_FORMAT_LABELS } from '@/domain/events/labels
 export const RADIUS_OPTIONS_MILES = [10, 25, 50] as const;
 
 const formatFilterSchema = z.enum([...leagueFormatSchema.options, 'shuffle', 'tournament']);
-export type FormatFilter = z.infer<typeof formatFilterSchema>;
+type FormatFilter = z.infer<typeof formatFilterSchema>;
 
 export const FORMAT_FILTERS = formatFilterSchema.options;
 

@@ -4,7 +4,7 @@ import min from 'lodash/min';
 
 import type { RotationMatch } from './rotatePartners';
 
-export type RotationMeasures = {
+type RotationMeasures = {
   /** How many sides consist of two players who have already been partners. */
   repeatedPartnerships: number;
   /** The fewest and the most rounds that one of `playerIds` spends off court, absences included. */

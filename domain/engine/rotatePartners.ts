@@ -17,7 +17,7 @@ import { SeededRandom } from './SeededRandom';
 
 export type RotationMatch = { round: number; sideA: string[]; sideB: string[] };
 
-export type RotationPlan = {
+type RotationPlan = {
   courtCount: number;
   /** How many rounds to plan, not counting those in `playedMatches`. */
   rounds: number;

@@ -3,7 +3,7 @@ import { getItem } from './getItem';
 
 export type Pairing = { round: number; sideA: string; sideB: string };
 
-export type RoundRobinOptions = {
+type RoundRobinOptions = {
   /** How many times each two teams meet. Sides swap from one cycle to the next. */
   cycleCount?: number;
   /** Omits every round after this one. */

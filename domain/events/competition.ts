@@ -47,7 +47,7 @@ export const competitionBaseSchema = z.object({
   createdAt: timestampSchema,
 });
 
-export const seasonSchema = competitionBaseSchema.extend({
+const seasonSchema = competitionBaseSchema.extend({
   type: z.literal('season'),
   leagueId: idSchema,
   status: z.enum(['draft', 'open', 'active', 'archived', 'cancelled']),

@@ -4,11 +4,7 @@ import type { Competition, Division, Season } from './competition';
 import type { League, Tournament } from './event';
 import { entrySettingsSchema, eventDetailsSchema, type DeadlineSettings } from './eventSettings';
 import type { LeagueSettings } from './leagueSettings';
-import {
-  divisionSettingsSchema,
-  type DivisionSettings,
-  type TournamentSettings,
-} from './tournamentSettings';
+import { type TournamentSettings } from './tournamentSettings';
 import { getVenueDate, getVenueDayEnd } from './venueTime';
 
 // Each function recovers the settings that produce the stored documents, to fill an edit form.
@@ -36,10 +32,6 @@ export function getTournamentSettings(
     ...getDeadlineSettings(division, tournament.timeZone, division.startsAt),
     ...pick(tournament, 'date', 'startTime', 'slotMinutes', 'autoConfirmMinutes'),
   };
-}
-
-export function getDivisionSettings(division: Division): DivisionSettings {
-  return divisionSettingsSchema.parse(division);
 }
 
 function getDeadlineSettings(

@@ -123,7 +123,7 @@ export function getEventKey(eventId: string): DocumentKey<SportEvent> {
 }
 
 const eventSecretsSchema = z.object({ inviteCode: z.string() });
-export type EventSecrets = z.infer<typeof eventSecretsSchema>;
+type EventSecrets = z.infer<typeof eventSecretsSchema>;
 
 export function getEventSecretsKey(eventId: string): DocumentKey<EventSecrets> {
   return { path: `${getEventKey(eventId).path}/private/secrets`, schema: eventSecretsSchema };

@@ -12,7 +12,7 @@ const membershipSchema = z.object({
   userId: idSchema,
   grants: z.array(z.string()),
 });
-export type Membership = z.infer<typeof membershipSchema>;
+type Membership = z.infer<typeof membershipSchema>;
 
 export const membershipCollection = defineCollection('memberships', membershipSchema);
 

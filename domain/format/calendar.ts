@@ -24,7 +24,7 @@ const NAMES_BY_WEEKDAY_SET: Record<string, string> = {
 };
 
 /** "Mar 9". */
-export function formatLocalDate(localDate: string): string {
+function formatLocalDate(localDate: string): string {
   return parseIso(localDate).toFormat('MMM d');
 }
 

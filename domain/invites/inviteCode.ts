@@ -5,7 +5,7 @@ import { idSchema } from '@/domain/core/fieldSchemas';
 
 /** Excludes the look-alikes 0, O, 1, I and L. */
 export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-export const INVITE_CODE_LENGTH = 6;
+const INVITE_CODE_LENGTH = 6;
 
 export const CODE_NOT_FOUND = 'Code not found';
 
@@ -24,7 +24,7 @@ export function generateInviteCode(getRandomIndex: (upperBound: number) => numbe
 }
 
 /** Extracts the code from typed text, an invite link, or a message that contains a link. */
-export function normalizeInviteCode(text: string): string {
+function normalizeInviteCode(text: string): string {
   const code = INVITE_LINK_PATTERN.exec(text)?.[1] ?? text;
   return code.replace(SEPARATOR_PATTERN, '').toUpperCase();
 }

@@ -1,9 +1,8 @@
 import type { Competition } from '@/domain/events/competition';
 import type { SportEvent } from '@/domain/events/event';
-import type { Player, Team } from '@/domain/roster/team';
 import type { ScoringRules } from '@/domain/scoring/scoringRules';
 
-import { UNPLAYED_FIELDS, type Lineup, type Match } from './match';
+import { UNPLAYED_FIELDS, type Match } from './match';
 
 type RequiredField =
   | 'id'
@@ -42,14 +41,6 @@ export function createMatch(event: SportEvent, competition: Competition, plan: M
     ...UNPLAYED_FIELDS,
     ...competition.scoringRules,
     ...plan,
-  };
-}
-
-export function createTeamLineup(team: Team, players: Player[] = team.members): Lineup {
-  return {
-    name: team.name,
-    hasGeneratedName: team.hasGeneratedName,
-    players: players.map(({ id, displayName }) => ({ id, displayName })),
   };
 }
 

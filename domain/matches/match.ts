@@ -12,7 +12,7 @@ import {
   type Side,
 } from '@/domain/scoring/scoringRules';
 
-export const matchStatusSchema = z.enum([
+const matchStatusSchema = z.enum([
   'scheduled',
   'live',
   'submitted',
@@ -24,7 +24,7 @@ export const matchStatusSchema = z.enum([
 export type MatchStatus = z.infer<typeof matchStatusSchema>;
 
 /** Who plays for one side. An undecided bracket side has no players and a descriptive `name`. */
-export const lineupSchema = z.object({
+const lineupSchema = z.object({
   name: z.string(),
   /** True when `name` is derived from the players' names and follows them. */
   hasGeneratedName: z.boolean(),
@@ -32,7 +32,7 @@ export const lineupSchema = z.object({
 });
 export type Lineup = z.infer<typeof lineupSchema>;
 
-export const scoreSubmissionSchema = matchResultSchema.extend({
+const scoreSubmissionSchema = matchResultSchema.extend({
   id: idSchema,
   submittedBy: idSchema,
   side: sideSchema,

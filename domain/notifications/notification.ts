@@ -23,7 +23,7 @@ export const notificationPayloadSchema = z.object({
 });
 export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: idSchema,
   userId: idSchema,
   kind: notificationKindSchema,

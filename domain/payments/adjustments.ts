@@ -7,7 +7,7 @@ import { requestRefund } from './refunds';
 import { getOwedCoverage, getUnreservedShares } from './shares';
 
 /** Identifies an organizer's change to a balance. */
-export type Adjustment = Pick<Credit, 'id' | 'amountCents' | 'recordedBy' | 'createdAt'>;
+type Adjustment = Pick<Credit, 'id' | 'amountCents' | 'recordedBy' | 'createdAt'>;
 
 /** What a credit for `playerId` settles, or for the whole team if `playerId` is null. */
 export function getCreditCoverage(balance: Balance, playerId: string | null): Coverage {

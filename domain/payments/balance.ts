@@ -114,7 +114,7 @@ export function getCreditCents(balance: Balance, kind: Credit['kind']): number {
 }
 
 /** Completed movements only. Invariant: collected = refunded + paidOut + held, and held ≥ 0. */
-export interface MoneyTotals {
+interface MoneyTotals {
   collectedCents: number;
   refundedCents: number;
   /** Net of reversals. */

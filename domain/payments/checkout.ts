@@ -12,7 +12,7 @@ export const RESERVATION_MS = 15 * MINUTE_MS;
 /** A payment's state at the provider. `open`: no card has been submitted yet. */
 export type CheckoutStatus = 'open' | 'processing' | 'succeeded' | 'declined' | 'cancelled';
 
-export type CheckoutRequest = Pick<
+type CheckoutRequest = Pick<
   Payment,
   'id' | 'registrationId' | 'payerId' | 'description' | 'amountCents'
 >;

@@ -18,7 +18,7 @@ const ledgerEntrySchema = z.object({
   currency: currencySchema,
   createdAt: timestampSchema,
 });
-export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
 export const ledgerCollection = defineCollection('ledger', ledgerEntrySchema);
 

@@ -28,7 +28,7 @@ const TYPE_LABELS = {
   waiver: 'Fee waived',
 };
 
-export interface NamedBalance {
+interface NamedBalance {
   balance: Balance;
   teamName: string;
   competitionName: string;

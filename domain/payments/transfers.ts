@@ -3,7 +3,7 @@ import { sumCents, sumCentsWithStatus, type Payment, type Refund, type Transfer 
 import { getRetryAt } from './retrySchedule';
 
 /** `pending` covers every outcome that is not yet known, including a provider error. */
-export type TransferStatus = 'succeeded' | 'pending' | 'failed';
+type TransferStatus = 'succeeded' | 'pending' | 'failed';
 
 /** A provider replays a rejection for a repeated key, so each rejection starts a new key. */
 export function getIdempotencyKey({ id, rejectionCount }: Transfer): string {

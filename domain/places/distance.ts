@@ -13,7 +13,7 @@ export function getDistanceMiles(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-export interface BoundingBox {
+interface BoundingBox {
   minLat: number;
   maxLat: number;
   minLng: number;

@@ -3,7 +3,7 @@ import { findZipCodes, type IndexedTown, type PlaceIndex } from './placeIndex';
 import { REGION_NAMES_BY_CODE } from './regions';
 import { expandAbbreviation, splitIntoWords } from './searchWords';
 
-export interface PlaceSuggestion {
+interface PlaceSuggestion {
   /** Unique among the suggestions: a town with its state, or a ZIP code. */
   title: string;
   subtitle: string;

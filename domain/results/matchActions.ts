@@ -12,7 +12,7 @@ type PlayerMatchAction = 'submit' | 'resubmit' | 'report_concession' | 'confirm'
 type OrganizerMatchAction = 'accept' | 'set_final' | 'record_concession' | 'correct' | 'void';
 export type MatchAction = 'keep_score' | PlayerMatchAction | OrganizerMatchAction;
 
-export interface MatchActions {
+interface MatchActions {
   /** At most two. The last is the main action. */
   primary: MatchAction[];
   secondary: MatchAction[];

@@ -31,7 +31,7 @@ export const matchResultSchema = z.object({
 });
 export type MatchResult = z.infer<typeof matchResultSchema>;
 
-export type ResultResolution = { ok: true; result: MatchResult } | { ok: false; reason: string };
+type ResultResolution = { ok: true; result: MatchResult } | { ok: false; reason: string };
 
 /**
  * Validates a reported result and returns it as it is stored. A forfeit has no games. A retirement

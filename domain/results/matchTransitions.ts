@@ -20,7 +20,7 @@ export interface ChangeSource {
 }
 
 /** What the point sequences of a match amount to. */
-export interface LiveScore {
+interface LiveScore {
   games: Game[];
   hasConflict: boolean;
 }

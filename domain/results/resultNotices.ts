@@ -7,7 +7,7 @@ import type { NotificationPayload } from '@/domain/notifications/notification';
 import { describeResult, formatMatchTitle } from './describeResult';
 import { getLastLogNumber, getShownResult } from './matchTransitions';
 
-export interface ResultNotice extends NotificationPayload {
+interface ResultNotice extends NotificationPayload {
   userIds: string[];
   deduplicationKey: string;
 }

@@ -7,7 +7,7 @@ export interface ResultRules {
 }
 
 /** `reason` is written for players. */
-export type ResultCheck = { ok: true; winner: Side } | { ok: false; reason: string };
+type ResultCheck = { ok: true; winner: Side } | { ok: false; reason: string };
 
 /** Checks that `games` is the complete score of a match played under `rules`. */
 export function checkResult(games: Game[], rules: ResultRules): ResultCheck {

@@ -10,7 +10,7 @@ export interface SequenceBranch {
   laterScores: Game[][];
 }
 
-export interface SequenceDifference {
+interface SequenceDifference {
   /** The last score up to which all sequences agree. */
   sharedScore: Game[];
   branches: SequenceBranch[];

@@ -7,7 +7,7 @@ import type { Game, Side } from '@/domain/scoring/scoringRules';
 import type { Placing } from './standings';
 
 export type Standing = Placing & { teamId: string };
-export type PlayerStanding = Placing & { playerId: string };
+type PlayerStanding = Placing & { playerId: string };
 
 /** A settled match. `Entrants` is a team id, or the player ids of a line-up. */
 export interface RankedResult<Entrants = string> {

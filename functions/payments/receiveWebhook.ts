@@ -23,7 +23,7 @@ const webhookReceiptCollection = defineCollection(
   z.object({ expiresAt: z.date() }),
 );
 
-export type WebhookOutcome = 'processed' | 'duplicate' | 'ignored' | 'rejected';
+type WebhookOutcome = 'processed' | 'duplicate' | 'ignored' | 'rejected';
 
 export async function receiveWebhook(
   server: ServerContext,

@@ -8,7 +8,7 @@ import { resultRecordCollection, type ResultRecord } from '@/domain/standings/re
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { loadRosterScopeAs } from '@/functions/roster/loadRoster';
 
-export interface DivisionScope {
+interface DivisionScope {
   event: Tournament;
   competition: Division;
 }

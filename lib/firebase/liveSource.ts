@@ -10,7 +10,7 @@ import isEqual from 'lodash/isEqual';
 
 import type { Collection, DocumentKey } from '@/domain/core/collections';
 
-export interface LiveObserver<Value> {
+interface LiveObserver<Value> {
   next(value: Value): void;
   error(error: unknown): void;
 }

@@ -18,7 +18,7 @@ export interface OutboxStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export interface OutboxOptions {
+interface OutboxOptions {
   userId: string;
   storage: OutboxStorage;
   onLoadError(error: unknown): void;

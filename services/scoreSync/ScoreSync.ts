@@ -15,7 +15,7 @@ export interface ScoreSyncSession {
   worker: SyncWorker;
 }
 
-export interface ScoreSyncOptions extends Pick<SyncWorkerOptions, 'isOnline' | 'onStallChange'> {
+interface ScoreSyncOptions extends Pick<SyncWorkerOptions, 'isOnline' | 'onStallChange'> {
   /** `queues` is null while no account's outbox is open. */
   onQueuesChange(queues: MatchQueue[] | null): void;
 }

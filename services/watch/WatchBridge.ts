@@ -13,7 +13,7 @@ import {
 import type { WatchLink } from './WatchLink';
 
 /** What the watch displays, and where its taps go. */
-export interface WatchSource {
+interface WatchSource {
   content: WatchContent | null;
   saveTaps(taps: WatchTap[]): Promise<TapReceipt>;
 }

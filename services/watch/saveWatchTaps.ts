@@ -6,7 +6,7 @@ import type { TapReceipt, WatchTap } from '@/domain/watch/messages';
 import type { Outbox } from '@/services/scoreSync/Outbox';
 import { addTap, type ScoringContext, type Tap } from '@/services/scoreSync/scoringActions';
 
-export interface TapDestination {
+interface TapDestination {
   userId: string;
   outbox: Outbox;
   /** Returns null if the match is not among those that the user can score. */

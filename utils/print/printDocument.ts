@@ -8,7 +8,7 @@ import { PRINT_STYLES } from './printStyles';
 export type PrintContext = RosterContext;
 
 /** Starts on a new page, under its own heading. */
-export interface PrintSection {
+interface PrintSection {
   title: string;
   note: string;
   content: Html;

@@ -6,7 +6,7 @@ import { getPairKey, SEATS_PER_COURT, type Round, type RoundRange } from './prob
 import { areOnOneCourt, areOnOneSide, type SeatedRound, type Seating } from './Seating';
 import { unbalancesSession } from './unbalancesSession';
 
-export type Solution = { rounds: Round[]; penalty: number };
+type Solution = { rounds: Round[]; penalty: number };
 
 export type SearchOptions = {
   /** One step is one seat inspected or one swap estimated. */

@@ -5,7 +5,7 @@ import { getMoneyTotals } from '@/domain/payments/balance';
 import { ledgerCollection } from '@/domain/payments/ledger';
 import { paymentCollection } from '@/domain/payments/payment';
 
-export type ViolationKind = 'books_differ' | 'overcharged' | 'confirmed_unpaid' | 'money_advanced';
+type ViolationKind = 'books_differ' | 'overcharged' | 'confirmed_unpaid' | 'money_advanced';
 
 /** What a team's players are out of pocket according to the provider, not according to the app. */
 function getNetChargeCents(books, payments, teamId: string) {

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { describe, expect, it } from 'vitest';
 
 import { assignCourts } from '@/domain/engine/assignCourts';
-import { measureCourtPlan } from '@/domain/engine/measureCourtPlan';
+import { measureCourtPlan } from '@/test/support/measureCourtPlan';
 import { SeededRandom } from '@/domain/engine/SeededRandom';
 import {
   countDoubleBookings,

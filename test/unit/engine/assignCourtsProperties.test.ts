@@ -8,7 +8,7 @@ import {
   type CourtAssignment,
   type CourtRequest,
 } from '@/domain/engine/assignCourts';
-import { measureCourtPlan } from '@/domain/engine/measureCourtPlan';
+import { measureCourtPlan } from '@/test/support/measureCourtPlan';
 import { countDoubleBookings, createIds } from '@/test/fixtures/engine';
 
 type Problem = { matches: CourtRequest[]; courtCount: number; bookings: Booking[] };

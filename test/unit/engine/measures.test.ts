@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { measureCourtPlan } from '@/domain/engine/measureCourtPlan';
+import { measureCourtPlan } from '@/test/support/measureCourtPlan';
 import { measureRotation } from '@/domain/engine/measureRotation';
 
 describe('measureCourtPlan', () => {

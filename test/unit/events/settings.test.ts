@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import {
-  getDivisionSettings,
-  getLeagueSettings,
-  getTournamentSettings,
-} from '@/domain/events/currentSettings';
+import { getLeagueSettings, getTournamentSettings } from '@/domain/events/currentSettings';
 import {
   getDefaultLeagueSettings,
   getDefaultTournamentSettings,
@@ -13,7 +9,7 @@ import {
   suggestSeasonName,
 } from '@/domain/events/defaultSettings';
 import { leagueSettingsSchema } from '@/domain/events/leagueSettings';
-import { newTournamentSchema } from '@/domain/events/tournamentSettings';
+import { divisionSettingsSchema, newTournamentSchema } from '@/domain/events/tournamentSettings';
 import { addDays } from '@/domain/events/venueTime';
 import {
   buildLeagueScope,
@@ -107,7 +103,7 @@ describe('tournament settings', () => {
     const { event, competition, divisions } = buildTournamentScope(overrides);
     expect({
       ...getTournamentSettings(event, competition),
-      divisions: divisions.map(getDivisionSettings),
+      divisions: divisions.map((division) => divisionSettingsSchema.parse(division)),
     }).toEqual(buildTournamentSettings(EVENT_CREATED_AT, overrides));
   });
 });

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { createTeamLineup } from '@/domain/matches/createMatch';
 import type { Match } from '@/domain/matches/match';
 import type { Team } from '@/domain/roster/team';
+import { createLineup } from '@/domain/schedule/lineups';
 import { buildStandings } from '@/domain/standings/buildStandings';
 import { applyMatch } from '@/domain/standings/recordedResults';
 import {
@@ -35,7 +35,7 @@ function buildFinal(winner: Team, loser: Team, overrides: Partial<Match> = {}): 
     id: `${winner.id}-${loser.id}`,
     sideA: winner.id,
     sideB: loser.id,
-    lineups: { A: createTeamLineup(winner), B: createTeamLineup(loser) },
+    lineups: { A: createLineup(winner, winner.members), B: createLineup(loser, loser.members) },
     status: 'final',
     gameScores: buildGames([11, 7]),
     ...overrides,
@@ -102,7 +102,7 @@ test('each pool has its own table, which ignores elimination matches', () => {
 });
 
 test('a substitute is credited in place of the absent player', () => {
-  const lineups = { A: buildLineup('a', ['a1', 'sub']), B: createTeamLineup(teamB) };
+  const lineups = { A: buildLineup('a', ['a1', 'sub']), B: createLineup(teamB, teamB.members) };
   const record = applyMatch(unplayedRecord, buildFinal(teamA, teamB, { lineups }));
   const winners = buildStandings(record).playerRows.filter(({ wins }) => wins === 1);
   expect(winners.map(({ playerId }) => playerId)).toEqual(['a1', 'sub']);

@@ -1,4 +1,4 @@
-export type CourtPlanMeasures = {
+type CourtPlanMeasures = {
   /** Slots from slot 0 through the last one used. */
   slotCount: number;
   /** The most idle slots that any player has between two consecutive matches. */
