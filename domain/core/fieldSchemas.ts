@@ -20,7 +20,8 @@ export const weekdaySchema = z.int().min(1).max(7);
 
 export const timeZoneSchema = z
   .string()
-  .max(64)
+  // Luxon caches every name that it is given, so an oversized one must not reach it.
+  .max(64, { error: 'Choose a time zone.', abort: true })
   .refine((zoneName) => IANAZone.create(zoneName).isValid, 'Choose a time zone.');
 
 export const latitudeSchema = z.number().min(-90).max(90);

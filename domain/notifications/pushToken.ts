@@ -3,7 +3,11 @@ import { z } from 'zod';
 /** Mirrors the limit in firestore.rules. */
 const MAX_PUSH_TOKENS = 20;
 
-export const releasePushTokenSchema = z.object({ token: z.string().min(1).max(1024) });
+const PRINTABLE_ASCII_PATTERN = /^[ -~]+$/;
+
+export const releasePushTokenSchema = z.object({
+  token: z.string().max(1024).regex(PRINTABLE_ASCII_PATTERN),
+});
 export type ReleasePushTokenRequest = z.infer<typeof releasePushTokenSchema>;
 
 /** Appends `token`. Past the limit, the oldest device loses its token. */

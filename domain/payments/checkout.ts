@@ -9,8 +9,16 @@ import { getPaymentOptions, type PaymentOption } from './shares';
 
 export const RESERVATION_MS = 15 * MINUTE_MS;
 
+export const CHECKOUT_STATUSES = [
+  'open',
+  'processing',
+  'succeeded',
+  'declined',
+  'cancelled',
+] as const;
+
 /** A payment's state at the provider. `open`: no card has been submitted yet. */
-export type CheckoutStatus = 'open' | 'processing' | 'succeeded' | 'declined' | 'cancelled';
+export type CheckoutStatus = (typeof CHECKOUT_STATUSES)[number];
 
 type CheckoutRequest = Pick<
   Payment,

@@ -5,6 +5,7 @@ import { CommandError } from '@/domain/core/CommandError';
 import type { Command, CommandOutput, ParsedCommandInput } from '@/domain/core/commands';
 import { DAY_MS } from '@/domain/core/durations';
 
+import { assertValidUnicode } from './assertValidUnicode';
 import { deriveId } from './ids';
 import { runAtomically } from './runAtomically';
 import type { ServerContext } from './serverContext';
@@ -89,6 +90,7 @@ export function defineHandler<C extends Command>(
     command,
     async execute(server, call) {
       const input = parseOrRefuse(command.input, call.input) as ParsedCommandInput<C>;
+      assertValidUnicode(input);
       return handle(server, { ...call, input });
     },
   };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collections';
 import { DAY_MS } from '@/domain/core/durations';
 import { idSchema } from '@/domain/core/fieldSchemas';
-import { applyCheckoutStatus } from '@/domain/payments/checkout';
+import { applyCheckoutStatus, CHECKOUT_STATUSES } from '@/domain/payments/checkout';
 import { paymentCollection } from '@/domain/payments/payment';
 import { deriveId } from '@/functions/core/ids';
 import { runAtomically } from '@/functions/core/runAtomically';
@@ -12,16 +12,33 @@ import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 
 import { changeBalance } from './changeBalance';
 import { verifyReport } from './checkPayment';
-import type { ProviderPayment, WebhookRequest } from './PaymentProvider';
+import type { ProviderPayment, WebhookEvent, WebhookRequest } from './PaymentProvider';
 import { syncPayoutAccount } from './payoutAccount';
 
 const RECEIPT_RETENTION_MS = 30 * DAY_MS;
 
 /** Processed webhook events. A TTL policy on `expiresAt` removes them. Server-only. */
-const webhookReceiptCollection = defineCollection(
+export const webhookReceiptCollection = defineCollection(
   'webhookReceipts',
   z.object({ expiresAt: z.date() }),
 );
+
+/** A signature proves only the sender, and an adapter may pass the vendor's fields on unchecked. */
+const webhookEventSchema: z.ZodType<WebhookEvent> = z.discriminatedUnion('type', [
+  z.object({
+    id: z.string(),
+    type: z.literal('payment'),
+    payment: z.object({
+      providerPaymentId: z.string(),
+      status: z.enum(CHECKOUT_STATUSES),
+      amountCents: z.int(),
+      currency: z.string(),
+      idempotencyKey: z.string(),
+    }),
+  }),
+  z.object({ id: z.string(), type: z.literal('account'), userId: z.string() }),
+  z.object({ id: z.string(), type: z.literal('ignored') }),
+]);
 
 type WebhookOutcome = 'processed' | 'duplicate' | 'ignored' | 'rejected';
 
@@ -29,13 +46,15 @@ export async function receiveWebhook(
   server: ServerContext,
   request: WebhookRequest,
 ): Promise<WebhookOutcome> {
-  const event = await server.paymentProvider?.verifyWebhook(request);
+  const verifiedEvent = await server.paymentProvider?.verifyWebhook(request);
+  const event = webhookEventSchema.safeParse(verifiedEvent).data;
   if (!event) return 'rejected';
 
   switch (event.type) {
     case 'payment':
       return runAtomically(server, (unit) => recordPaymentEvent(unit, event.id, event.payment));
     case 'account':
+      if (!idSchema.safeParse(event.userId).success) return 'ignored';
       await syncPayoutAccount(server, event.userId);
       return 'processed';
     case 'ignored':

@@ -21,7 +21,10 @@ interface ScheduleScope extends CompetitionScope {
 }
 
 /** Keyed by event id. Server-only. */
-const scheduleLockCollection = defineCollection('scheduleLocks', z.object({ revision: z.int() }));
+export const scheduleLockCollection = defineCollection(
+  'scheduleLocks',
+  z.object({ revision: z.int() }),
+);
 
 /**
  * Serializes changes to the times, courts and line-ups of an event's matches. Call it before
