@@ -4,7 +4,7 @@ import { CommandError } from '@/domain/core/CommandError';
 
 const WRONG_CREDENTIALS = 'Wrong e-mail or password';
 const UNREACHABLE = 'We can’t reach Dinkwell right now. Check your connection and try again.';
-const SESSION_EXPIRED = 'Your session has ended. Sign in again to continue.';
+export const SESSION_EXPIRED = 'Your session has ended. Sign in again to continue.';
 const UNEXPECTED = 'Something went wrong on our side. Please try again.';
 
 const MESSAGES_BY_FIREBASE_CODE: Record<string, string> = {

@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt';
 import { z } from 'zod';
 
 import type { PushReceiver } from '@/domain/notifications/PushService';
@@ -57,7 +58,8 @@ export class PushRegistrar {
 
   private async loadRegistration() {
     const storedText = await this.storage.getItem(STORAGE_KEY);
-    return registrationSchema.safeParse(JSON.parse(storedText ?? 'null')).data;
+    // For damaged JSON, `attempt` returns the error, which fails the schema.
+    return registrationSchema.safeParse(attempt(JSON.parse, storedText)).data;
   }
 
   private enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {

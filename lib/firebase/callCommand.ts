@@ -25,7 +25,8 @@ export async function callCommand<C extends Command>(
     return response.data;
   } catch (error) {
     const details = error instanceof FunctionsError ? (error.details as ErrorDetails) : undefined;
-    if (!details?.refusal) throw error;
+    // The SDK omits a token that it fails to refresh, so "unauthenticated" is worth a retry.
+    if (!details?.refusal || details.refusal.code === 'unauthenticated') throw error;
     const { code, message, field } = details.refusal;
     throw new CommandError(code, message, field);
   }

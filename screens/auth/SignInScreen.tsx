@@ -1,11 +1,16 @@
 import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
 
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
 import { SocialSignIn } from '@/components/auth/SocialSignIn';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SESSION_EXPIRED } from '@/lib/errorMessages';
+import { selectHasSessionExpired } from '@/slices/sessionSlice';
 
 export function SignInScreen() {
+  const hasSessionExpired = useSelector(selectHasSessionExpired);
   return (
     <AuthScreen
       title="Welcome back"
@@ -17,6 +22,7 @@ export function SignInScreen() {
         />
       }
     >
+      {hasSessionExpired && <Notice tone="warning" message={SESSION_EXPIRED} />}
       <CredentialsForm
         mode="signIn"
         onForgotPassword={(email) =>

@@ -5,6 +5,7 @@ import { getRunningStack } from '@/dev/stack/stackEnvironment';
 import { getServiceUrl } from '@/dev/stackAddress';
 import { getUserSettingsKey, userCollection } from '@/domain/account/user';
 import { generateId } from '@/functions/core/ids';
+import { signOut } from '@/test/support/e2e/device';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { completeFirstRun, signUp } from '@/test/support/e2e/signUp';
 
@@ -20,12 +21,6 @@ async function submitSignIn(page: Page, email: string, password: string) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
   await page.getByRole('button', { name: 'Sign in' }).click();
-}
-
-async function signOut(page: Page) {
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page).toHaveURL('/sign-in');
 }
 
 test('sign-up and first run lead to Home', async ({ openDevice }) => {

@@ -11,7 +11,7 @@ import {
 import { notificationCollection } from '@/domain/notifications/notification';
 import { sendNotification } from '@/test/fixtures/notifications';
 import { createScheduledLeague } from '@/test/fixtures/schedule';
-import { signIn } from '@/test/support/e2e/device';
+import { signIn, signOut } from '@/test/support/e2e/device';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
 import { enablePush, listPushes, tapLastPush } from '@/test/support/e2e/push';
@@ -25,12 +25,6 @@ function pollSettings(server, user) {
 
 function pollUnread(server, user) {
   return expect.poll(() => server.list(notificationCollection, { userId: user.id, readAt: null }));
-}
-
-async function signOut(page: Page) {
-  await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page).toHaveURL('/sign-in');
 }
 
 test('acceptance 10: changing the court of a published match sends its players a push', async ({

@@ -63,3 +63,9 @@ test('a 21st token evicts the oldest', () => {
   const tokens = times(21, String);
   expect(appendPushToken(tokens.slice(0, 20), '20')).toEqual(tokens.slice(1));
 });
+
+test('a damaged stored registration does not prevent a new one', async () => {
+  await storage.setItem('pushRegistration', '{"userId":"da');
+  await registrar.register('dana');
+  expect(serverTokens).toEqual([{ userId: 'dana', token: 'token-1' }]);
+});
