@@ -1,4 +1,4 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 /** Lists collections rather than naming them, and includes those under a deleted document. */
 async function listAllDocuments(
@@ -10,16 +10,27 @@ async function listAllDocuments(
   return [...documents, ...descendants.flat()];
 }
 
+/** Returns the data of every document, keyed by path. */
+export async function readAllDocuments(
+  firestore: Firestore,
+): Promise<Record<string, DocumentData>> {
+  const snapshots = await firestore.getAll(...(await listAllDocuments(firestore)));
+  return Object.fromEntries(
+    snapshots
+      .filter(({ exists }) => exists)
+      .map((snapshot) => [snapshot.ref.path, snapshot.data()]),
+  );
+}
+
 /** Returns the path of each document whose path or data contains any of `terms`, in any case. */
 export async function findDocumentsContaining(
   { firestore }: { firestore: Firestore },
   terms: string[],
 ): Promise<string[]> {
-  const snapshots = await firestore.getAll(...(await listAllDocuments(firestore)));
-  return snapshots
-    .filter((snapshot) => {
-      const text = JSON.stringify([snapshot.ref.path, snapshot.data()]).toLowerCase();
-      return snapshot.exists && terms.some((term) => text.includes(term.toLowerCase()));
+  return Object.entries(await readAllDocuments(firestore))
+    .filter((entry) => {
+      const text = JSON.stringify(entry).toLowerCase();
+      return terms.some((term) => text.includes(term.toLowerCase()));
     })
-    .map(({ ref }) => ref.path);
+    .map(([path]) => path);
 }
