@@ -8,7 +8,7 @@ import { FIREBASE_OPTIONS, listMissingFirebaseVariables } from '@/lib/firebase/f
 import { ConfigurationErrorScreen } from '@/screens/app/ConfigurationErrorScreen';
 import { listIdentityProviders } from '@/services/identity/listIdentityProviders';
 import { loadWatchLink } from '@/services/watch/loadWatchLink';
-import { start } from '@/start';
+import { startApp } from '@/start';
 
 const missingNames = listMissingFirebaseVariables();
 
@@ -16,7 +16,7 @@ if (missingNames.length > 0) {
   registerRootComponent(() => createElement(ConfigurationErrorScreen, { missingNames }));
 } else {
   // A deployer passes the push adapter here.
-  start({
+  startApp({
     firebase: createFirebaseClient(FIREBASE_OPTIONS),
     pushReceiver: null,
     watchLink: loadWatchLink(),

@@ -8,7 +8,7 @@ import type { AppServices } from '@/services/appServices';
 import { createStore } from '@/store';
 
 /** Boots the app with the services that an entry point provides. */
-export function start(services: AppServices): void {
+export function startApp(services: AppServices): void {
   const { store, persistor } = createStore(services);
   const routeContext = require.context('./app');
 

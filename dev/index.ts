@@ -7,7 +7,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createFirebaseClient } from '@/lib/firebase/firebaseClient';
-import { start } from '@/start';
+import { startApp } from '@/start';
 
 import { getAppStack } from './appStack';
 import { PollingPushReceiver } from './push/PollingPushReceiver';
@@ -22,7 +22,7 @@ connectAuthEmulator(firebase.auth, getServiceUrl(stack, 'auth'), { disableWarnin
 connectFirestoreEmulator(firebase.firestore, stack.host, stack.ports.firestore);
 connectFunctionsEmulator(firebase.functions, stack.host, stack.ports.functions);
 
-start({
+startApp({
   firebase,
   pushReceiver: new PollingPushReceiver(getServiceUrl(stack, 'push'), AsyncStorage, randomUUID),
   identityProviders: [standInGoogleProvider],

@@ -17,13 +17,13 @@ export function showNotificationToast(
   payload: NotificationPayload,
   onOpen: () => void,
 ): void {
-  function onPress() {
+  function handlePress() {
     Toast.hide();
     onOpen();
   }
   Toast.show({
     type: 'notification',
-    props: { kind, payload, onPress },
+    props: { kind, payload, onPress: handlePress },
     visibilityTime: LONG_VISIBILITY_MS,
   });
 }

@@ -81,16 +81,16 @@ export function defineLiveQuery<Value, Argument = void>(
       isSynced ? undefined : (selectSavedValue(rootState, cacheKey) as Value | undefined),
     );
 
-    const retry = useCallback(() => {
+    const retryQuery = useCallback(() => {
       if (cacheKey !== null) dispatch(retryFailedQueries(cacheKey));
     }, [dispatch, cacheKey]);
-    useEffect(retry, [retry]);
+    useEffect(retryQuery, [retryQuery]);
 
     return {
       data: isSynced ? state.value : savedValue,
       isSynced,
       errorMessage: state?.errorMessage ?? null,
-      retry,
+      retry: retryQuery,
     };
   };
 }

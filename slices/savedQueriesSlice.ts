@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 const MAX_SAVED_QUERY_COUNT = 80;
 
-/** Leaves room for JSON escaping within 1 MB. Android cannot read a value of about 2 MB. */
+/** Allows for JSON escaping within 1 MB. Android cannot read a value of about 2 MB. */
 const MAX_SAVED_JSON_LENGTH = 700_000;
 
 const savedQuerySchema = z.object({

@@ -46,9 +46,13 @@ function useFeeFacts({ event, competitions }: EventOverview): Fact[] {
 
   const { id, currency } = paidCompetition;
   const { collectedCents, owedByTeamsCents } = summarizeBalances(balances);
-  const onPress = () => router.replace(getAdminPath(event.id, 'payouts', id));
+  const openPayouts = () => router.replace(getAdminPath(event.id, 'payouts', id));
   return [
-    { label: 'Collected', value: formatExactMoney(collectedCents, currency), onPress },
-    { label: 'Still owed', value: formatExactMoney(owedByTeamsCents, currency), onPress },
+    { label: 'Collected', value: formatExactMoney(collectedCents, currency), onPress: openPayouts },
+    {
+      label: 'Still owed',
+      value: formatExactMoney(owedByTeamsCents, currency),
+      onPress: openPayouts,
+    },
   ];
 }

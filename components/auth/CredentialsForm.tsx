@@ -37,7 +37,7 @@ export function CredentialsForm({ mode, onForgotPassword }: CredentialsFormProps
     resolver: zodResolver(schema),
     defaultValues: { email: '', password: '' },
   });
-  const submit = () => form.handleSubmit(run)();
+  const submitForm = () => form.handleSubmit(run)();
 
   return (
     <>
@@ -56,11 +56,11 @@ export function CredentialsForm({ mode, onForgotPassword }: CredentialsFormProps
         name="password"
         label="Password"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <Column gap="xs">
-        <Button label={submitLabel} isLoading={form.formState.isSubmitting} onPress={submit} />
+        <Button label={submitLabel} isLoading={form.formState.isSubmitting} onPress={submitForm} />
         {onForgotPassword && (
           <Button
             label="Forgot your password?"

@@ -60,7 +60,7 @@ export function GenerateSheet({
     if (hasJob) onClose();
   }, [hasJob, onClose]);
 
-  async function generate(remedy: Remedy = {}) {
+  async function generateDraft(remedy: Remedy = {}) {
     if (isRunning) return;
     const outcome = await run({ seasonId, length, isCompact, ...remedy });
     if (!outcome.ok) return;
@@ -81,7 +81,7 @@ export function GenerateSheet({
         shortfall && !isRunning ? (
           <Button label="Back" variant="outline" onPress={() => setShortfall(null)} />
         ) : (
-          <Button label="Generate" isLoading={isRunning} onPress={() => generate()} />
+          <Button label="Generate" isLoading={isRunning} onPress={() => generateDraft()} />
         )
       }
     >
@@ -90,7 +90,7 @@ export function GenerateSheet({
           event={event}
           competition={competition}
           shortfall={shortfall}
-          onSelect={generate}
+          onSelect={generateDraft}
         />
       ) : (
         <>

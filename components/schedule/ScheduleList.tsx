@@ -45,16 +45,15 @@ export function ScheduleList({ view, roster, header, footer, openSheet }: Schedu
   function listActions(match: Match): SheetAction[] {
     const actions = listMatchEdits(match, event, openSheet);
     if (match.published) {
-      const onPress = () => router.push(getMatchPath(match.id));
-      actions.push({ label: 'Open the match', icon: 'scoreboard-outline', onPress });
+      const openMatch = () => router.push(getMatchPath(match.id));
+      actions.push({ label: 'Open the match', icon: 'scoreboard-outline', onPress: openMatch });
     }
     if (isScheduledSeason(scope) && match.status === 'scheduled') {
-      const onPress = () => confirmDelete(match);
       actions.push({
         label: 'Delete the match',
         icon: 'trash-can-outline',
         isDestructive: true,
-        onPress,
+        onPress: () => confirmDelete(match),
       });
     }
     return actions;

@@ -59,7 +59,7 @@ export function OwnTeam({ participation, team, children }: PropsWithChildren<Own
         </Row>
         <Text variant="title">{team.name}</Text>
         <Text color="muted" aria-live="polite">
-          {describeOutlook(participation, team)}
+          {describeTeamProgress(participation, team)}
         </Text>
       </Hero>
       <TeamMembersCard team={team} />
@@ -68,7 +68,7 @@ export function OwnTeam({ participation, team, children }: PropsWithChildren<Own
   );
 }
 
-function describeOutlook(participation: Participation, team: Team): string {
+function describeTeamProgress(participation: Participation, team: Team): string {
   const formatDeadline = (deadline: number) =>
     formatVenueDateTime(deadline, participation.event.timeZone, participation.now);
   if (needsApproval(team)) return 'We’ll tell you as soon as the organizer decides.';

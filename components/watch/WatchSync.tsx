@@ -69,6 +69,6 @@ function Publisher({ bridge, schedule, score }: PublisherProps & { score: WatchS
 }
 
 function createBridge(link: WatchLink): WatchBridge {
-  const onError = (error: unknown) => logError('Handling a watch request', error);
-  return new WatchBridge({ link, launchId: randomUUID(), onError });
+  const logRequestError = (error: unknown) => logError('Handling a watch request', error);
+  return new WatchBridge({ link, launchId: randomUUID(), onError: logRequestError });
 }

@@ -12,7 +12,7 @@ import type {
   WebhookRequest,
 } from '@/functions/payments/PaymentProvider';
 
-import { ProviderBooks, type BookedAccount, type TransferRequest } from './ProviderBooks';
+import { ProviderRecords, type AccountRecord, type TransferRequest } from './ProviderRecords';
 import { getCardOutcome } from './testCards';
 import { verifyWebhookSignature } from './webhookSignature';
 
@@ -29,7 +29,7 @@ export type Operation = Exclude<keyof PaymentProvider, 'verifyWebhook'>;
  * and the organizer. They return the resulting webhook event, and the caller delivers it.
  */
 export class StandInProvider implements PaymentProvider {
-  readonly books = new ProviderBooks();
+  readonly records = new ProviderRecords();
   private queuedFaults: { operation: Operation; fault: Fault }[] = [];
 
   constructor(private readonly origin = 'https://pay.example.test') {}
@@ -40,7 +40,7 @@ export class StandInProvider implements PaymentProvider {
     options: MovementOptions & { description: string },
   ) {
     return this.runOperation('createPayment', () => {
-      const { providerPaymentId, clientSecret } = this.books.addPayment(shareCents, options);
+      const { providerPaymentId, clientSecret } = this.records.addPayment(shareCents, options);
       return { providerPaymentId, clientSecret, page: this.getPage(`checkout/${clientSecret}`) };
     });
   }
@@ -62,12 +62,12 @@ export class StandInProvider implements PaymentProvider {
 
   async createPayoutAccount(userId: string, email: string) {
     return this.runOperation('createPayoutAccount', () => ({
-      ...this.books.addAccount(userId, email),
+      ...this.records.addAccount(userId, email),
     }));
   }
 
   async getPayoutAccount(accountId: string): Promise<ProviderAccount> {
-    return this.runOperation('getPayoutAccount', () => ({ ...this.books.getAccount(accountId) }));
+    return this.runOperation('getPayoutAccount', () => ({ ...this.records.getAccount(accountId) }));
   }
 
   async createOnboardingPage(accountId: string) {
@@ -102,9 +102,9 @@ export class StandInProvider implements PaymentProvider {
 
   async updateAccount(
     accountId: string,
-    fields: Partial<Pick<BookedAccount, 'status' | 'currency' | 'hasFunds'>>,
+    fields: Partial<Pick<AccountRecord, 'status' | 'currency' | 'hasFunds'>>,
   ): Promise<WebhookEvent> {
-    const { userId } = Object.assign(this.books.getAccount(accountId), fields);
+    const { userId } = Object.assign(this.records.getAccount(accountId), fields);
     return { id: `evt_${randomUUID()}`, type: 'account', userId };
   }
 
@@ -128,7 +128,7 @@ export class StandInProvider implements PaymentProvider {
 
   private runTransfer(operation: Operation, request: TransferRequest): TransferResult {
     return this.runOperation(operation, (fault) => {
-      const result = this.books.addTransfer(request, fault === 'reject');
+      const result = this.records.addTransfer(request, fault === 'reject');
       return fault === 'delay' ? { status: 'pending' } : result;
     });
   }
@@ -138,15 +138,15 @@ export class StandInProvider implements PaymentProvider {
     requiredStatus: CheckoutStatus,
     nextStatus: CheckoutStatus,
   ) {
-    const bookedPayment = this.books.getPayment(providerPaymentId);
-    if (bookedPayment.status === requiredStatus) bookedPayment.status = nextStatus;
+    const paymentRecord = this.records.getPayment(providerPaymentId);
+    if (paymentRecord.status === requiredStatus) paymentRecord.status = nextStatus;
     const payment = this.describePayment(providerPaymentId);
     return { id: `evt_${randomUUID()}`, type: 'payment', payment } satisfies WebhookEvent;
   }
 
   private describePayment(providerPaymentId: string): ProviderPayment {
     const { status, amountCents, currency, idempotencyKey } =
-      this.books.getPayment(providerPaymentId);
+      this.records.getPayment(providerPaymentId);
     return { providerPaymentId, status, amountCents, currency, idempotencyKey };
   }
 

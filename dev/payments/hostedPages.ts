@@ -2,7 +2,7 @@ import escape from 'lodash/escape';
 
 import { formatExactMoney } from '@/domain/format/money';
 
-import type { BookedAccount, BookedPayment } from './ProviderBooks';
+import type { AccountRecord, PaymentRecord } from './ProviderRecords';
 import { TEST_CARDS } from './testCards';
 
 // The pages imitate a third party's site, so they do not use the app's theme.
@@ -46,7 +46,7 @@ const CHECKOUT_RESULTS = {
   cancelled: ['Checkout closed', 'You were not charged. Return to the app to start again.'],
 } as const;
 
-export function renderCheckoutPage(payment: BookedPayment): string {
+export function renderCheckoutPage(payment: PaymentRecord): string {
   if (payment.status !== 'open') {
     const [title, message] = CHECKOUT_RESULTS[payment.status];
     return renderPage(title, message);
@@ -79,7 +79,7 @@ export function renderCheckoutPage(payment: BookedPayment): string {
   );
 }
 
-export function renderOnboardingPage({ email, currency }: BookedAccount): string {
+export function renderOnboardingPage({ email, currency }: AccountRecord): string {
   // An account's currency is permanent once it is chosen.
   const currencyOptions = (currency ? [currency] : ['USD', 'CAD'])
     .map((code) => `<option>${escape(code)}</option>`)

@@ -40,9 +40,9 @@ export async function routeRequest(
   if (resource === 'checkout') return serveCheckout(context, id, postBody);
   if (resource === 'onboarding') return serveOnboarding(context, id, postBody);
   if (resource === 'api' && postBody !== null) return callApiMethod(context, id, postBody);
-  if (resource !== 'books') return NOT_FOUND;
-  const { books } = context.provider;
-  return createJsonResponse({ totals: books.getTotals(), ...books });
+  if (resource !== 'records') return NOT_FOUND;
+  const { records } = context.provider;
+  return createJsonResponse({ totals: records.getTotals(), ...records });
 }
 
 async function serveCheckout(
@@ -50,7 +50,7 @@ async function serveCheckout(
   clientSecret: string,
   postBody: string | null,
 ) {
-  const payment = provider.books.payments.find((item) => item.clientSecret === clientSecret);
+  const payment = provider.records.payments.find((item) => item.clientSecret === clientSecret);
   if (!payment) return NOT_FOUND;
   if (postBody !== null) {
     const { cardNumber, deliveryCount } = parseForm(checkoutFormSchema, postBody);
@@ -65,7 +65,7 @@ async function serveOnboarding(
   accountId: string,
   postBody: string | null,
 ) {
-  const account = provider.books.accounts.find((item) => item.accountId === accountId);
+  const account = provider.records.accounts.find((item) => item.accountId === accountId);
   if (!account) return NOT_FOUND;
   if (postBody === null) return createHtmlResponse(renderOnboardingPage(account));
 

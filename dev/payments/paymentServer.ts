@@ -9,7 +9,7 @@ import { getFunctionUrl, type StackAddress } from '@/dev/stackAddress';
 import { MINUTE_MS } from '@/domain/core/durations';
 
 import { routeRequest, type RouteContext } from './paymentRoutes';
-import type { ProviderBooks } from './ProviderBooks';
+import type { ProviderRecords } from './ProviderRecords';
 import { StandInProvider } from './StandInProvider';
 import { WebhookSender } from './WebhookSender';
 
@@ -17,7 +17,7 @@ interface PaymentServerOptions {
   host: string;
   port: number;
   webhookUrl: string;
-  /** Where the books survive a restart. Null keeps them in memory. */
+  /** Where the records survive a restart. Null keeps them in memory. */
   dataDirectory: string | null;
 }
 
@@ -41,20 +41,20 @@ export async function startPaymentServer(options: PaymentServerOptions) {
 
   const provider = new StandInProvider(origin);
   const context = { provider, webhookSender: new WebhookSender(options.webhookUrl) };
-  const saveBooks = restoreBooks(provider.books, options.dataDirectory);
+  const saveRecords = restoreRecords(provider.records, options.dataDirectory);
   httpServer.on('request', (request, response) => {
-    void handleRequest(context, request, response).finally(saveBooks);
+    void handleRequest(context, request, response).finally(saveRecords);
   });
   const bankTimer = startSlowBank(context);
 
-  async function stop() {
+  async function stopServer() {
     clearInterval(bankTimer);
     context.webhookSender.stop();
-    saveBooks();
+    saveRecords();
     httpServer.close().closeAllConnections();
     await once(httpServer, 'close');
   }
-  return { origin, stop };
+  return { origin, stop: stopServer };
 }
 
 async function handleRequest(
@@ -72,28 +72,28 @@ async function handleRequest(
   }
 }
 
-/** Approves each hanging card at the second tick that sees it: after one to two minutes. */
+/** Approves each processing card at the second tick that sees it: after one to two minutes. */
 function startSlowBank({ provider, webhookSender }: RouteContext) {
   let waitingIds: string[] = [];
   return setInterval(() => {
     for (const id of waitingIds) {
       void provider.finishProcessing(id, 'succeeded').then((event) => webhookSender.send(event));
     }
-    waitingIds = provider.books.payments
+    waitingIds = provider.records.payments
       .filter(({ status }) => status === 'processing')
       .map(({ providerPaymentId }) => providerPaymentId);
   }, MINUTE_MS);
 }
 
-/** Loads the saved books into `books`, and returns the function that saves them. */
-function restoreBooks(books: ProviderBooks, dataDirectory: string | null): () => void {
+/** Loads the saved records into `records`, and returns the function that saves them. */
+function restoreRecords(records: ProviderRecords, dataDirectory: string | null): () => void {
   if (dataDirectory === null) return () => undefined;
 
-  const filePath = path.join(dataDirectory, 'payment-books.json');
-  if (existsSync(filePath)) Object.assign(books, JSON.parse(readFileSync(filePath, 'utf8')));
+  const filePath = path.join(dataDirectory, 'payment-records.json');
+  if (existsSync(filePath)) Object.assign(records, JSON.parse(readFileSync(filePath, 'utf8')));
   return () => {
     mkdirSync(dataDirectory, { recursive: true });
-    writeFileSync(`${filePath}.tmp`, JSON.stringify(books));
+    writeFileSync(`${filePath}.tmp`, JSON.stringify(records));
     renameSync(`${filePath}.tmp`, filePath);
   };
 }

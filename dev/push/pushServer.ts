@@ -47,9 +47,12 @@ export async function startPushServer({ host, port, listTokens }: PushServerOpti
   }).listen(port, host);
   await once(httpServer, 'listening');
 
-  async function stop() {
+  async function stopServer() {
     httpServer.close().closeAllConnections();
     await once(httpServer, 'close');
   }
-  return { origin: `http://${host}:${(httpServer.address() as AddressInfo).port}`, stop };
+  return {
+    origin: `http://${host}:${(httpServer.address() as AddressInfo).port}`,
+    stop: stopServer,
+  };
 }

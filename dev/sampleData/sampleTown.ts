@@ -31,20 +31,20 @@ export interface SampleTown {
 }
 
 export async function createSampleTown(server: LocalServer): Promise<SampleTown> {
-  const createResident = (displayName: string, username: string, skillRating: number) =>
+  const createSampleUser = (displayName: string, username: string, skillRating: number) =>
     server.createUser({ displayName, username, skillRating, home: HOME });
 
   const players: LocalUser[] = [];
   for (let index = 0; index < PLAYER_COUNT; index += 1) {
     const name = getSampleName(index);
     const username = name.toLowerCase().replace(' ', '.');
-    players.push(await createResident(name, username, index % 3 === 0 ? 3 : 3.5));
+    players.push(await createSampleUser(name, username, index % 3 === 0 ? 3 : 3.5));
   }
   return {
     server,
-    dana: await createResident('Dana Reyes', 'dana', 3.5),
-    sam: await createResident('Sam Okafor', 'sam', 3.5),
-    olivia: await createResident('Olivia Grant', 'olivia', 4),
+    dana: await createSampleUser('Dana Reyes', 'dana', 3.5),
+    sam: await createSampleUser('Sam Okafor', 'sam', 3.5),
+    olivia: await createSampleUser('Olivia Grant', 'olivia', 4),
     players,
   };
 }

@@ -8,13 +8,13 @@ export interface RelayUpdate {
 
 /** Keeps a WebSocket open. The returned function drops what is sent while it is disconnected. */
 export function openRelaySocket(url: string, onMessage: (text: string) => void) {
-  function connect(): WebSocket {
+  function openSocket(): WebSocket {
     const newSocket = new WebSocket(url);
     newSocket.onmessage = ({ data }) => onMessage(String(data));
-    newSocket.onclose = () => setTimeout(() => (socket = connect()), RECONNECT_DELAY_MS);
+    newSocket.onclose = () => setTimeout(() => (socket = openSocket()), RECONNECT_DELAY_MS);
     return newSocket;
   }
-  let socket = connect();
+  let socket = openSocket();
 
   return function sendText(text: string): void {
     if (socket.readyState === WebSocket.OPEN) socket.send(text);

@@ -68,7 +68,7 @@ export function findChallengeOfTeam({ challenges }: Ladder, teamId: string): Cha
 }
 
 /** Adds `challenge`, or replaces the one with its id. */
-export function putChallenge(ladder: Ladder, challenge: Challenge): Ladder {
+export function upsertChallenge(ladder: Ladder, challenge: Challenge): Ladder {
   const { challenges } = removeChallenge(ladder, challenge.id);
   return { ...ladder, challenges: [...challenges, challenge] };
 }

@@ -7,7 +7,7 @@ import { createChallenge, markAccepted } from './challenge';
 import {
   findChallenge,
   findChallengeOfTeam,
-  putChallenge,
+  upsertChallenge,
   removeChallenge,
   type Ladder,
 } from './ladder';
@@ -43,7 +43,7 @@ export function reviseLadderResult(ladder: Ladder, match: LadderMatch, now: numb
   );
   if (!areBothAvailable) return revised;
   const challenge = markAccepted(createChallenge(pairing, now), now);
-  return putChallenge(revised, { ...challenge, hasMatch: true });
+  return upsertChallenge(revised, { ...challenge, hasMatch: true });
 }
 
 /** Lists the effects of `reviseLadderResult` that an organizer must agree to first. */

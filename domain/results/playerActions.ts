@@ -57,7 +57,7 @@ export function applySubmission(
   if (ownSubmission && isSameResult(ownSubmission, result)) return match;
 
   const respondBy = action.now + action.autoConfirmDelayMs;
-  const submittedMatch = putSubmission(match, { ...result, side, respondBy }, action);
+  const submittedMatch = upsertSubmission(match, { ...result, side, respondBy }, action);
   return appendLogEntry(deriveUnsettledFields(submittedMatch), 'submitted', result, action);
 }
 
@@ -105,7 +105,7 @@ export function applyDispute(
   }
   const ownResult = ownReport && resolvePlayerReport(ownReport, match);
   const counteredMatch = ownResult
-    ? putSubmission(match, { ...ownResult, side, respondBy: action.now }, action)
+    ? upsertSubmission(match, { ...ownResult, side, respondBy: action.now }, action)
     : match;
   const disputedBy = match.disputedBy ?? action.actorId;
   const disputedMatch = deriveUnsettledFields({ ...counteredMatch, disputedBy });
@@ -127,7 +127,7 @@ function resolvePlayerReport(report: MatchResult, match: Match): MatchResult {
   return resolveOrRefuse(report, match);
 }
 
-function putSubmission(
+function upsertSubmission(
   match: Match,
   fields: Omit<ScoreSubmission, 'id' | 'submittedBy' | 'createdAt'>,
   { actorId, now }: PlayerAction,

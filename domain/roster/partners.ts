@@ -68,7 +68,7 @@ export function joinInvitingTeam(
   // A lone inviter moves to the invitee's team if that preserves a better position.
   const [inviter, ...otherMembers] = team.members;
   const isInviterAlone = inviter !== undefined && otherMembers.length === 0;
-  if (isInviterAlone && inviteeTeam && outranks(inviteeTeam, team)) {
+  if (isInviterAlone && inviteeTeam && hasBetterPosition(inviteeTeam, team)) {
     return admitPlayer(removeInvite(roster, teamId, invitee.id), context, inviteeTeam, inviter);
   }
   return admitPlayer(roster, context, team, invitee);
@@ -81,7 +81,9 @@ export function pairTeams(roster: Roster, firstTeamId: string, secondTeamId: str
   if (first === second || !needsPartner(first) || !needsPartner(second)) {
     throw new CommandError('failed-precondition', 'Choose two players who both need a partner.');
   }
-  const [keptTeam, mergedTeam] = outranks(second, first) ? [second, first] : [first, second];
+  const [keptTeam, mergedTeam] = hasBetterPosition(second, first)
+    ? [second, first]
+    : [first, second];
   const approvedRoster = updateTeam(roster, keptTeam.id, { isApproved: true });
   return addMembers(approvedRoster, keptTeam.id, mergedTeam.members);
 }
@@ -148,7 +150,7 @@ function omitInvitee(team: Team, inviteeId: string): Team {
 }
 
 /** True if `team` has a strictly better position than `otherTeam`. */
-function outranks(team: Team, otherTeam: Team): boolean {
+function hasBetterPosition(team: Team, otherTeam: Team): boolean {
   const getPriority = ({ status }: Team) => STATUSES_BY_PRIORITY.indexOf(status);
   return sortBy([otherTeam, team], getPriority, 'queueNumber')[0] === team;
 }

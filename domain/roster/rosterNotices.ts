@@ -96,12 +96,12 @@ function describeTeamChange(update: RosterUpdate, { before, after }: TeamChange)
 
   if (cause === 'guest_replaced') return [];
 
-  const leavers = differenceBy(before.members, after.members, 'id');
-  if (leavers.length > 0) {
-    const title = `${formatNames(leavers)} is no longer on your team`;
+  const removedMembers = differenceBy(before.members, after.members, 'id');
+  if (removedMembers.length > 0) {
+    const title = `${formatNames(removedMembers)} is no longer on your team`;
     return [
-      ...describeStatus(update, after, title, leavers),
-      ...describeWithdrawal(update, getIds(leavers)),
+      ...describeStatus(update, after, title, removedMembers),
+      ...describeWithdrawal(update, getIds(removedMembers)),
     ];
   }
   if (after.members.length > before.members.length) {

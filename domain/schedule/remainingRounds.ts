@@ -25,11 +25,11 @@ export function listRemainingRounds(
   const pairings = renumberRounds(omitPlayed(allPairings, keptMatches), keptMatches);
 
   const lastKeptRound = getLastRound(keptMatches);
-  const [leftovers, newPairings] = partition(pairings, ({ round }) => round <= lastKeptRound);
+  const [overduePairings, newPairings] = partition(pairings, ({ round }) => round <= lastKeptRound);
   const rounds = Object.values(groupBy(newPairings, 'round'));
-  if (rounds.length === 0) return Object.values(groupBy(leftovers, 'round'));
+  if (rounds.length === 0) return Object.values(groupBy(overduePairings, 'round'));
   return rounds.map((round, roundIndex) => [
-    ...leftovers.filter((_, index) => index % rounds.length === roundIndex),
+    ...overduePairings.filter((_, index) => index % rounds.length === roundIndex),
     ...round,
   ]);
 }

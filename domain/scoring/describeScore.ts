@@ -24,10 +24,10 @@ export const MILESTONE_LABELS: Record<Milestone['kind'], string> = {
 export function getCourtName({ lineups }: Match, side: Side, playerIndex: number): string {
   const displayName = lineups[side].players[playerIndex]?.displayName ?? 'Partner';
   const firstName = getFirstName(displayName);
-  const namesakes = [...lineups.A.players, ...lineups.B.players].filter(
+  const playersWithFirstName = [...lineups.A.players, ...lineups.B.players].filter(
     (player) => getFirstName(player.displayName) === firstName,
   );
-  return namesakes.length > 1 ? displayName : firstName;
+  return playersWithFirstName.length > 1 ? displayName : firstName;
 }
 
 /** Names the device that keeps `sequence`, such as "Dana’s phone". */

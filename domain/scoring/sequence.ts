@@ -7,7 +7,7 @@ import { matchCollection } from '@/domain/matches/match';
 
 import { ENTRIES_PATTERN } from './entries';
 
-/** One stint of scoring on one device. Only `entries` changes, and it only grows. */
+/** One device's log of scoring entries. Only `entries` changes, and it is append-only. */
 export const sequenceSchema = z.object({
   id: idSchema,
   ownerId: idSchema,

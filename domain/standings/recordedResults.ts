@@ -7,7 +7,7 @@ import { SIDES, type Game, type Side } from '@/domain/scoring/scoringRules';
 
 import type { RecordedTeam, ResultRecord } from './resultRecord';
 
-/** About 9,000 three-game doubles results. Leaves room for the other fields within 1 MiB. */
+/** About 9,000 three-game doubles results. Leaves space for the other fields within 1 MiB. */
 const MAX_ENCODED_LENGTH = 850_000;
 
 /** A side without a team, as in a shuffle, has a `teamIndex` of -1. */

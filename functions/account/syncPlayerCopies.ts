@@ -47,7 +47,7 @@ async function loadCurrentPlayer(unit: UnitOfWork, userId: string): Promise<Play
   const userKey = userCollection.getKey(userId);
   const user = await unit.get(userKey);
   if (!user) return createDeletedPlayer(userId);
-  unit.guard(userKey);
+  unit.guardDocument(userKey);
   return toPlayer(user);
 }
 

@@ -26,7 +26,7 @@ interface TrackedDocument {
  * Collects reads and writes and commits them as one batch, with optimistic concurrency.
  *
  * A document that is read and then changed commits only if nobody else changed it in between.
- * A document that is only read is not checked, unless `guard` is called. `get` observes this
+ * A document that is only read is not checked, unless `guardDocument` is called. `get` observes this
  * unit's own writes. Returned values must not be mutated.
  */
 export class UnitOfWork {
@@ -91,9 +91,9 @@ export class UnitOfWork {
   }
 
   /** Makes the commit depend on a loaded document being unchanged. Costs one write. */
-  guard(key: DocumentKey<unknown>): void {
+  guardDocument(key: DocumentKey<unknown>): void {
     if (!this.documentsByPath.get(key.path)?.stored?.updateTime) {
-      throw new Error(`guard requires an existing, loaded document: ${key.path}`);
+      throw new Error(`guardDocument requires an existing, loaded document: ${key.path}`);
     }
     this.guardedPaths.add(key.path);
   }

@@ -33,7 +33,7 @@ export const redeemInviteCode = defineHandler(
         expiresAt: new Date(unit.now + GUESS_WINDOW_MS),
       });
       // A correct guess is serialized too. Otherwise it would bypass the limit in a parallel burst.
-      if (guessLog) unit.guard(guessLogKey);
+      if (guessLog) unit.guardDocument(guessLogKey);
       return grantedEventId;
     });
 

@@ -1,6 +1,6 @@
 import { markAccepted } from '@/domain/ladder/challenge';
 import { ladderCommands } from '@/domain/ladder/commands';
-import { putChallenge } from '@/domain/ladder/ladder';
+import { upsertChallenge } from '@/domain/ladder/ladder';
 import { createAcceptanceNotice } from '@/domain/ladder/ladderNotices';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 
@@ -15,7 +15,7 @@ export const acceptChallenge = defineAtomicHandler(
     if (context.challenge.isAccepted) return;
 
     const challenge = markAccepted(context.challenge, unit.now);
-    await saveLadder(unit, context, putChallenge(context.ladder, challenge), {
+    await saveLadder(unit, context, upsertChallenge(context.ladder, challenge), {
       notices: [createAcceptanceNotice(context, challenge)],
     });
   },

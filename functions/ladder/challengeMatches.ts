@@ -1,7 +1,7 @@
 import { CommandError } from '@/domain/core/CommandError';
 import type { Challenge } from '@/domain/ladder/challenge';
 import { findTeamRefusal } from '@/domain/ladder/eligibility';
-import { putChallenge, removeChallenge } from '@/domain/ladder/ladder';
+import { upsertChallenge, removeChallenge } from '@/domain/ladder/ladder';
 import { createClosingNotice, type ClosingCause } from '@/domain/ladder/ladderNotices';
 import { createMatch } from '@/domain/matches/createMatch';
 import { matchCollection, type Lineup, type Match } from '@/domain/matches/match';
@@ -85,7 +85,7 @@ export async function bookChallengeMatch(
   const before = await findChallengeMatch(unit, context.challenge);
   await saveMatchChanges(unit, context, [{ before, after: match }], { actorId });
   const challenge = { ...context.challenge, hasMatch: true, proposal: null };
-  await saveLadder(unit, context, putChallenge(context.ladder, challenge));
+  await saveLadder(unit, context, upsertChallenge(context.ladder, challenge));
 }
 
 export function deleteChallengeMatch(unit: UnitOfWork, scope: CompetitionScope, match: Match) {

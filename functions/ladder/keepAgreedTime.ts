@@ -1,6 +1,6 @@
 import { CommandError } from '@/domain/core/CommandError';
 import { ladderCommands } from '@/domain/ladder/commands';
-import { putChallenge } from '@/domain/ladder/ladder';
+import { upsertChallenge } from '@/domain/ladder/ladder';
 import { createTimeKeptNotice } from '@/domain/ladder/ladderNotices';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 
@@ -17,7 +17,7 @@ export const keepAgreedTime = defineAtomicHandler(
     }
     if (!challenge.proposal) return;
 
-    await saveLadder(unit, context, putChallenge(ladder, { ...challenge, proposal: null }), {
+    await saveLadder(unit, context, upsertChallenge(ladder, { ...challenge, proposal: null }), {
       notices: [createTimeKeptNotice(context, challenge)],
       actorId: call.callerId,
     });

@@ -20,7 +20,7 @@ import { deleteChallengeMatch, findChallengeMatch } from './challengeMatches';
 import { loadLadderContext } from './loadLadder';
 import { saveLadder } from './saveLadder';
 
-/** Adds newcomers and removes leavers. A leaver's match is kept only if it has started. */
+/** Syncs the rungs with the roster. A removed team's match is kept only if it has started. */
 export async function applyRosterToLadder(unit: UnitOfWork, update: RosterUpdate): Promise<void> {
   if (!isLadderSeason(update.competition) || isCompetitionReadOnly(update.competition)) return;
   const context = await loadLadderContext(unit, update);

@@ -1,7 +1,7 @@
 import { setProposal } from '@/domain/ladder/challenge';
 import { ladderCommands } from '@/domain/ladder/commands';
 import { isGuestTeam } from '@/domain/ladder/eligibility';
-import { putChallenge } from '@/domain/ladder/ladder';
+import { upsertChallenge } from '@/domain/ladder/ladder';
 import { createProposalNotice } from '@/domain/ladder/ladderNotices';
 import { getTeamOrRefuse } from '@/domain/roster/roster';
 import { resolveSlot } from '@/domain/schedule/matchTimes';
@@ -23,7 +23,7 @@ export const proposeTime = defineAtomicHandler(ladderCommands.proposeTime, async
     await bookChallengeMatch(unit, context, match, call.callerId);
     return;
   }
-  await saveLadder(unit, context, putChallenge(ladder, challenge), {
+  await saveLadder(unit, context, upsertChallenge(ladder, challenge), {
     notices: [createProposalNotice(context, challenge, proposal)],
   });
 });

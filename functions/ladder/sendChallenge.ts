@@ -1,6 +1,6 @@
 import { ladderCommands } from '@/domain/ladder/commands';
 import { issueChallenge } from '@/domain/ladder/eligibility';
-import { putChallenge } from '@/domain/ladder/ladder';
+import { upsertChallenge } from '@/domain/ladder/ladder';
 import { createChallengeNotice } from '@/domain/ladder/ladderNotices';
 import { getOwnTeamOrRefuse, getTeamOrRefuse } from '@/domain/roster/roster';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
@@ -17,7 +17,7 @@ export const sendChallenge = defineAtomicHandler(
     const defender = getTeamOrRefuse(context.roster, input.defenderId);
     const challenge = issueChallenge(context, generateId(), challenger, defender);
 
-    await saveLadder(unit, context, putChallenge(context.ladder, challenge), {
+    await saveLadder(unit, context, upsertChallenge(context.ladder, challenge), {
       notices: [createChallengeNotice(context, challenge)],
     });
     return { challengeId: challenge.id };

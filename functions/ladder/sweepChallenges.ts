@@ -1,5 +1,5 @@
 import { getDueAction } from '@/domain/ladder/deadlines';
-import { findChallenge, ladderCollection, putChallenge } from '@/domain/ladder/ladder';
+import { findChallenge, ladderCollection, upsertChallenge } from '@/domain/ladder/ladder';
 import { createReminderNotice } from '@/domain/ladder/ladderNotices';
 import { runAtomically } from '@/functions/core/runAtomically';
 import type { ServerContext } from '@/functions/core/serverContext';
@@ -34,7 +34,7 @@ async function processChallenge(unit: UnitOfWork, seasonId: string, challengeId:
 
   const scope = await loadCompetition(unit, seasonId);
   const context = { ...(await loadLadderContext(unit, scope)), challenge };
-  const deferUntil = (dueAt: number) => putChallenge(ladder, { ...challenge, dueAt });
+  const deferUntil = (dueAt: number) => upsertChallenge(ladder, { ...challenge, dueAt });
   const action = getDueAction(challenge, await findChallengeMatch(unit, challenge), unit.now);
   switch (action.type) {
     case 'remind':

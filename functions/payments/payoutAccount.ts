@@ -31,6 +31,6 @@ export function syncPayoutAccount(server: ServerContext, userId: string): Promis
     );
     savePayoutAccount(unit, userId, account);
     // Without a write, a concurrent sync that fetched an older state could commit after this one.
-    unit.guard(accountKey);
+    unit.guardDocument(accountKey);
   });
 }

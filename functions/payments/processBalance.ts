@@ -58,7 +58,7 @@ export async function processBalance(server: ServerContext, teamId: string): Pro
 /** `syncBalances` observes the withdrawal and refunds any paid share. */
 async function releaseTeam(unit: UnitOfWork, balance: Balance): Promise<void> {
   const scope = await loadRosterScope(unit, balance.competitionId);
-  unit.guard(balanceCollection.getKey(balance.id));
+  unit.guardDocument(balanceCollection.getKey(balance.id));
   await changeRoster(unit, scope, {
     cause: 'released',
     actorId: null,

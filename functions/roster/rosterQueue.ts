@@ -6,7 +6,7 @@ const MAX_TASKS_PER_COMMIT = 25;
 
 interface QueuedTask {
   /** Stages the task's writes, and returns the function that resolves its promise. */
-  stage(unit: UnitOfWork): Promise<() => void>;
+  stageWrites(unit: UnitOfWork): Promise<() => void>;
   reject(error: unknown): void;
 }
 
@@ -23,11 +23,11 @@ export function runInRosterQueue<Result>(
   work: (unit: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    async function stage(unit: UnitOfWork) {
+    async function stageWrites(unit: UnitOfWork) {
       const result = await work(unit);
       return () => resolve(result);
     }
-    void enqueueTask(server, competitionId, { stage, reject });
+    void enqueueTask(server, competitionId, { stageWrites, reject });
   });
 }
 
@@ -52,7 +52,7 @@ async function commitTasks(server: ServerContext, tasks: QueuedTask[]): Promise<
   try {
     const resolvers = await runAtomically(server, async (unit) => {
       const stagedResolvers = [];
-      for (const task of tasks) stagedResolvers.push(await task.stage(unit));
+      for (const task of tasks) stagedResolvers.push(await task.stageWrites(unit));
       return stagedResolvers;
     });
     for (const resolve of resolvers) resolve();

@@ -33,16 +33,16 @@ export const postponeDay = defineAtomicHandler(
       throw new CommandError('failed-precondition', message, 'fromTime');
     }
 
-    function postpone<Item extends { scheduledAt: number }>(item: Item): Item {
+    function postponeItem<Item extends { scheduledAt: number }>(item: Item): Item {
       if (item.scheduledAt < startsAt || item.scheduledAt > endsAt) return item;
       return { ...item, scheduledAt: moveToDate(item.scheduledAt, newDate, timeZone) };
     }
-    const movedMatches = matches.map((match) => moveMatch(match, postpone(match)));
+    const movedMatches = matches.map((match) => moveMatch(match, postponeItem(match)));
     await assertSlotsFree(unit, scope, movedMatches, 'newDate');
 
     if (isScheduledSeason(scope)) {
       await saveCompetition(unit, movePlayingDate(scope, date, newDate));
-      await updateByes(unit, scope, (byes) => byes.map(postpone));
+      await updateByes(unit, scope, (byes) => byes.map(postponeItem));
     }
     await saveMatchChanges(unit, scope, diffMatches(matches, movedMatches), {
       actorId: callerId,

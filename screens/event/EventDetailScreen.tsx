@@ -12,7 +12,7 @@ import { MainAction } from '@/components/eventDetail/MainAction';
 import { OrganizerEntryCard } from '@/components/eventDetail/OrganizerEntryCard';
 import { PastSeasons } from '@/components/eventDetail/PastSeasons';
 import { ShareEventButton } from '@/components/eventDetail/ShareEventButton';
-import { WhosInCard } from '@/components/eventDetail/WhosInCard';
+import { ParticipantsCard } from '@/components/eventDetail/ParticipantsCard';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -54,7 +54,7 @@ function EventDetail({ event, competitions, participations }: EventParticipation
       ))}
       {event.type === 'league' && <ApprovalNotice participation={participations[0]} />}
       <EventInfoCard participations={participations} />
-      <WhosInCard participations={participations} />
+      <ParticipantsCard participations={participations} />
       <Row isWrapping>
         <Button
           label="Standings"

@@ -34,7 +34,7 @@ export function addTap(queue: MatchQueue, tap: Tap, context: ScoringContext): Ma
 
   const view = getScoringView(context.match, context.serverSequences, getDeviceSequences(queue));
   const entries = view.entries + getTapEntries(tap, view.entries, context.match);
-  if (entries === view.entries) return rememberTap(queue, tap);
+  if (entries === view.entries) return recordTapId(queue, tap);
   if (entries.length > LIMITS.sequenceEntries) {
     throw new CommandError(
       'resource-exhausted',
@@ -47,7 +47,7 @@ export function addTap(queue: MatchQueue, tap: Tap, context: ScoringContext): Ma
   const extendedSequences = sequences.map((queued) =>
     queued === sequences.at(-1) ? { ...queued, sequence: { ...queued.sequence, entries } } : queued,
   );
-  return rememberTap({ ...queue, sequences: extendedSequences }, tap);
+  return recordTapId({ ...queue, sequences: extendedSequences }, tap);
 }
 
 /** Starts a sequence from `source`, or from the displayed score if `source` is null. */
@@ -85,7 +85,7 @@ function startSequence(
   return { ...queue, sequences: [...queue.sequences, queued] };
 }
 
-function rememberTap(queue: MatchQueue, { tapId }: Tap): MatchQueue {
+function recordTapId(queue: MatchQueue, { tapId }: Tap): MatchQueue {
   if (tapId === undefined) return queue;
   return { ...queue, recentTapIds: [...queue.recentTapIds, tapId].slice(-MAX_RECENT_TAP_IDS) };
 }

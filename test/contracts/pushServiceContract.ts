@@ -23,7 +23,7 @@ export interface PushHarness {
   tapLastPush(userId: string): Promise<void>;
 }
 
-function subscribe(receiver: PushReceiver) {
+function collectMessages(receiver: PushReceiver) {
   const messages: PushMessage[] = [];
   const unsubscribe = receiver.onReceive((message) => messages.push(message));
   onTestFinished(unsubscribe);
@@ -56,7 +56,7 @@ export function describePushServiceContract(
     test('every device of the user receives the message unchanged', async () => {
       const { harness, sender, receiver, userId } = await setUpDevice();
       const subscriptions = [receiver, (await registerDevice(harness, userId)).receiver].map(
-        subscribe,
+        collectMessages,
       );
       await sender.send(userId, 'result', PAYLOAD);
       for (const { waitForMessage } of subscriptions) {
@@ -70,7 +70,7 @@ export function describePushServiceContract(
 
     test('a device does not receive the messages of another user', async () => {
       const { harness, sender, receiver, userId } = await setUpDevice();
-      const { messages, waitForMessage } = subscribe(receiver);
+      const { messages, waitForMessage } = collectMessages(receiver);
       await sender.send((await registerDevice(harness)).userId, 'payment', PAYLOAD);
       await sender.send(userId, 'result', PAYLOAD);
       await waitForMessage(({ kind }) => kind === 'result');
@@ -86,16 +86,16 @@ export function describePushServiceContract(
       const harness = await createHarness();
       const userId = randomUUID();
       await harness.storeToken(userId, 'uninstalled-device');
-      const { waitForMessage } = subscribe((await registerDevice(harness, userId)).receiver);
+      const { waitForMessage } = collectMessages((await registerDevice(harness, userId)).receiver);
       await harness.sender.send(userId, 'result', PAYLOAD);
       expect(await waitForMessage()).toMatchObject({ kind: 'result' });
     });
 
     test('an unsubscribed handler receives nothing', async () => {
       const { sender, receiver, userId } = await setUpDevice();
-      const { messages, unsubscribe } = subscribe(receiver);
+      const { messages, unsubscribe } = collectMessages(receiver);
       unsubscribe();
-      const { waitForMessage } = subscribe(receiver);
+      const { waitForMessage } = collectMessages(receiver);
       await sender.send(userId, 'result', PAYLOAD);
       await waitForMessage();
       expect(messages).toEqual([]);
@@ -106,13 +106,13 @@ export function describePushServiceContract(
       await sender.send(userId, 'invite', PAYLOAD);
       await harness.tapLastPush(userId);
 
-      const first = subscribe(receiver);
+      const first = collectMessages(receiver);
       expect(await first.waitForMessage(({ wasOpened }) => wasOpened)).toMatchObject({
         payload: PAYLOAD,
       });
       first.unsubscribe();
 
-      const second = subscribe(receiver);
+      const second = collectMessages(receiver);
       await sender.send(userId, 'result', PAYLOAD);
       await second.waitForMessage(({ kind }) => kind === 'result');
       expect(second.messages).toHaveLength(1);

@@ -17,7 +17,7 @@ import { getMatchDate } from '@/domain/schedule/matchTimes';
 import { createLeague } from '@/test/fixtures/events';
 import { importList } from '@/test/fixtures/guests';
 import { buildGames } from '@/test/fixtures/matchDocuments';
-import { buildMessyRoster } from '@/test/fixtures/messyRoster';
+import { buildIrregularRoster } from '@/test/fixtures/irregularRoster';
 import { createScheduledLeague, listMatches } from '@/test/fixtures/schedule';
 import { createFilledTournament, drawPools } from '@/test/fixtures/tournaments';
 import { expect, test } from '@/test/support/e2e/fixtures';
@@ -25,7 +25,7 @@ import { chooseRosterFile, downloadFile, getPrintFrame } from '@/test/support/e2
 import { pressButton } from '@/test/support/e2e/pressButton';
 import { generateSchedule, publishSchedule } from '@/test/support/e2e/scheduleTab';
 
-test('a messy 40-row roster becomes a shuffle night with standings', async ({
+test('an irregular 40-row roster becomes a shuffle night with standings', async ({
   server,
   openDevice,
 }) => {
@@ -46,7 +46,10 @@ test('a messy 40-row roster becomes a shuffle night with standings', async ({
 
   await test.step('the preview names the bad rows and writes nothing', async () => {
     await pressButton(page, 'Import a roster');
-    await chooseRosterFile(page, buildMessyRoster({ username: dana.username, email: sam.email }));
+    await chooseRosterFile(
+      page,
+      buildIrregularRoster({ username: dana.username, email: sam.email }),
+    );
     await expect(page.getByText('36 players ready')).toBeVisible();
     await expect(page.getByText(/^Row 4[1-4]$/)).toHaveCount(4);
     await expect(page.getByText('Dana Reyes is already in row 4.')).toBeVisible();

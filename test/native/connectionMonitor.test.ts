@@ -29,7 +29,7 @@ async function countReconnects() {
   return listener.onReconnect.mock.calls.length;
 }
 
-async function loseServerSilently() {
+async function simulateUnreportedOutage() {
   jest.mocked(runTransaction).mockRejectedValue(new Error('No route'));
   emitSnapshot({ fromCache: true });
   await jest.advanceTimersByTimeAsync(PROBE_INTERVAL_MS);
@@ -78,12 +78,12 @@ test('returning to the foreground reconnects', async () => {
 });
 
 test('a connected network that carries no data counts as offline', async () => {
-  await loseServerSilently();
+  await simulateUnreportedOutage();
   expect(listener.onOnlineChange).toHaveBeenLastCalledWith(false);
 });
 
 test('the first answered probe reconnects', async () => {
-  await loseServerSilently();
+  await simulateUnreportedOutage();
   jest.mocked(runTransaction).mockResolvedValue(true);
   await jest.advanceTimersByTimeAsync(PROBE_INTERVAL_MS);
   expect(listener.onOnlineChange).toHaveBeenLastCalledWith(true);

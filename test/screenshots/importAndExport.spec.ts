@@ -5,7 +5,7 @@ import { getSampleName } from '@/dev/sampleData/sampleNames';
 import { getAdminPath, getEventPath, MY_SCHEDULE_PATH } from '@/domain/core/routes';
 import { createLeague, createTournament } from '@/test/fixtures/events';
 import { importList } from '@/test/fixtures/guests';
-import { buildMessyRoster } from '@/test/fixtures/messyRoster';
+import { buildIrregularRoster } from '@/test/fixtures/irregularRoster';
 import { createPaidOrganizer } from '@/test/fixtures/payments';
 import { generateAndPublish } from '@/test/fixtures/schedule';
 import {
@@ -55,7 +55,7 @@ test('roster import and guests', async ({ server, openDevice }) => {
   await captureScreen(page, 'import/form');
   await chooseRosterFile(
     page,
-    buildMessyRoster({ username: player.username, email: 'sam@example.com' }),
+    buildIrregularRoster({ username: player.username, email: 'sam@example.com' }),
   );
   await page.getByText('36 players ready').waitFor();
   await page.setViewportSize({ width: 390, height: 1500 });

@@ -45,10 +45,10 @@ export function describeMove(team: Team, target: Competition): string {
 function describeDeparture(
   { competition, roster }: RosterScope,
   team: Team,
-  leavers: Player[],
+  removedMembers: Player[],
 ): string {
   const remainingMembers = team.members.filter(
-    ({ id }) => !leavers.some((leaver) => leaver.id === id),
+    ({ id }) => !removedMembers.some((removedMember) => removedMember.id === id),
   );
   const names = formatFirstNames(remainingMembers);
   const position = holdsSpot(team) ? 'spot' : 'place on the waitlist';

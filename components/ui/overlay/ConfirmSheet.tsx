@@ -18,7 +18,7 @@ export function ConfirmSheet({
   cancelLabel = 'Cancel',
   isDestructive = false,
 }: ConfirmSheetProps) {
-  const cancel = () => onAnswer(false);
+  const handleCancel = () => onAnswer(false);
   const buttons = (
     <>
       <Button
@@ -26,12 +26,12 @@ export function ConfirmSheet({
         variant={isDestructive ? 'danger' : 'primary'}
         onPress={() => onAnswer(true)}
       />
-      <Button label={cancelLabel} variant="outline" onPress={cancel} />
+      <Button label={cancelLabel} variant="outline" onPress={handleCancel} />
     </>
   );
 
   return (
-    <Sheet isOpen={isOpen} onClose={cancel} title={title} footer={buttons}>
+    <Sheet isOpen={isOpen} onClose={handleCancel} title={title} footer={buttons}>
       <Text color="muted">{message}</Text>
     </Sheet>
   );

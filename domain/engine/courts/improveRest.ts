@@ -65,7 +65,7 @@ function proposeExchange(
   const overfullSlot = findOverfullSlot(timetable, exchange);
   if (overfullSlot === null) return exchange;
 
-  // A second chain, starting in the overfull slot, can make room.
+  // A second chain, starting in the overfull slot, can free a court.
   const slotMatches = timetable.getMatches(overfullSlot);
   if (slotMatches.length > 0) addKempeChain(timetable, exchange, random.pick(slotMatches));
   return exchange;

@@ -12,12 +12,12 @@ import type { Timetable } from './Timetable';
 export function removeIdleTime(timetable: Timetable): void {
   for (const match of sortBy(timetable.problem.matches, (node) => timetable.getSlot(node))) {
     for (let slot = match.earliestSlot; slot < timetable.getSlot(match); slot++) {
-      if (isHarmlessMove(timetable, match, slot)) timetable.setSlot(match, slot);
+      if (canMoveWithoutCost(timetable, match, slot)) timetable.setSlot(match, slot);
     }
   }
 }
 
-function isHarmlessMove(timetable: Timetable, match: MatchNode, toSlot: number): boolean {
+function canMoveWithoutCost(timetable: Timetable, match: MatchNode, toSlot: number): boolean {
   const fromSlot = timetable.getSlot(match);
   return (
     timetable.countFreeCourts(toSlot) > 0 &&

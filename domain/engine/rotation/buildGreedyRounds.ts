@@ -57,7 +57,7 @@ function seatPlayers(players: number[], counts: ByMeasure<Int32Array>): number[]
         weights.opponents * (counts.opponents[key] ?? 0)
       );
     });
-  const takeSide = (opposingSide: number[]) => {
+  const pickSide = (opposingSide: number[]) => {
     const side: number[] = [];
     while (side.length < 2) {
       const costs = unseated.map(
@@ -71,8 +71,8 @@ function seatPlayers(players: number[], counts: ByMeasure<Int32Array>): number[]
 
   const seated: number[] = [];
   while (unseated.length > 0) {
-    const sideA = takeSide([]);
-    const sideB = takeSide(sideA);
+    const sideA = pickSide([]);
+    const sideB = pickSide(sideA);
     recordMatch(counts, sideA, sideB);
     seated.push(...sideA, ...sideB);
   }

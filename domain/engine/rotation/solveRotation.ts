@@ -40,16 +40,16 @@ export function solveRotation(problem: RotationProblem, random: SeededRandom): R
 
   const targets = computeTargets(problem);
   const symmetry = createSymmetry(playerCount, 1, 1);
-  const search = (rounds: Round[], { weights, ...options }: Stage) =>
+  const runStage = (rounds: Round[], { weights, ...options }: Stage) =>
     new TabuSearch(new Seating(problem, rounds, { targets, weights, symmetry }), random, {
       ...options,
       sessions,
     }).run();
 
   // The greedy sit-outs are even after every round, so first try to keep them as they are.
-  let best = search(buildGreedyRounds(problem, random), FIXED_STAGE);
+  let best = runStage(buildGreedyRounds(problem, random), FIXED_STAGE);
   const improveFrom = (rounds: Round[], stage: Stage) => {
-    const solution = search(rounds, stage);
+    const solution = runStage(rounds, stage);
     if (solution.penalty < best.penalty) best = solution;
   };
   // Who sits out together limits who can meet, so try other groupings.

@@ -10,7 +10,7 @@ import { scheduleCommands } from '@/domain/schedule/commands';
 import { standingsCollection } from '@/domain/standings/standings';
 import { deleteAccount, editProfile } from '@/test/fixtures/account';
 import { createLeague } from '@/test/fixtures/events';
-import { findGuest, handOverGuest, importList } from '@/test/fixtures/guests';
+import { findGuest, replaceGuestWithUser, importList } from '@/test/fixtures/guests';
 import { createRunningLadder, playChallenge, sendChallenge } from '@/test/fixtures/ladder';
 import { buildGames } from '@/test/fixtures/matchDocuments';
 import {
@@ -86,14 +86,14 @@ async function playLadder() {
   await sendChallenge(server, team, teams[0]);
 }
 
-async function takeOverGuestSpot() {
+async function claimGuestSpot() {
   const league = await createLeague(server, (await server.createUser()).id);
   await enterSingles(server, league.competition.id, await server.createUsers(1));
   const roster = await importList(server, league, 'Zelda Q');
   const match = await publishMatch(server, league, ...roster.teams);
   const result = { matchId: match.id, games: buildGames([11, 4]) };
   await server.run(league.event.organizerId, resultCommands.setFinalResult, result);
-  await handOverGuest(server, league, findGuest(roster, 'Zelda Q').id, user);
+  await replaceGuestWithUser(server, league, findGuest(roster, 'Zelda Q').id, user);
 }
 
 async function substituteAndDispute() {
@@ -147,7 +147,7 @@ beforeAll(async () => {
   await playPaidSeason();
   await playTournament();
   await playLadder();
-  await takeOverGuestSpot();
+  await claimGuestSpot();
   await organizeLeagues();
   await editProfile(server, user.id, { displayName: NEW_NAME });
   await substituteAndDispute();

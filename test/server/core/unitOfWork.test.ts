@@ -60,7 +60,7 @@ test('a unit runs again when a guarded document changes before the commit', asyn
 
   await runAtomically(server, async (unit) => {
     const counter = await unit.get(counterKey);
-    unit.guard(counterKey);
+    unit.guardDocument(counterKey);
     unit.set(otherCounterKey, counter);
     if (counter.count === 1) await incrementCounter(server);
   });

@@ -41,8 +41,9 @@ describe('createLeague', () => {
 
   test('creates one league for a repeated command', async () => {
     const settings = buildLeagueSettings(server.getNow());
-    const submit = () => server.run(owner.id, eventCommands.createLeague, settings, 'command-1');
-    await Promise.all([submit(), submit()]);
+    const submitCommand = () =>
+      server.run(owner.id, eventCommands.createLeague, settings, 'command-1');
+    await Promise.all([submitCommand(), submitCommand()]);
     expect(await server.list(leagueCollection)).toHaveLength(1);
   });
 

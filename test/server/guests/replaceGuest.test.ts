@@ -9,7 +9,7 @@ import { standingsCollection } from '@/domain/standings/standings';
 import { checkInListCollection } from '@/domain/tournaments/checkIn';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import { createLeague, createTournament } from '@/test/fixtures/events';
-import { findGuest, handOverGuest, importList } from '@/test/fixtures/guests';
+import { findGuest, replaceGuestWithUser, importList } from '@/test/fixtures/guests';
 import { buildGames } from '@/test/fixtures/matchDocuments';
 import {
   connectPayoutAccount,
@@ -60,7 +60,7 @@ test.each(['singles', 'shuffle'])(
       row.playerId === guestId ? { ...row, playerId: user.id, name: 'Patricia Lee' } : row,
     );
 
-    await handOverGuest(server, league, guestId, user);
+    await replaceGuestWithUser(server, league, guestId, user);
 
     expect(await loadPlayerRows(league)).toEqual(expectedRows);
     expect((await listMatches(server, league)).map(({ playerIds }) => playerIds)).toEqual(
@@ -73,7 +73,7 @@ test('the guest’s results count in the account’s record', async () => {
   const { league, guestId } = await createGuestLeague('Pat Lee\nKim Ito');
   await submitResult(organizer.id, (await generateAndPublish(server, league))[0]);
 
-  await handOverGuest(server, league, guestId, user);
+  await replaceGuestWithUser(server, league, guestId, user);
 
   const { wins, losses } = await server.get(playerRecordCollection.getKey(user.id));
   expect(wins + losses).toBe(1);
@@ -95,7 +95,7 @@ test('the account’s own results as a substitute add to the guest’s', async (
     matches.find(({ playerIds }) => playerIds.includes(guestId)),
   );
 
-  await handOverGuest(server, league, guestId, user);
+  await replaceGuestWithUser(server, league, guestId, user);
 
   const row = (await loadPlayerRows(league)).find(({ playerId }) => playerId === user.id);
   expect(row.wins + row.losses).toBe(2);
@@ -117,9 +117,9 @@ test('a partner is told of the handover, and not of a departure', async () => {
     teamFormat: 'doubles',
   });
   const partner = await server.createUser();
-  await handOverGuest(server, league, findGuest(roster, 'Kim Ito').id, partner);
+  await replaceGuestWithUser(server, league, findGuest(roster, 'Kim Ito').id, partner);
 
-  await handOverGuest(server, league, guestId, user);
+  await replaceGuestWithUser(server, league, guestId, user);
 
   const notices = await server.list(notificationCollection, {
     userId: partner.id,
@@ -133,7 +133,7 @@ test('cash recorded for the guest counts for the account', async () => {
   const { league, roster, guestId } = await createGuestLeague('Pat Lee', { feeCents: 4000 });
   await settleWithCredit(server, organizer.id, roster.teams[0], 'cash');
 
-  await handOverGuest(server, league, guestId, user);
+  await replaceGuestWithUser(server, league, guestId, user);
 
   expect(await loadRegistration(server, league.competition.id, user.id)).toMatchObject({
     status: 'confirmed',
@@ -147,7 +147,7 @@ test('cash recorded for the guest counts for the account', async () => {
 test('the account can pay what the guest owed', async () => {
   await connectPayoutAccount(server, organizer.id);
   const { league, guestId } = await createGuestLeague('Pat Lee', { feeCents: 4000 });
-  await handOverGuest(server, league, guestId, user);
+  await replaceGuestWithUser(server, league, guestId, user);
   const team = await loadTeamOfPlayer(server, league.competition.id, user.id);
 
   await payInFull(server, team);
@@ -170,7 +170,7 @@ test('the guest’s check-in passes to the account', async () => {
     isCheckedIn: true,
   });
 
-  await handOverGuest(server, tournament, guestId, user);
+  await replaceGuestWithUser(server, tournament, guestId, user);
 
   expect((await server.get(checkInListCollection.getKey(eventId))).playerIds).toEqual([user.id]);
 });
@@ -184,5 +184,7 @@ test('a handover that would double-book the account is refused', async () => {
   await enterSingles(server, tournament.divisions[1].id, [user, ...(await server.createUsers(3))]);
   await drawPools(server, tournament);
 
-  await expect(handOverGuest(server, tournament, guestId, user)).rejects.toThrow('two matches');
+  await expect(replaceGuestWithUser(server, tournament, guestId, user)).rejects.toThrow(
+    'two matches',
+  );
 });

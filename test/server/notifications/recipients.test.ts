@@ -23,23 +23,24 @@ const getIds = (users) => users.map(({ id }) => id);
 const createThreeTeamLeague = (server) =>
   createScheduledLeague(server, 3, { teamFormat: 'doubles' });
 
-/** Each scenario also has users who are not concerned. `trigger` causes the notification. */
+/** Each scenario also has users who are not concerned. `triggerNotification` causes the notification. */
 const SCENARIOS_BY_KIND = {
   async match_soon(server) {
     const [match] = (await createThreeTeamLeague(server)).matches;
     server.setNow(match.scheduledAt - HOUR_MS);
-    return { expectedIds: match.playerIds, trigger: () => server.runSweeps() };
+    return { expectedIds: match.playerIds, triggerNotification: () => server.runSweeps() };
   },
   async schedule_change(server) {
     const { organizer, matches } = await createThreeTeamLeague(server);
-    const trigger = () => rescheduleMatch(server, organizer.id, matches[0], { court: 3 });
-    return { expectedIds: matches[0].playerIds, trigger };
+    const triggerNotification = () =>
+      rescheduleMatch(server, organizer.id, matches[0], { court: 3 });
+    return { expectedIds: matches[0].playerIds, triggerNotification };
   },
   async result(server) {
     const [match] = (await createThreeTeamLeague(server)).matches;
     return {
       expectedIds: getIds(match.lineups.B.players),
-      trigger: () => submitScore(server, match),
+      triggerNotification: () => submitScore(server, match),
     };
   },
   async invite(server) {
@@ -53,7 +54,7 @@ const SCENARIOS_BY_KIND = {
     };
     return {
       expectedIds: [id],
-      trigger: () => server.run(inviter.id, rosterCommands.createTeam, team),
+      triggerNotification: () => server.run(inviter.id, rosterCommands.createTeam, team),
     };
   },
   async payment(server) {
@@ -69,7 +70,7 @@ const SCENARIOS_BY_KIND = {
     );
     await payInFull(server, paidTeam);
     server.advanceTime(47 * HOUR_MS);
-    return { expectedIds: owingTeam.memberIds, trigger: () => server.runSweeps() };
+    return { expectedIds: owingTeam.memberIds, triggerNotification: () => server.runSweeps() };
   },
   async announcement(server) {
     const { organizer, event, players } = await createFilledLeague(server, 3);
@@ -77,14 +78,14 @@ const SCENARIOS_BY_KIND = {
     const input = { eventId: event.id, message: 'Bring water.' };
     return {
       expectedIds: getIds(players),
-      trigger: () => server.run(organizer.id, eventCommands.postAnnouncement, input),
+      triggerNotification: () => server.run(organizer.id, eventCommands.postAnnouncement, input),
     };
   },
   async challenge(server) {
     const [, defender, challenger] = (await createRunningLadder(server, 3)).teams;
     return {
       expectedIds: defender.memberIds,
-      trigger: () => sendChallenge(server, challenger, defender),
+      triggerNotification: () => sendChallenge(server, challenger, defender),
     };
   },
   async registration(server) {
@@ -92,15 +93,15 @@ const SCENARIOS_BY_KIND = {
     const input = { competitionId: competition.id };
     return {
       expectedIds: [players[2].id],
-      trigger: () => server.run(players[0].id, rosterCommands.leave, input),
+      triggerNotification: () => server.run(players[0].id, rosterCommands.leave, input),
     };
   },
 };
 
-async function listPushRecipients(server, kind, trigger): Promise<string[]> {
+async function listPushRecipients(server, kind, triggerNotification): Promise<string[]> {
   const { sentPushes } = server.pushSender;
   sentPushes.length = 0;
-  await trigger();
+  await triggerNotification();
   return sentPushes.flatMap((push) => (push.kind === kind ? push.userId : [])).sort();
 }
 
@@ -109,18 +110,22 @@ describe.each(notificationKindSchema.options)('%s', (kind) => {
 
   test('reaches exactly the people concerned', async () => {
     const server = createTestServer();
-    const { expectedIds, trigger } = await createScenario(server);
-    expect(await listPushRecipients(server, kind, trigger)).toEqual(expectedIds.toSorted());
+    const { expectedIds, triggerNotification } = await createScenario(server);
+    expect(await listPushRecipients(server, kind, triggerNotification)).toEqual(
+      expectedIds.toSorted(),
+    );
   });
 
   test('is listed but not pushed for a user who turned it off', async () => {
     const server = createTestServer();
-    const { expectedIds, trigger } = await createScenario(server);
+    const { expectedIds, triggerNotification } = await createScenario(server);
     const [mutedId, ...otherIds] = expectedIds;
     await server.firestore.doc(getUserSettingsKey(mutedId).path).update({ mutedKinds: [kind] });
     server.advanceTime(1);
 
-    expect(await listPushRecipients(server, kind, trigger)).toEqual(otherIds.toSorted());
+    expect(await listPushRecipients(server, kind, triggerNotification)).toEqual(
+      otherIds.toSorted(),
+    );
     const filter = { userId: mutedId, kind, createdAt: server.getNow() };
     expect(await server.list(notificationCollection, filter)).toHaveLength(1);
   });

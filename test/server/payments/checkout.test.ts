@@ -84,7 +84,7 @@ describe('paying', () => {
   test('of two partners who choose the full fee at once, one gets a checkout', async () => {
     const { provider, createPayment, dana, sam } = await setUpEntry();
     await Promise.allSettled([createPayment(dana, 4000), createPayment(sam, 4000)]);
-    expect(provider.books.payments).toHaveLength(1);
+    expect(provider.records.payments).toHaveLength(1);
   });
 
   test('of two teams that race for the last spot, the waitlisted one cannot be charged', async () => {
@@ -150,14 +150,14 @@ describe('retries', () => {
     await provider.queueFault('createPayment', 'timeout');
     await expect(createPayment(dana, 2000)).rejects.toMatchObject({ code: 'unavailable' });
     await createPayment(dana, 2000);
-    expect(provider.books.payments).toHaveLength(1);
+    expect(provider.records.payments).toHaveLength(1);
   });
 
   test('choosing another amount cancels the earlier checkout', async () => {
     const { provider, createPayment, dana } = await setUpEntry();
     await createPayment(dana, 2000);
     await createPayment(dana, 4000);
-    expect(provider.books.payments.map(({ status }) => status)).toEqual(['cancelled', 'open']);
+    expect(provider.records.payments.map(({ status }) => status)).toEqual(['cancelled', 'open']);
   });
 
   test('a retry finds a payment whose webhook has not arrived', async () => {
@@ -179,7 +179,7 @@ describe('retries', () => {
     const declinedPayment = await openCheckout(server, team, dana.id);
     await deliverWebhook(server, await submitCard(server, declinedPayment, TEST_CARDS.declines));
     await payShare(server, team, dana.id);
-    expect(provider.books.getTotals().collectedCents).toBe(2000);
+    expect(provider.records.getTotals().collectedCents).toBe(2000);
   });
 
   test('closing checkout frees the share for the partner', async () => {
@@ -206,6 +206,6 @@ describe('the payment sweep', () => {
     await openCheckout(server, team, dana.id);
     server.advanceTime(RESERVATION_MS);
     await server.runSweeps();
-    expect(provider.books.payments[0].status).toBe('cancelled');
+    expect(provider.records.payments[0].status).toBe('cancelled');
   });
 });

@@ -22,7 +22,7 @@ async function setUpEntry() {
   const ids = { teamId: entry.team.id, eventId: entry.event.id };
   const runCommand = (name, input = {}, { callerId = entry.organizer.id, commandId } = {}) =>
     server.run(callerId, paymentCommands[name], { ...ids, ...input }, commandId);
-  return { ...entry, server, books: server.paymentProvider.books, runCommand };
+  return { ...entry, server, records: server.paymentProvider.records, runCommand };
 }
 
 test('a player cannot run any organizer command', async () => {
@@ -45,11 +45,11 @@ test('a player cannot run any organizer command', async () => {
 
 describe('refundPayment', () => {
   test('a partial refund leaves the team confirmed and paid', async () => {
-    const { server, books, team, dana, runCommand } = await setUpEntry();
+    const { server, records, team, dana, runCommand } = await setUpEntry();
     const { id: paymentId } = await payInFull(server, team);
     await runCommand('refundPayment', { paymentId, amountCents: 1250 });
 
-    expect(books.getTotals().refundedCents).toBe(1250);
+    expect(records.getTotals().refundedCents).toBe(1250);
     expect(await loadRegistration(server, team, dana.id)).toMatchObject({
       status: 'confirmed',
       paymentStatus: 'paid',
@@ -57,10 +57,10 @@ describe('refundPayment', () => {
   });
 
   test('a repeated command refunds once', async () => {
-    const { server, books, team, runCommand } = await setUpEntry();
+    const { server, records, team, runCommand } = await setUpEntry();
     const input = { paymentId: (await payInFull(server, team)).id, amountCents: 1000 };
     await Promise.all([1, 2].map(() => runCommand('refundPayment', input, { commandId: 'same' })));
-    expect(books.getTotals().refundedCents).toBe(1000);
+    expect(records.getTotals().refundedCents).toBe(1000);
   });
 
   test('concurrent refunds cannot exceed the payment', async () => {
@@ -96,9 +96,13 @@ describe('credits', () => {
     const { server, organizer, event, competition } = await setUpEntry();
     const members = ['guest-1', 'guest-2'].map((id) => buildPlayer(id, { username: null }));
     const guestTeam = { id: 'guest-team', members };
-    const apply = (roster, context) => addTeam(roster, context, guestTeam);
+    const addGuestTeam = (roster, context) => addTeam(roster, context, guestTeam);
     await runAtomically(server, (unit) =>
-      changeRoster(unit, { event, competition }, { cause: 'joined', actorId: null, apply }),
+      changeRoster(
+        unit,
+        { event, competition },
+        { cause: 'joined', actorId: null, apply: addGuestTeam },
+      ),
     );
 
     await settleWithCredit(server, organizer.id, guestTeam, 'cash');

@@ -31,7 +31,7 @@ async function setUpDuePayout() {
       paymentId: payment.id,
       amountCents,
     });
-  return { ...entry, server, books: server.paymentProvider.books, payment, refundPayment };
+  return { ...entry, server, records: server.paymentProvider.records, payment, refundPayment };
 }
 
 async function setUpFailedPayout() {
@@ -62,7 +62,7 @@ describe('payout accounts', () => {
     const server = createTestServer();
     const { id } = await server.createUser();
     await connectPayoutAccount(server, id);
-    server.paymentProvider.books.accounts[0].status = 'needs_attention';
+    server.paymentProvider.records.accounts[0].status = 'needs_attention';
     await server.run(id, paymentCommands.refreshPayoutAccount, {});
     expect((await server.get(getUserAccountKey(id))).payoutAccountStatus).toBe('needs_attention');
   });
@@ -90,10 +90,10 @@ describe('payout accounts', () => {
 
 describe('payouts', () => {
   test('nothing is paid out before the refund date', async () => {
-    const { server, books } = await setUpDuePayout();
+    const { server, records } = await setUpDuePayout();
     server.advanceTime(-1);
     await server.runSweeps();
-    expect(books.getTotals().paidOutCents).toBe(0);
+    expect(records.getTotals().paidOutCents).toBe(0);
   });
 
   test('one payout covers the fully paid teams only', async () => {
@@ -108,31 +108,31 @@ describe('payouts', () => {
   });
 
   test('the owner is paid, not a co-organizer', async () => {
-    const { server, books, organizer, event } = await setUpDuePayout();
+    const { server, records, organizer, event } = await setUpDuePayout();
     const { id, username } = await server.createUser();
     await connectPayoutAccount(server, id);
     await server.run(organizer.id, eventCommands.addCoOrganizer, { eventId: event.id, username });
     await server.runSweeps();
 
     const { payoutAccountId } = await server.get(getUserAccountKey(organizer.id));
-    expect(books.transfers).toMatchObject([{ kind: 'payout', targetId: payoutAccountId }]);
+    expect(records.transfers).toMatchObject([{ kind: 'payout', targetId: payoutAccountId }]);
   });
 
   test('concurrent sweeps pay once', async () => {
-    const { server, books } = await setUpDuePayout();
+    const { server, records } = await setUpDuePayout();
     await Promise.all([server.runSweeps(), server.runSweeps(), server.runSweeps()]);
-    expect(books.getTotals().paidOutCents).toBe(4000);
+    expect(records.getTotals().paidOutCents).toBe(4000);
   });
 
   test('a payout that timed out is completed, not repeated', async () => {
-    const { server, books } = await setUpDuePayout();
+    const { server, records } = await setUpDuePayout();
     await server.paymentProvider.queueFault('createPayout', 'timeout');
     await server.runSweeps();
     server.advanceTime(MINUTE_MS);
     await server.runSweeps();
 
     expect(await server.list(payoutCollection)).toMatchObject([{ status: 'succeeded' }]);
-    expect(books.getTotals().paidOutCents).toBe(4000);
+    expect(records.getTotals().paidOutCents).toBe(4000);
   });
 
   test('the owner is notified of a failed payout', async () => {
@@ -141,26 +141,26 @@ describe('payouts', () => {
   });
 
   test('a failed payout is retried after a day', async () => {
-    const { server, books } = await setUpFailedPayout();
+    const { server, records } = await setUpFailedPayout();
     server.advanceTime(DAY_MS);
     await server.runSweeps();
-    expect(books.getTotals().paidOutCents).toBe(4000);
+    expect(records.getTotals().paidOutCents).toBe(4000);
   });
 
   test('retryPayout retries at once', async () => {
-    const { server, books, organizer, event } = await setUpFailedPayout();
+    const { server, records, organizer, event } = await setUpFailedPayout();
     await server.run(organizer.id, paymentCommands.retryPayout, { eventId: event.id });
-    expect(books.getTotals().paidOutCents).toBe(4000);
+    expect(records.getTotals().paidOutCents).toBe(4000);
   });
 });
 
 describe('a refund after the payout', () => {
   test('is taken back from the organizer first', async () => {
-    const { server, books, refundPayment } = await setUpDuePayout();
+    const { server, records, refundPayment } = await setUpDuePayout();
     await server.runSweeps();
     await refundPayment(1500);
 
-    expect(books.transfers).toMatchObject([
+    expect(records.transfers).toMatchObject([
       { kind: 'payout', amountCents: 4000 },
       { kind: 'reversal', amountCents: 1500 },
       { kind: 'refund', amountCents: 1500 },
@@ -185,7 +185,7 @@ describe('a refund after the payout', () => {
   });
 
   test('stays owed by the organizer until their account has funds', async () => {
-    const { server, books, organizer, dana, payment, refundPayment } = await setUpDuePayout();
+    const { server, records, organizer, dana, payment, refundPayment } = await setUpDuePayout();
     await server.runSweeps();
     await updatePayoutAccount(server, organizer.id, { hasFunds: false });
     await refundPayment(4000);
@@ -194,11 +194,11 @@ describe('a refund after the payout', () => {
       { status: 'unfunded' },
     ]);
     expect(await listPaymentNoticeTitles(server, dana.id)).toContain('Your refund is delayed');
-    expect(books.getTotals().refundedCents).toBe(0);
+    expect(records.getTotals().refundedCents).toBe(0);
 
     await updatePayoutAccount(server, organizer.id, { hasFunds: true });
     server.advanceTime(MINUTE_MS);
     await server.runSweeps();
-    expect(books.getTotals().refundedCents).toBe(4000);
+    expect(records.getTotals().refundedCents).toBe(4000);
   });
 });

@@ -41,10 +41,10 @@ async function sweepAfter(server, durationMs: number) {
 }
 
 function getRefundedCents(server) {
-  return server.paymentProvider.books.getTotals().refundedCents;
+  return server.paymentProvider.records.getTotals().refundedCents;
 }
 
-async function approveHangingCard(server, { id, providerPaymentId }) {
+async function approveProcessingCard(server, { id, providerPaymentId }) {
   await deliverWebhook(
     server,
     await server.paymentProvider.finishProcessing(providerPaymentId, 'succeeded'),
@@ -104,7 +104,7 @@ describe('unwanted money', () => {
     await submitCard(server, payment, TEST_CARDS.hangs);
     await sweepAfter(server, 48 * HOUR_MS);
 
-    expect(await approveHangingCard(server, payment)).toMatchObject({
+    expect(await approveProcessingCard(server, payment)).toMatchObject({
       status: 'refunded',
       refunds: [{ reason: 'late' }],
     });
@@ -117,7 +117,7 @@ describe('unwanted money', () => {
     server.advanceTime(HOUR_MS);
     await payShare(server, team, sam.id, 'rest');
 
-    expect((await approveHangingCard(server, payment)).status).toBe('refunded');
+    expect((await approveProcessingCard(server, payment)).status).toBe('refunded');
     expect(getRefundedCents(server)).toBe(2000);
   });
 });
@@ -186,7 +186,7 @@ describe('the end of a competition', () => {
     await payShare(server, lateTeam, lateTeam.memberIds[0]);
     await server.run(organizer.id, eventCommands.cancelEvent, { eventId: event.id, message: '' });
 
-    expect(server.paymentProvider.books.getTotals()).toEqual({
+    expect(server.paymentProvider.records.getTotals()).toEqual({
       collectedCents: 6000,
       refundedCents: 6000,
       paidOutCents: 0,

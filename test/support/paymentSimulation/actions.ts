@@ -45,7 +45,7 @@ async function checkOut(world, balance, payerId) {
     registrationId: getRegistrationId(balance.competitionId, payerId),
     shareCents: option.amountCents,
   });
-  const checkout = provider.books.payments.find(
+  const checkout = provider.records.payments.find(
     ({ idempotencyKey }) => idempotencyKey === paymentId,
   );
   const { providerPaymentId } = checkout;

@@ -5,17 +5,17 @@ import { getMoneyTotals } from '@/domain/payments/balance';
 import { ledgerCollection } from '@/domain/payments/ledger';
 import { paymentCollection } from '@/domain/payments/payment';
 
-type ViolationKind = 'books_differ' | 'overcharged' | 'confirmed_unpaid' | 'money_advanced';
+type ViolationKind = 'records_differ' | 'overcharged' | 'confirmed_unpaid' | 'money_advanced';
 
 /** What a team's players are out of pocket according to the provider, not according to the app. */
-function getNetChargeCents(books, payments, teamId: string) {
+function getNetChargeCents(records, payments, teamId: string) {
   const paymentIds = payments.filter((payment) => payment.teamId === teamId).map(({ id }) => id);
-  const charges = books.payments.filter(
+  const charges = records.payments.filter(
     ({ status, idempotencyKey }) => status === 'succeeded' && paymentIds.includes(idempotencyKey),
   );
   return sumBy(
     charges,
-    (charge) => charge.amountCents - books.sumTransfers('refund', charge.providerPaymentId),
+    (charge) => charge.amountCents - records.sumTransfers('refund', charge.providerPaymentId),
   );
 }
 
@@ -24,15 +24,15 @@ function getCreditCents(balances, teamId: string) {
 }
 
 /** Invariants that hold after every step. */
-export function findStepViolations({ provider: { books }, teams, balances, event }) {
+export function findStepViolations({ provider: { records }, teams, balances, event }) {
   const violations: ViolationKind[] = [];
-  if (books.getTotals().heldCents < 0) violations.push('money_advanced');
+  if (records.getTotals().heldCents < 0) violations.push('money_advanced');
 
   const payments = balances.flatMap((balance) => balance.payments);
   const hasUnpaidConfirmedTeam = teams.some(
     ({ id, status, feeCents }) =>
       status === 'confirmed' &&
-      getNetChargeCents(books, payments, id) + getCreditCents(balances, id) < feeCents,
+      getNetChargeCents(records, payments, id) + getCreditCents(balances, id) < feeCents,
   );
   if (hasUnpaidConfirmedTeam && event.status !== 'cancelled') violations.push('confirmed_unpaid');
   return violations;
@@ -41,15 +41,15 @@ export function findStepViolations({ provider: { books }, teams, balances, event
 /** Invariants that hold once the faults have stopped and every sweep has finished. */
 export async function findFinalViolations(world) {
   const { server, teams, balances, event, teamIdsWithLeaver } = world;
-  const { books } = world.provider;
+  const { records } = world.provider;
   const violations = findStepViolations(world);
 
-  const providerTotals = books.getTotals();
+  const providerTotals = records.getTotals();
   const isBalanced =
     providerTotals.heldCents === 0 &&
     isEqual(providerTotals, getMoneyTotals(balances)) &&
     isEqual(providerTotals, getLedgerTotals(await server.list(ledgerCollection)));
-  if (!isBalanced) violations.push('books_differ');
+  if (!isBalanced) violations.push('records_differ');
 
   const payments = await server.list(paymentCollection);
   const hasOverchargedTeam = teams.some(({ id, status, feeCents, refundUntil }) => {
@@ -57,7 +57,7 @@ export async function findFinalViolations(world) {
     const hasLeftLate = teamIdsWithLeaver.has(id) && closedAt >= refundUntil;
     const owesFee = event.status !== 'cancelled' && (status === 'confirmed' || hasLeftLate);
     const maxCents = owesFee ? Math.max(0, feeCents - getCreditCents(balances, id)) : 0;
-    return getNetChargeCents(books, payments, id) > maxCents;
+    return getNetChargeCents(records, payments, id) > maxCents;
   });
   if (hasOverchargedTeam) violations.push('overcharged');
   return violations;

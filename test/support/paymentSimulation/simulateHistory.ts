@@ -74,7 +74,7 @@ export async function simulateHistory(seed: number) {
   await settleWorld(world);
   violations.push(...(await findFinalViolations(world)));
   await server.close();
-  return { seed, violations: [...new Set(violations)], crashCount, books: provider.books };
+  return { seed, violations: [...new Set(violations)], crashCount, records: provider.records };
 }
 
 function createRandom(seed: number) {
@@ -146,9 +146,9 @@ async function reloadWorld(world) {
 async function settleWorld(world) {
   const { server, provider } = world;
   await provider.clearFaults();
-  const [{ accountId }] = provider.books.accounts;
+  const [{ accountId }] = provider.records.accounts;
   await provider.updateAccount(accountId, { status: 'active', hasFunds: true });
-  for (const { providerPaymentId } of provider.books.payments) {
+  for (const { providerPaymentId } of provider.records.payments) {
     await provider.finishProcessing(providerPaymentId, 'succeeded');
   }
   for (let round = 0; round < MAX_SETTLEMENT_ROUNDS; round += 1) {

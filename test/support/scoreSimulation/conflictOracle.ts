@@ -37,11 +37,13 @@ export function listExpectedStanding(sequences: Sequence[]): Sequence[] {
   const notes = sequences.flatMap(({ takenOver }) => takenOver);
   const active = sequences.filter(({ id, entries }) => !notes.includes(`${id}:${entries.length}`));
 
-  const outranks = (first: Sequence, second: Sequence) =>
+  const hasPrecedence = (first: Sequence, second: Sequence) =>
     tallyScore(first.entries) === tallyScore(second.entries) &&
     (first.entries.length > second.entries.length ||
       (first.entries.length === second.entries.length && first.id < second.id));
-  const distinct = active.filter((sequence) => !active.some((other) => outranks(other, sequence)));
+  const distinct = active.filter(
+    (sequence) => !active.some((other) => hasPrecedence(other, sequence)),
+  );
 
   const yieldsTo = (first: Sequence, second: Sequence) =>
     reachesScoreAfterFork(second, first) && !reachesScoreAfterFork(first, second);

@@ -47,12 +47,12 @@ export class SimulatedPhone {
   async launchApp(): Promise<void> {
     this.storage?.close();
     this.storage = new FaultyStorage(this.disk, this.clock);
-    const subscribe = (listener: typeof this.receiveRequest) => {
+    const subscribeToRequests = (listener: typeof this.receiveRequest) => {
       this.receiveRequest = listener;
       return noop;
     };
     this.bridge = new WatchBridge({
-      link: { publish: this.publish, subscribe },
+      link: { publish: this.publish, subscribe: subscribeToRequests },
       launchId: uniqueId('launch-'),
       onError: (error) => this.errors.push(error),
     });

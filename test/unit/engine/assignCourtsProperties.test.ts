@@ -39,7 +39,10 @@ function createProblemArbitrary(maxMatchCount: number): fc.Arbitrary<Problem> {
   });
 }
 
-function forAnyPlan(check: (plan: Plan, problem: Problem) => void, maxMatchCount = 24): void {
+function assertPlanProperty(
+  check: (plan: Plan, problem: Problem) => void,
+  maxMatchCount = 24,
+): void {
   fc.assert(
     fc.property(createProblemArbitrary(maxMatchCount), (problem) => {
       check(assignCourts(problem.matches, problem.courtCount, problem), problem);
@@ -74,25 +77,25 @@ describe(
   { timeout: 60_000 },
   () => {
     it('returns every match with its own fields, in input order', () => {
-      forAnyPlan((plan, { matches }) => {
+      assertPlanProperty((plan, { matches }) => {
         expect(plan).toMatchObject(matches);
       });
     });
 
     it('uses only courts that exist', () => {
-      forAnyPlan((plan, { courtCount }) => {
+      assertPlanProperty((plan, { courtCount }) => {
         expect(plan.filter(({ court }) => court < 1 || court > courtCount)).toEqual([]);
       });
     });
 
     it('books no court or player twice', () => {
-      forAnyPlan((plan) => {
+      assertPlanProperty((plan) => {
         expect(countDoubleBookings(plan)).toBe(0);
       });
     });
 
     it('avoids the courts and players that are already booked', () => {
-      forAnyPlan((plan, { bookings }) => {
+      assertPlanProperty((plan, { bookings }) => {
         expect(
           plan.filter((match) => bookings.some((booking) => hasClash(match, booking))),
         ).toEqual([]);
@@ -100,13 +103,13 @@ describe(
     });
 
     it('starts no match before its earliest slot', () => {
-      forAnyPlan((plan) => {
+      assertPlanProperty((plan) => {
         expect(plan.filter(({ slot, earliestSlot }) => slot < earliestSlot)).toEqual([]);
       });
     });
 
     it('starts every match after its prerequisites', () => {
-      forAnyPlan((plan) => {
+      assertPlanProperty((plan) => {
         const slotsById = new Map(plan.map(({ id, slot }) => [id, slot]));
         const earlyMatches = plan.filter(({ slot, prerequisiteIds }) =>
           prerequisiteIds.some((id) => slotsById.get(id) >= slot),
@@ -116,7 +119,7 @@ describe(
     });
 
     it('uses as few slots as an exhaustive search for up to 7 matches', () => {
-      forAnyPlan((plan, problem) => {
+      assertPlanProperty((plan, problem) => {
         expect(canFitInSlots(problem, measureCourtPlan(plan).slotCount - 1)).toBe(false);
       }, 7);
     });

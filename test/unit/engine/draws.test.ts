@@ -10,7 +10,7 @@ import { createIds } from '@/test/fixtures/engine';
 const createSeeds = (count: number) => createIds(count, '');
 
 describe('snakePools', () => {
-  const forAnyDraw = (check: (seeds: string[], poolSize: number) => void) =>
+  const assertDrawProperty = (check: (seeds: string[], poolSize: number) => void) =>
     fc.assert(
       fc.property(
         fc.integer({ min: 2, max: 256 }).map(createSeeds),
@@ -28,19 +28,19 @@ describe('snakePools', () => {
   });
 
   it('places every team once', () => {
-    forAnyDraw((seeds, poolSize) => {
+    assertDrawProperty((seeds, poolSize) => {
       expect(snakePools(seeds, poolSize).flat().sort()).toEqual(seeds.toSorted());
     });
   });
 
   it('makes the fewest pools that hold all teams', () => {
-    forAnyDraw((seeds, poolSize) => {
+    assertDrawProperty((seeds, poolSize) => {
       expect(snakePools(seeds, poolSize)).toHaveLength(Math.ceil(seeds.length / poolSize));
     });
   });
 
   it('keeps pool sizes within one of each other', () => {
-    forAnyDraw((seeds, poolSize) => {
+    assertDrawProperty((seeds, poolSize) => {
       const sizes = snakePools(seeds, poolSize).map((pool) => pool.length);
       expect(Math.max(...sizes) - Math.min(...sizes)).toBeLessThanOrEqual(1);
     });

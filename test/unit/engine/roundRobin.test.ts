@@ -9,13 +9,13 @@ import { createIds } from '@/test/fixtures/engine';
 const teamIdsArbitrary = fc.integer({ min: 2, max: 64 }).map((count) => createIds(count));
 const getPairKey = (teamIds: string[]) => teamIds.toSorted().join();
 
-function forAnyTeams(check: (teamIds: string[]) => void): void {
+function assertRoundRobinProperty(check: (teamIds: string[]) => void): void {
   fc.assert(fc.property(teamIdsArbitrary, check), { numRuns: 40 });
 }
 
 describe('roundRobin', () => {
   it('makes the same pairs as the roundrobin package', () => {
-    forAnyTeams((teamIds) => {
+    assertRoundRobinProperty((teamIds) => {
       const actual = roundRobin(teamIds).map(({ sideA, sideB }) => getPairKey([sideA, sideB]));
       const expected = oracleRoundRobin(teamIds.length, teamIds).flat().map(getPairKey);
       expect(actual.sort()).toEqual(expected.sort());
@@ -23,7 +23,7 @@ describe('roundRobin', () => {
   });
 
   it('takes as many rounds as the roundrobin package', () => {
-    forAnyTeams((teamIds) => {
+    assertRoundRobinProperty((teamIds) => {
       const expected = oracleRoundRobin(teamIds.length).length;
       expect(roundRobin(teamIds).at(-1).round).toBe(expected);
       expect(countRoundRobinRounds(teamIds.length)).toBe(expected);
@@ -31,7 +31,7 @@ describe('roundRobin', () => {
   });
 
   it('never uses a team twice in a round', () => {
-    forAnyTeams((teamIds) => {
+    assertRoundRobinProperty((teamIds) => {
       for (const pairings of Object.values(groupBy(roundRobin(teamIds), 'round'))) {
         const playingIds = pairings.flatMap(({ sideA, sideB }) => [sideA, sideB]);
         expect(new Set(playingIds).size).toBe(playingIds.length);
@@ -40,7 +40,7 @@ describe('roundRobin', () => {
   });
 
   it("keeps each team's side A and side B counts within one", () => {
-    forAnyTeams((teamIds) => {
+    assertRoundRobinProperty((teamIds) => {
       const pairings = roundRobin(teamIds);
       for (const teamId of teamIds) {
         const sideACount = pairings.filter(({ sideA }) => sideA === teamId).length;

@@ -9,7 +9,7 @@ import { getDueAction } from '@/domain/ladder/deadlines';
 import { findChallengeRefusal, issueChallenge } from '@/domain/ladder/eligibility';
 import {
   createEmptyLadder,
-  putChallenge,
+  upsertChallenge,
   syncLadderWithRoster,
   type LadderContext,
 } from '@/domain/ladder/ladder';
@@ -111,7 +111,7 @@ test('in any history, each open challenge has two teams on the ladder that are i
         const context = { ...CONTEXT, ladder, roster };
         const [team, otherTeam] = [pickItem(roster.teams, first), pickItem(roster.teams, second)];
         if (type === 'challenge' && !findChallengeRefusal(context, team, otherTeam)) {
-          ladder = putChallenge(ladder, issueChallenge(context, `c${index}`, team, otherTeam));
+          ladder = upsertChallenge(ladder, issueChallenge(context, `c${index}`, team, otherTeam));
         } else if (type === 'settle' && ladder.challenges.length > 0) {
           const challenge = pickItem(ladder.challenges, first);
           const winnerSide = pickItem(['A', 'B'] as const, second);

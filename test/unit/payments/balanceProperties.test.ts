@@ -37,7 +37,7 @@ const ADJUSTMENT = { recordedBy: 'organizer', createdAt: NOW };
 
 // Each operation returns the changed balance, or nothing if it does not apply.
 
-function pay(balance, { id, pickTarget, pickVariant }) {
+function applyPayment(balance, { id, pickTarget, pickVariant }) {
   const payerId = pickTarget(balance.memberIds);
   const option = pickVariant(getPaymentOptions(balance, payerId, NOW));
   if (!option || findPendingPayment(balance, payerId)) return;
@@ -57,7 +57,7 @@ function reportLate(balance, { pickTarget, pickVariant }) {
   return payment && reportCheckout(balance, payment.id, pickVariant(['succeeded', 'cancelled']));
 }
 
-function refund(balance, { id, variant, pickTarget }) {
+function applyRefund(balance, { id, variant, pickTarget }) {
   const payment = pickTarget(balance.payments.filter((item) => getRetainedCents(item) > 0));
   if (!payment) return;
   const amountCents = 1 + (variant % getRetainedCents(payment));
@@ -101,11 +101,11 @@ function changeTeam(balance, { id, variant, pickTarget, pickVariant }) {
 
 const stepArbitrary = fc.record({
   operate: fc.constantFrom(
-    pay,
-    pay,
-    pay,
+    applyPayment,
+    applyPayment,
+    applyPayment,
     reportLate,
-    refund,
+    applyRefund,
     recordCash,
     advancePayout,
     advancePayout,

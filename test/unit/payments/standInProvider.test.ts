@@ -87,8 +87,8 @@ test('the server repeats a webhook that was not accepted', async () => {
   expect(webhooks[1].rawBody).toEqual(webhooks[0].rawBody);
 });
 
-test('a new server reads the books of the previous one', async () => {
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'payment-books-'));
+test('a new server reads the records of the previous one', async () => {
+  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'payment-records-'));
   onTestFinished(() => rm(dataDirectory, { recursive: true }));
   const first = await startServers({ dataDirectory });
   const { providerPaymentId } = await first.provider.createPayment(

@@ -7,7 +7,7 @@ import { CommandError } from '@/domain/core/CommandError';
 import { guestCommands } from '@/domain/guests/commands';
 import { dropUnknownUsernames, planImport, toGuestTeam } from '@/domain/rosterImport/planImport';
 import { buildLeagueScope, EVENT_CREATED_AT } from '@/test/fixtures/eventDocuments';
-import { buildMessyRoster } from '@/test/fixtures/messyRoster';
+import { buildIrregularRoster } from '@/test/fixtures/irregularRoster';
 import { buildPlayer, buildRoster } from '@/test/fixtures/rosterDocuments';
 import { createRosterCsv } from '@/utils/export/competitionCsv';
 
@@ -22,8 +22,8 @@ function planList(text: string, context = SINGLES, existingTeams = []) {
   return planImport(text, buildRoster(context, existingTeams), context);
 }
 
-test('the messy sign-up sheet gives 36 players and names its four bad rows', () => {
-  const plan = planList(buildMessyRoster({ username: 'dana', email: 'sam@example.com' }));
+test('the irregular sign-up sheet gives 36 players and names its four bad rows', () => {
+  const plan = planList(buildIrregularRoster({ username: 'dana', email: 'sam@example.com' }));
   expect(plan.teams).toHaveLength(36);
   expect(plan.skippedRows.map(({ rowNumber }) => rowNumber)).toEqual([41, 42, 43, 44]);
 });

@@ -33,17 +33,17 @@ async function simulateMatch(seed: number) {
   const clock = new VirtualClock();
   let isFaulty = false;
 
-  function transmit(deliver: () => void) {
+  function transmitMessage(deliver: () => void) {
     const copyCount = isFaulty ? random.pick([0, 0, 1, 1, 2, 3]) : 1;
     for (let copy = 0; copy < copyCount; copy += 1) {
       clock.startTimer(deliver, isFaulty ? random.nextInteger(MAX_DELAY_MS) : 0);
     }
   }
   const phone = new SimulatedPhone(match, clock, (json) =>
-    transmit(() => watch.receiveSnapshot(json)),
+    transmitMessage(() => watch.receiveSnapshot(json)),
   );
   const watch = new WatchModel({
-    send: (json) => transmit(() => phone.receiveRequest(json)),
+    send: (json) => transmitMessage(() => phone.receiveRequest(json)),
     createId: uniqueId,
   });
   await Promise.all([phone.launchApp(), clock.advance(SYNC_INTERVAL_MS)]);

@@ -9,12 +9,12 @@ import type {
   TransferResult,
 } from '@/functions/payments/PaymentProvider';
 
-export interface BookedPayment extends ProviderPayment {
+export interface PaymentRecord extends ProviderPayment {
   clientSecret: string;
   description: string;
 }
 
-export interface BookedAccount extends ProviderAccount {
+export interface AccountRecord extends ProviderAccount {
   userId: string;
   email: string;
   /** False once the owner has emptied the account, which makes reversals fail. */
@@ -28,22 +28,22 @@ export interface TransferRequest extends MovementOptions {
   amountCents: number;
 }
 
-interface BookedTransfer extends TransferRequest {
+interface TransferRecord extends TransferRequest {
   id: string;
   failureMessage: string | null;
 }
 
 /** The provider's own record of every movement. It shares no code with the app's ledger. */
-export class ProviderBooks {
-  payments: BookedPayment[] = [];
-  accounts: BookedAccount[] = [];
-  transfers: BookedTransfer[] = [];
+export class ProviderRecords {
+  payments: PaymentRecord[] = [];
+  accounts: AccountRecord[] = [];
+  transfers: TransferRecord[] = [];
 
   addPayment(amountCents: number, options: MovementOptions & { description: string }) {
     const existing = this.payments.find((item) => item.idempotencyKey === options.idempotencyKey);
     if (existing) return assertSameAmount(existing, amountCents);
 
-    const payment: BookedPayment = {
+    const payment: PaymentRecord = {
       ...options,
       amountCents,
       providerPaymentId: `pay_${randomUUID()}`,
@@ -54,17 +54,17 @@ export class ProviderBooks {
     return payment;
   }
 
-  getPayment(providerPaymentId: string): BookedPayment {
+  getPayment(providerPaymentId: string): PaymentRecord {
     const payment = this.payments.find((item) => item.providerPaymentId === providerPaymentId);
     if (!payment) throw new Error(`Unknown providerPaymentId ${providerPaymentId}`);
     return payment;
   }
 
-  addAccount(userId: string, email: string): BookedAccount {
+  addAccount(userId: string, email: string): AccountRecord {
     const existing = this.accounts.find((account) => account.userId === userId);
     if (existing) return existing;
 
-    const account: BookedAccount = {
+    const account: AccountRecord = {
       accountId: `acct_${randomUUID()}`,
       userId,
       email,
@@ -76,13 +76,13 @@ export class ProviderBooks {
     return account;
   }
 
-  getAccount(accountId: string): BookedAccount {
+  getAccount(accountId: string): AccountRecord {
     const account = this.accounts.find((item) => item.accountId === accountId);
     if (!account) throw new Error(`Unknown accountId ${accountId}`);
     return account;
   }
 
-  /** Books a transfer once per idempotency key. A rejection is stored and replayed too. */
+  /** Records a transfer once per idempotency key. A rejection is stored and replayed too. */
   addTransfer(request: TransferRequest, isRejectionForced: boolean): TransferResult {
     let transfer = this.transfers.find((item) => item.idempotencyKey === request.idempotencyKey);
     if (!transfer) {

@@ -10,7 +10,7 @@ import { needsPartner } from '@/domain/roster/roster';
 import { holdsSpot } from '@/domain/roster/team';
 import type { EventParticipations } from '@/hooks/useParticipations';
 
-export function WhosInCard({ participations }: Pick<EventParticipations, 'participations'>) {
+export function ParticipantsCard({ participations }: Pick<EventParticipations, 'participations'>) {
   const [{ event, competition }] = participations;
   const teams = participations.flatMap(({ roster }) => roster.teams);
   const playingTeams = teams.filter(holdsSpot);
