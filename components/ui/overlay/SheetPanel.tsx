@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -14,6 +14,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 
 import { Layer } from './Layer';
 import { SheetContext, useIsTopSheet } from './sheetContexts';
+import { SheetScrollView } from './SheetScrollView';
 import { useDismissKey } from './useDismissKey';
 
 export const SHEET_ANIMATION_MS = 220;
@@ -103,11 +104,11 @@ export function SheetPanel({
         onClose={isOpen ? dismissSheet : undefined}
         style={[styles.sheet, { backgroundColor: colors.card, marginHorizontal: sideMargin }]}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <SheetScrollView>
           <SheetContext value={sheetState}>
             <SheetContent {...contentProps} onClose={dismissSheet} />
           </SheetContext>
-        </BottomSheetScrollView>
+        </SheetScrollView>
       </BottomSheet>
     </Layer>
   );
