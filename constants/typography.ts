@@ -30,5 +30,8 @@ export type TextVariant = keyof typeof textStyles;
 /** Text follows the system's text size up to this factor. */
 export const MAX_FONT_SCALE = 2;
 
+/** The limit where larger text would crowd out the content: headers, tables and the scoreboard. */
+export const DENSE_MAX_FONT_SCALE = 1.3;
+
 /** Mobile browsers zoom in on a focused input whose text is smaller than 16 px. */
 export const inputTextStyle = { fontFamily: medium, fontSize: 16 };

@@ -1,8 +1,9 @@
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/constants/typography';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 
-/** The factor by which body text is enlarged. The system's own factor exceeds 3 on iOS. */
+/** The factor by which body text is enlarged. The system's own factor can exceed 3 on iOS. */
 export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext));
 }

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useJoin } from '@/hooks/useJoin';
 import type { NextStep } from '@/utils/roster/nextStep';
 
@@ -25,6 +26,7 @@ export function StepBar({ step, competitionName, onChooseDivision, onFinish }: S
   const { title, detail, label, action, isPrimary } = step;
   const { joinCompetition, isJoining } = useJoin();
   const minWidth = MIN_TEXT_WIDTH * useFontScale();
+  const isLargeText = useIsLargeText();
 
   async function runAction() {
     if (action.type === 'choose_division') return onChooseDivision?.();
@@ -46,6 +48,7 @@ export function StepBar({ step, competitionName, onChooseDivision, onFinish }: S
         size={competitionName ? 'small' : 'regular'}
         isLoading={isJoining}
         onPress={runAction}
+        isFlexible={isLargeText}
         style={!competitionName && styles.dockedButton}
       />
     </Row>

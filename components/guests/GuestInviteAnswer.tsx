@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Flex';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Column } from '@/components/ui/Flex';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { guestCommands } from '@/domain/guests/commands';
@@ -54,7 +55,7 @@ export function GuestInviteAnswer({ invite, onDeclined }: GuestInviteAnswerProps
       ) : (
         <Skeleton height={40} />
       )}
-      <Row>
+      <ButtonRow>
         <Button
           label="Decline"
           accessibilityLabel="Decline the spot"
@@ -71,7 +72,7 @@ export function GuestInviteAnswer({ invite, onDeclined }: GuestInviteAnswerProps
           isLoading={accept.isRunning}
           onPress={acceptInvite}
         />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
@@ -74,7 +75,7 @@ function InviteActions({ event, inviteCode }: { event: SportEvent; inviteCode: s
           ? 'Only players with this code or its link can see the event.'
           : 'Players nearby can find the event in Discover. The code takes them straight to it.'}
       </Text>
-      <Row>
+      <ButtonRow>
         <Button
           label="Share"
           icon="share-variant-outline"
@@ -90,7 +91,7 @@ function InviteActions({ event, inviteCode }: { event: SportEvent; inviteCode: s
           isFlexible
           onPress={() => setIsFlyerOpen(true)}
         />
-      </Row>
+      </ButtonRow>
       <Button
         label="Get a new code"
         variant="text"

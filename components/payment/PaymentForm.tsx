@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ScreenBody } from '@/components/ui/screen/ScreenBody';
 import { RECEIPTS_PATH } from '@/domain/core/routes';
 import type { SportEvent } from '@/domain/events/event';
@@ -100,7 +100,7 @@ export function PaymentForm({ registration, team, balance, event }: PaymentFormP
 
 function ExitActions({ hasReceipt }: { hasReceipt: boolean }) {
   return (
-    <Row>
+    <ButtonRow>
       {hasReceipt && (
         <Button
           label="View receipt"
@@ -110,6 +110,6 @@ function ExitActions({ hasReceipt }: { hasReceipt: boolean }) {
         />
       )}
       <Button label="Done" isFlexible onPress={goBack} />
-    </Row>
+    </ButtonRow>
   );
 }

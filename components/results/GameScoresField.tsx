@@ -9,7 +9,7 @@ import { useFieldBoxStyle } from '@/components/ui/form/useFieldBoxStyle';
 import { useSheetEditTracking } from '@/components/ui/overlay/sheetContexts';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
-import { fontFamilies } from '@/constants/typography';
+import { DENSE_MAX_FONT_SCALE, fontFamilies } from '@/constants/typography';
 import type { Match } from '@/domain/matches/match';
 import type { ResultFormValues } from '@/domain/results/resultForm';
 import { SIDES, type Side } from '@/domain/scoring/scoringRules';
@@ -56,7 +56,12 @@ export function GameScoresField({
         {games.map((_, index) => (
           <Row key={index} gap="none">
             {renderInput(index, 'A')}
-            <Text variant="caption" align="center" style={styles.gameLabel}>
+            <Text
+              variant="caption"
+              align="center"
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+              style={styles.gameLabel}
+            >
               {games.length > 1 ? `Game ${index + 1}` : 'to'}
             </Text>
             {renderInput(index, 'B')}

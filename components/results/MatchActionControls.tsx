@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { MatchAction } from '@/domain/results/matchActions';
@@ -37,7 +37,7 @@ export function MatchActionButtons({
   isBusy,
 }: MatchActionProps & { isBusy: boolean }) {
   return (
-    <Row align="stretch">
+    <ButtonRow>
       {actions.map((action) => {
         const { label, icon, isRevision } = APPEARANCE_BY_ACTION[action];
         const isMain = action === actions.at(-1);
@@ -53,7 +53,7 @@ export function MatchActionButtons({
           />
         );
       })}
-    </Row>
+    </ButtonRow>
   );
 }
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { ScoreLines } from '@/components/match/ScoreLines';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { Pill } from '@/components/ui/Pill';
@@ -45,7 +45,7 @@ export function PendingConfirmationRow({ match }: { match: Match }) {
     />
   );
   const responseButtons = (
-    <Row>
+    <ButtonRow>
       <Button
         label="Dispute"
         variant="outline"
@@ -53,7 +53,7 @@ export function PendingConfirmationRow({ match }: { match: Match }) {
         onPress={() => setOpenSheet('dispute')}
       />
       <Button label="Confirm" isFlexible onPress={confirmScore} />
-    </Row>
+    </ButtonRow>
   );
 
   return (

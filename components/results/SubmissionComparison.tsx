@@ -11,6 +11,9 @@ import { formatGames } from '@/domain/results/describeResult';
 import { getResultWinner, type MatchResult } from '@/domain/results/matchResult';
 import { getOppositeSide, SIDES, type Side } from '@/domain/scoring/scoringRules';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useFontScale } from '@/hooks/useFontScale';
+
+const MIN_CLAIM_WIDTH = 115;
 
 interface SubmissionComparisonProps {
   match: Match;
@@ -33,7 +36,7 @@ export function SubmissionComparison({ match, onSelect }: SubmissionComparisonPr
           text={`The scores first differ in game ${firstDifferenceIndex + 1}.`}
         />
       )}
-      <Row align="stretch">
+      <Row align="stretch" isWrapping>
         {SIDES.map((side) => (
           <SideClaim key={side} match={match} side={side} onSelect={onSelect} />
         ))}
@@ -47,6 +50,7 @@ export function SubmissionComparison({ match, onSelect }: SubmissionComparisonPr
 
 function SideClaim({ match, side, onSelect }: SubmissionComparisonProps & { side: Side }) {
   const { colors } = useAppTheme();
+  const minWidth = MIN_CLAIM_WIDTH * useFontScale();
   const { name } = match.lineups[side];
   const submission = findSubmission(match, side);
   const opposingGames = findSubmission(match, getOppositeSide(side))?.games;
@@ -58,7 +62,7 @@ function SideClaim({ match, side, onSelect }: SubmissionComparisonProps & { side
       gap="sm"
       justify="space-between"
       isFlexible
-      style={[styles.claim, { backgroundColor: colors.field }]}
+      style={[styles.claim, { minWidth, backgroundColor: colors.field }]}
     >
       <Column gap="none">
         <Text variant="label" numberOfLines={1}>

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Flex';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Column } from '@/components/ui/Flex';
 import { IconRow } from '@/components/ui/IconRow';
 import { spacing } from '@/constants/layout';
 import type { Competition } from '@/domain/events/competition';
@@ -55,7 +56,7 @@ export function ApprovalActions({ competition, team }: { competition: Competitio
           text={`Rated outside ${range}: ${formatFirstNames(outOfRangePlayers)}`}
         />
       )}
-      <Row>
+      <ButtonRow>
         <Button
           label="Decline"
           accessibilityLabel={`Decline ${team.name}`}
@@ -73,7 +74,7 @@ export function ApprovalActions({ competition, team }: { competition: Competitio
           isLoading={approve.isRunning}
           onPress={approveTeam}
         />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }

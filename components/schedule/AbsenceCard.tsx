@@ -1,8 +1,8 @@
 import compact from 'lodash/compact';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAdminScope } from '@/context/AdminScopeContext';
 import { joinDetails } from '@/domain/format/text';
@@ -47,7 +47,7 @@ export function AbsenceCard({ absence, matches, roster, openSheet }: AbsenceCard
         title={`${displayName} ${predicate}`}
         subtitle={joinDetails(day, `${formatMatchCount(matches.length)} to cover`)}
       />
-      <Row align="stretch">
+      <ButtonRow>
         {canReplan ? (
           <Button
             label="Replan the day"
@@ -75,7 +75,7 @@ export function AbsenceCard({ absence, matches, roster, openSheet }: AbsenceCard
           isFlexible
           onPress={openSubstituteSheet}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

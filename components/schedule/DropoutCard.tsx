@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { scheduleCommands } from '@/domain/schedule/commands';
 import type { Dropout } from '@/domain/schedule/schedule';
@@ -26,7 +26,7 @@ export function DropoutCard({ seasonId, dropout }: { seasonId: string; dropout: 
         title={`${teamName} dropped out`}
         subtitle={describeDecision(dropout.areResultsKept)}
       />
-      <Row align="stretch">
+      <ButtonRow>
         {[false, true]
           .filter((areResultsKept) => areResultsKept !== dropout.areResultsKept)
           .map((areResultsKept) => (
@@ -40,7 +40,7 @@ export function DropoutCard({ seasonId, dropout }: { seasonId: string; dropout: 
               onPress={() => saveDecision(areResultsKept)}
             />
           ))}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
 import { ListRow } from '@/components/ui/ListRow';
 import { scheduleCommands } from '@/domain/schedule/commands';
 import type { RosterScope } from '@/domain/schedule/plannedMatch';
@@ -41,7 +41,7 @@ export function LateJoinersCard({ scope, schedule, openSheet }: LateJoinersCardP
             : 'They joined after the schedule was made.'
         }
       />
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           label="Generate again"
           variant={canFillByes ? 'outline' : 'primary'}
@@ -58,7 +58,7 @@ export function LateJoinersCard({ scope, schedule, openSheet }: LateJoinersCardP
             onPress={() => run({ seasonId, teamId: team.id })}
           />
         )}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

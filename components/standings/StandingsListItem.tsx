@@ -1,26 +1,30 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 import type { ColorName } from '@/constants/theme';
-import type { TextVariant } from '@/constants/typography';
+import { DENSE_MAX_FONT_SCALE, type TextVariant } from '@/constants/typography';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { formatCount, formatOrdinal, formatSigned } from '@/domain/format/text';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { StandingsItem, StandingsRowItem } from '@/utils/listStandingsItems';
 
 import { RANK_BADGE_SIZE, RankBadge } from './RankBadge';
 
-/** Larger text would leave the names no room beside three columns of figures. */
-const MAX_FONT_SCALE = 1.3;
 const COLUMN_WIDTHS = { record: 44, games: 54, pointDiff: 44 };
 
 /** One slice of a standings table. Consecutive items join up into a card. */
 export function StandingsListItem({ item }: { item: StandingsItem }) {
-  if (item.type === 'header') return <TableHeader label={item.label} />;
-  if (item.type === 'cutLine') return <CutLine advanceCount={item.advanceCount} />;
-  return <TableRow item={item} />;
+  return (
+    <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+      {item.type === 'header' && <TableHeader label={item.label} />}
+      {item.type === 'cutLine' && <CutLine advanceCount={item.advanceCount} />}
+      {item.type === 'row' && <TableRow item={item} />}
+    </MaxFontScaleContext>
+  );
 }
 
 function TableHeader({ label }: { label: string }) {
@@ -59,14 +63,10 @@ function TableRow({ item }: { item: StandingsRowItem }) {
       >
         <RankBadge rank={item.rank} hasMedal={wins > 0} />
         <Column gap="none" isFlexible style={styles.name}>
-          <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {item.name}
           </Text>
-          {item.caption !== null && (
-            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {item.caption}
-            </Text>
-          )}
+          {item.caption !== null && <Text variant="caption">{item.caption}</Text>}
         </Column>
         <Cell column="record" text={`${wins}–${losses}`} />
         <Cell column="games" text={String(gamesWon)} variant="body" />
@@ -97,13 +97,13 @@ interface CellProps {
 }
 
 function Cell({ column, text, variant = 'bodyStrong', color }: CellProps) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   return (
     <Text
       variant={variant}
       color={color}
       align="right"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+
       style={{ minWidth: COLUMN_WIDTHS[column] * fontScale }}
     >
       {text}

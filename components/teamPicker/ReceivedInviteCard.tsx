@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Row } from '@/components/ui/Flex';
 import { Hero } from '@/components/ui/Hero';
 import { IconRow } from '@/components/ui/IconRow';
@@ -57,7 +58,7 @@ export function ReceivedInviteCard({ participation, invitingTeam }: ReceivedInvi
       <IconRow icon="account-outline" text={joinDetails(...members.map(formatNameWithRating))} />
       <IconRow icon="calendar-blank-outline" text={describeEventSchedule(event, now)} />
       <IconRow icon="map-marker-outline" text={event.venueName} />
-      <Row>
+      <ButtonRow>
         <Button
           label="Accept"
           accessibilityLabel={`Accept the invite from ${inviterNames}`}
@@ -75,7 +76,7 @@ export function ReceivedInviteCard({ participation, invitingTeam }: ReceivedInvi
           isLoading={decline.isRunning}
           onPress={declineInvite}
         />
-      </Row>
+      </ButtonRow>
     </Hero>
   );
 }

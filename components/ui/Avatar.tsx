@@ -27,7 +27,8 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
       color={foreground}
       maxFontSizeMultiplier={1}
       style={{ backgroundColor: background }}
-      labelStyle={{ fontFamily: fontFamilies.bold, fontSize: size * 0.36, lineHeight: size }}
+      // Android scales a set line height past the cap, which pushes the initials off center.
+      labelStyle={{ fontFamily: fontFamilies.bold, fontSize: size * 0.36, lineHeight: undefined }}
     />
   );
 }

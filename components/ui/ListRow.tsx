@@ -37,6 +37,7 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const isStacked = useIsLargeText();
+  const contentStyle = [styles.content, isStacked && styles.stackedContent];
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : left}
@@ -51,17 +52,17 @@ export function ListRow({
   );
 
   return (
-    <Row isWrapping={isStacked}>
+    <Row isWrapping={isStacked} style={isStacked && styles.stackedRow}>
       {onPress ? (
         <Touchable
           label={accessibilityLabel}
           onPress={onPress}
-          style={[styles.content, styles.pressable]}
+          style={[contentStyle, styles.pressable]}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action ? (
         <View style={isStacked ? styles.stackedAction : styles.trailing}>{action}</View>
@@ -82,5 +83,8 @@ const styles = StyleSheet.create({
   // Extends the pressed highlight beyond the content without moving the content.
   pressable: { marginHorizontal: -6, paddingHorizontal: 6, borderRadius: radii.row },
   trailing: { maxWidth: '55%' },
-  stackedAction: { width: '100%', alignItems: 'flex-end' },
+  stackedRow: { rowGap: 0, paddingVertical: spacing.xs },
+  // An icon button still fits beside the content. A wider action wraps below it.
+  stackedContent: { minWidth: '75%' },
+  stackedAction: { maxWidth: '100%' },
 });

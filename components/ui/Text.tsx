@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, useContext, type ReactNode } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -8,9 +8,8 @@ import {
 
 import type { ColorName } from '@/constants/theme';
 import { textStyles, type TextVariant } from '@/constants/typography';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { useContentColor } from '@/hooks/useAppTheme';
-
-const MAX_FONT_SCALE = 2;
 
 /** Text scales with the system setting up to this size, so display type stays on screen. */
 const MAX_SCALED_FONT_SIZE = 40;
@@ -25,10 +24,15 @@ export function Text({ variant = 'body', color, align, style, children, ...textP
   const isMutedByDefault = variant === 'secondary' || variant === 'caption';
   const textColor = useContentColor(color ?? (isMutedByDefault ? 'muted' : 'text'));
   const textStyle = variantStyles[variant];
-  const maxScale = Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / textStyle.fontSize);
+  const maxScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_SCALED_FONT_SIZE / textStyle.fontSize,
+  );
 
   return (
     <NativeText
+      // Android applies the cap to the font size only, and keeps scaling the line height.
+      allowFontScaling={maxScale > 1}
       maxFontSizeMultiplier={Math.max(1, maxScale)}
       {...textProps}
       style={[

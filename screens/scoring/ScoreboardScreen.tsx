@@ -7,6 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import { DENSE_MAX_FONT_SCALE } from '@/constants/typography';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { getMatchPath } from '@/domain/core/routes';
 import { isOrganizer } from '@/domain/events/event';
 import { resultCommands } from '@/domain/results/commands';
@@ -31,7 +33,11 @@ export function ScoreboardScreen() {
 
   if (match && isOutboxRestored && !closedReason) {
     const canScore = isPlayer || (event ? isOrganizer(event, userId) : false);
-    return <Scoreboard match={match} canScore={canScore} />;
+    return (
+      <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+        <Scoreboard match={match} canScore={canScore} />
+      </MaxFontScaleContext>
+    );
   }
 
   const skeleton = <SkeletonList count={2} rowHeight={220} />;

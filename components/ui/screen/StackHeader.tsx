@@ -5,10 +5,9 @@ import { Column, Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
+import { DENSE_MAX_FONT_SCALE } from '@/constants/typography';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { goBack } from '@/lib/navigation';
-
-/** The header never scrolls, so larger text would leave little room for the content. */
-const MAX_FONT_SCALE = 1.4;
 
 export interface StackHeaderProps {
   title: string;
@@ -19,31 +18,28 @@ export interface StackHeaderProps {
 
 export function StackHeader({ title, subtitle, right, onBack = goBack }: StackHeaderProps) {
   return (
-    <Row gap="none" style={styles.header}>
-      <IconButton icon="chevron-left" label="Back" onPress={onBack} />
-      <Column gap="none" isFlexible>
-        {title ? (
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
+    <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+      <Row gap="none" style={styles.header}>
+        <IconButton icon="chevron-left" label="Back" onPress={onBack} />
+        <Column gap="none" isFlexible>
+          {title ? (
+            <Text role="heading" variant="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant="caption" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {right ? (
+          <Row gap="xs" style={styles.right}>
+            {right}
+          </Row>
         ) : null}
-        {subtitle ? (
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      {right ? (
-        <Row gap="xs" style={styles.right}>
-          {right}
-        </Row>
-      ) : null}
-    </Row>
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

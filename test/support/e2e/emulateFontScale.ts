@@ -3,6 +3,9 @@ import type { Page } from '@playwright/test';
 /** Matches from a message of react-native-web's Dimensions module to that module's Metro id. */
 const DIMENSIONS_MODULE_PATTERN = /No dimension set for key[^]*?\},(\d+),\[/;
 
+/** Yoga shrinks a text only if its style says so, and then below the width of its longest word. */
+const YOGA_TEXT_STYLE = ':where([dir=auto]) { flex-shrink: 0; min-width: 0; max-width: 100% }';
+
 let dimensionsModuleId: number | undefined;
 
 /**
@@ -11,12 +14,14 @@ let dimensionsModuleId: number | undefined;
  */
 export async function emulateFontScale(page: Page, fontScale: number) {
   dimensionsModuleId ??= await findDimensionsModuleId(page);
+  const styleTag = await page.addStyleTag({ content: YOGA_TEXT_STYLE });
   const restorers = [
     await page.evaluateHandle(overrideDimensions, { fontScale, moduleId: dimensionsModuleId }),
     await page.evaluateHandle(scaleTexts, fontScale),
   ];
   return async () => {
     for (const restorer of restorers) await restorer.evaluate((restore) => restore());
+    await styleTag.evaluate((element: Element) => element.remove());
   };
 }
 
