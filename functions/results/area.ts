@@ -1,6 +1,7 @@
 import type { ServerArea } from '@/functions/core/serverArea';
 
 import { autoConfirmResults } from './autoConfirmResults';
+import { resumeCancellationJobs } from './cancelMatches';
 import { confirmResult } from './confirmResult';
 import { confirmSubmittedResults } from './confirmSubmittedResults';
 import { disputeResult } from './disputeResult';
@@ -17,5 +18,5 @@ export const resultsArea: ServerArea = {
     voidResult,
     confirmSubmittedResults,
   ],
-  sweeps: [autoConfirmResults],
+  sweeps: [autoConfirmResults, resumeCancellationJobs],
 };

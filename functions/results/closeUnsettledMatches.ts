@@ -1,11 +1,14 @@
+import partition from 'lodash/partition';
+
 import { isSettled, matchCollection, UNSETTLED_STATUSES } from '@/domain/matches/match';
-import { acceptSubmittedResult, cancelMatch } from '@/domain/results/matchTransitions';
+import { acceptSubmittedResult } from '@/domain/results/matchTransitions';
 import { applyMatch } from '@/domain/standings/recordedResults';
 import { updatePlayerRecords } from '@/functions/account/updatePlayerRecords';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { hasEnteredStatus, type CompetitionChange } from '@/functions/events/competitionChange';
 import { updateStandings } from '@/functions/standings/updateStandings';
 
+import { cancelMatches } from './cancelMatches';
 import { loadMatch } from './loadMatch';
 
 /**
@@ -24,20 +27,19 @@ export async function closeUnsettledMatches(
   const unsettledMatches = await unit.query(matchCollection, (matches) =>
     matches.where('competitionId', '==', competitionId).where('status', 'in', UNSETTLED_STATUSES),
   );
-  const source = { actorId: null, now: unit.now, note: 'The season ended.' };
-  const closedMatches = unsettledMatches
-    .filter((match) => !isSettled(match))
-    .map((match) =>
-      isArchiving && match.status === 'submitted'
-        ? acceptSubmittedResult(match, source)
-        : cancelMatch(match),
-    );
+  const [submittedMatches, otherMatches] = partition(
+    unsettledMatches.filter((match) => !isSettled(match)),
+    ({ status }) => isArchiving && status === 'submitted',
+  );
+  cancelMatches(unit, change, otherMatches);
 
-  for (const match of closedMatches) {
+  const source = { actorId: null, now: unit.now, note: 'The season ended.' };
+  const acceptedMatches = submittedMatches.map((match) => acceptSubmittedResult(match, source));
+  for (const match of acceptedMatches) {
     await updatePlayerRecords(unit, { before: await loadMatch(unit, match.id), after: match });
     unit.set(matchCollection.getKey(match.id), match);
   }
   await updateStandings(unit, competitionId, (record) =>
-    closedMatches.filter(isSettled).reduce(applyMatch, record),
+    acceptedMatches.reduce(applyMatch, record),
   );
 }

@@ -99,6 +99,7 @@ export function buildCollectionTable(world: World): Record<string, CollectionRow
     'matches/sequences': { ...forViewers, create: [...PLAYERS, ...ORGANIZERS], update: ['player'] },
     standings: { ...inEvent(leagueId), ...forViewers },
 
+    cancellationJobs: SERVER_ONLY,
     commandReceipts: SERVER_ONLY,
     deletionJobs: SERVER_ONLY,
     inviteCodes: SERVER_ONLY,

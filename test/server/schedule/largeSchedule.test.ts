@@ -1,4 +1,3 @@
-import { WriteBatch } from 'firebase-admin/firestore';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { MINUTE_MS } from '@/domain/core/durations';
@@ -9,6 +8,7 @@ import {
   listMatches,
   publishDraft,
 } from '@/test/fixtures/schedule';
+import { failCommitAfter } from '@/test/support/failCommitAfter';
 import { createTestServer } from '@/test/support/testServer';
 
 import { collectRecipientIds, loadStandings, loadStoredSchedule } from './scheduleSetup';
@@ -16,18 +16,6 @@ import { collectRecipientIds, loadStandings, loadStoredSchedule } from './schedu
 const TIMEOUT_MS = 5 * MINUTE_MS;
 
 afterEach(() => vi.restoreAllMocks());
-
-/** Lets `successCount` commits through, and fails the next one. */
-function failCommitAfter(successCount: number) {
-  vi.restoreAllMocks();
-  const { commit } = WriteBatch.prototype;
-  let commitCount = 0;
-  vi.spyOn(WriteBatch.prototype, 'commit').mockImplementation(function () {
-    return commitCount++ === successCount
-      ? Promise.reject(new Error('Simulated outage'))
-      : commit.call(this);
-  });
-}
 
 async function resumeJobs(server) {
   server.advanceTime(MINUTE_MS);
