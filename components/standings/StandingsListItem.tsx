@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -15,6 +15,8 @@ import type { StandingsItem, StandingsRowItem } from '@/utils/listStandingsItems
 import { RANK_BADGE_SIZE, RankBadge } from './RankBadge';
 
 const COLUMN_WIDTHS = { record: 44, games: 54, pointDiff: 44 };
+const NARROW_COLUMN_WIDTHS = { record: 36, games: 46, pointDiff: 38 };
+const NARROW_WINDOW_WIDTH = 360;
 
 /** One slice of a standings table. Consecutive items join up into a card. */
 export function StandingsListItem({ item }: { item: StandingsItem }) {
@@ -98,13 +100,15 @@ interface CellProps {
 
 function Cell({ column, text, variant = 'bodyStrong', color }: CellProps) {
   const fontScale = useFontScale();
+  const isNarrow = useWindowDimensions().width / fontScale < NARROW_WINDOW_WIDTH;
+  const columnWidths = isNarrow ? NARROW_COLUMN_WIDTHS : COLUMN_WIDTHS;
   return (
     <Text
       variant={variant}
       color={color}
       align="right"
 
-      style={{ minWidth: COLUMN_WIDTHS[column] * fontScale }}
+      style={{ minWidth: columnWidths[column] * fontScale }}
     >
       {text}
     </Text>
