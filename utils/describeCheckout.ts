@@ -13,6 +13,7 @@ interface CheckoutViewer {
   userId: string;
   now: number;
   isOnline: boolean;
+  needsPartner: boolean;
   /** Why checkout did not open, or closed without a result. */
   errorMessage: string | null;
 }
@@ -59,9 +60,9 @@ const NOTICES = {
 /** Reports the outcome of the viewer's last attempt, or why they cannot pay now. */
 export function describeCheckout(
   balance: Balance,
-  { userId, now, isOnline, errorMessage }: CheckoutViewer,
+  { userId, now, isOnline, needsPartner, errorMessage }: CheckoutViewer,
 ): CheckoutNotice | null {
-  if (!balance.isOwing) return NOTICES.confirmed;
+  if (!balance.isOwing) return needsPartner ? null : NOTICES.confirmed;
   if (findPendingPayment(balance, userId)?.isProcessing) return NOTICES.processing;
   // A saved balance may have been paid or extended since, so offline it proves no expiry.
   if (!isOnline) return NOTICES.offline;

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { LocationFailureNotice } from '@/components/places/LocationFailureNotice';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import type { LocationStatus } from '@/hooks/useDeviceLocationRefresh';
@@ -20,7 +20,7 @@ interface PlacePromptProps {
 /** Asks for a place while Discover knows none. Typing stays possible during a slow location fix. */
 export function PlacePrompt({ locationStatus, onEnterPlace }: PlacePromptProps) {
   const dispatch = useDispatch();
-  const { requestLocation, isLocating, failureMessage } = useLocationRequest((coordinates) =>
+  const { requestLocation, isLocating, failure } = useLocationRequest((coordinates) =>
     dispatch(chooseDeviceLocation(coordinates)),
   );
   const isDenied = locationStatus === 'denied';
@@ -55,7 +55,7 @@ export function PlacePrompt({ locationStatus, onEnterPlace }: PlacePromptProps) 
           />
         </Column>
       </Hero>
-      {failureMessage && <Notice tone="warning" message={failureMessage} />}
+      {failure && <LocationFailureNotice failure={failure} />}
     </Column>
   );
 }

@@ -12,7 +12,8 @@ export function EventInfoCard({ participations }: Pick<EventParticipations, 'par
   const { event, competition } = context;
   const distanceMiles = useDistanceMiles(event);
   const venueDetails = joinDetails(
-    distanceMiles === null ? event.placeName : formatMiles(distanceMiles),
+    event.placeName,
+    distanceMiles !== null && formatMiles(distanceMiles),
     formatCount(event.courtCount, 'court'),
   );
   const paidParticipation =

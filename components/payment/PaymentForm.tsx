@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ScreenBody } from '@/components/ui/screen/ScreenBody';
-import { RECEIPTS_PATH } from '@/domain/core/routes';
+import { getTeamPickerPath, RECEIPTS_PATH } from '@/domain/core/routes';
 import type { SportEvent } from '@/domain/events/event';
 import { formatExactMoney } from '@/domain/format/money';
 import type { Balance } from '@/domain/payments/balance';
@@ -54,7 +54,8 @@ export function PaymentForm({ registration, team, balance, event }: PaymentFormP
   const shares = getShares(balance, userId, now);
   const hasPaidShare = isOwnSharePaid(balance, userId, now);
   const { errorMessage } = checkout;
-  const notice = describeCheckout(balance, { userId, now, isOnline, errorMessage });
+  const needsPartner = team.partnerDueAt !== null;
+  const notice = describeCheckout(balance, { userId, now, isOnline, needsPartner, errorMessage });
   const amount = formatExactMoney(option?.amountCents ?? 0, balance.currency);
 
   const footer = (
@@ -76,6 +77,7 @@ export function PaymentForm({ registration, team, balance, event }: PaymentFormP
   return (
     <ScreenBody footer={footer}>
       <FeeHero balance={balance} team={team} timeZone={event.timeZone} now={now} />
+      {needsPartner && <PartnerNeededNotice team={team} />}
       {notice && <Notice {...notice} />}
       {options.length > 1 && !isProcessing && (
         <PaymentOptionField
@@ -95,6 +97,18 @@ export function PaymentForm({ registration, team, balance, event }: PaymentFormP
         onClose={checkout.closeCheckout}
       />
     </ScreenBody>
+  );
+}
+
+function PartnerNeededNotice({ team }: { team: Team }) {
+  const path = getTeamPickerPath(team.eventId, team.competitionId);
+  return (
+    <Notice
+      tone="warning"
+      title="You need a new partner"
+      message="Paying alone doesn’t keep the spot. A new partner can pay what is still owed."
+      action={{ label: 'Find a partner', onPress: () => router.dismissTo(path) }}
+    />
   );
 }
 

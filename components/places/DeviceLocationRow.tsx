@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import type { Coordinates } from '@/domain/places/place';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
+
+import { LocationFailureNotice } from './LocationFailureNotice';
 
 interface DeviceLocationRowProps {
   onLocate(coordinates: Coordinates): void;
@@ -14,7 +15,7 @@ interface DeviceLocationRowProps {
 
 /** Explains why the location is needed, and asks for permission only when pressed. */
 export function DeviceLocationRow({ onLocate, action }: DeviceLocationRowProps) {
-  const { requestLocation, isLocating, failureMessage } = useLocationRequest(onLocate);
+  const { requestLocation, isLocating, failure } = useLocationRequest(onLocate);
   return (
     <>
       <ListRow
@@ -25,7 +26,7 @@ export function DeviceLocationRow({ onLocate, action }: DeviceLocationRowProps) 
         action={action}
         onPress={requestLocation}
       />
-      {failureMessage && <Notice tone="warning" message={failureMessage} />}
+      {failure && <LocationFailureNotice failure={failure} />}
     </>
   );
 }

@@ -19,7 +19,7 @@ export function ShareSignUpLinkRow({ event }: { event: SportEvent }) {
     <Card>
       <ListRow
         icon="share-variant-outline"
-        title="Not on Dinkwell yet?"
+        title="Partner not on Dinkwell?"
         subtitle="Send them a link to sign up"
         onPress={shareSignUpLink}
       />

@@ -23,6 +23,8 @@ const registrationSchema = z.object({
   divisionId: idSchema.nullable(),
   status: z.enum(['pending', 'confirmed', 'waitlist', 'withdrawn']),
   paymentStatus: paymentStatusSchema,
+  /** A copy of the team's deadline to replace a partner, so that Home reads no team. */
+  partnerDueAt: timestampSchema.nullable(),
   /** False once withdrawn, or once the competition is archived, cancelled or long finished. */
   isActive: z.boolean(),
   createdAt: timestampSchema,

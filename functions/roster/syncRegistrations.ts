@@ -29,13 +29,15 @@ async function syncRegistration(
   const registration = await unit.get(key);
   const team = findTeamOfPlayer(roster, userId);
   if (!team) {
-    if (registration) unit.update(key, { status: 'withdrawn', isActive: false });
+    if (registration)
+      unit.update(key, { status: 'withdrawn', partnerDueAt: null, isActive: false });
     return;
   }
 
   const status = getRegistrationStatus(team.status);
+  const { partnerDueAt } = team;
   if (registration?.teamId === team.id && registration.status !== 'withdrawn') {
-    unit.update(key, { status });
+    unit.update(key, { status, partnerDueAt });
     return;
   }
   unit.set(key, {
@@ -47,6 +49,7 @@ async function syncRegistration(
     divisionId: team.divisionId,
     status,
     paymentStatus: team.feeCents > 0 ? 'unpaid' : 'paid',
+    partnerDueAt,
     isActive: !isCompetitionReadOnly(competition),
     createdAt: unit.now,
   });

@@ -7,6 +7,7 @@ import { getFunctionUrl } from '@/dev/stackAddress';
 import { DAY_MS } from '@/domain/core/durations';
 import { getAdminPath, getEventPath, RECEIPTS_PATH } from '@/domain/core/routes';
 import { paymentCollection } from '@/domain/payments/payment';
+import { rosterCommands } from '@/domain/roster/commands';
 import { createLeague, createTournament } from '@/test/fixtures/events';
 import { createPaidEntry, loadRegistration } from '@/test/fixtures/paidEntry';
 import {
@@ -109,6 +110,22 @@ test('a singles player joins, pays, and is quoted the refund before leaving', as
   await expect
     .poll(() => server.list(paymentCollection, { payerId: player.id }))
     .toMatchObject([{ status: 'refunded' }]);
+});
+
+test('a player whose partner left is asked for a partner before the partner’s half', async ({
+  server,
+  openDevice,
+}) => {
+  const { dana, sam, competition, team } = await createPaidEntry(server);
+  await payInFull(server, team);
+  await server.run(sam.id, rosterCommands.leave, { competitionId: competition.id });
+
+  const page = await openDevice(dana);
+  await expect(page.getByText('Find a new partner')).toBeVisible();
+  await page.getByRole('button', { name: 'Pay the fee' }).click();
+  await expect(page.getByText('Paying alone doesn’t keep the spot.')).toBeVisible();
+  await page.getByRole('button', { name: 'Find a partner' }).click();
+  await expect(page.getByRole('textbox', { name: 'Partner’s username' })).toBeVisible();
 });
 
 test('an organizer’s partial refund reaches the player’s receipt', async ({

@@ -10,9 +10,15 @@ import {
 } from '@/test/fixtures/balanceDocuments';
 import { describeCheckout } from '@/utils/describeCheckout';
 
-function getNoticeTitle(balance: Balance, isOnline = true) {
-  return describeCheckout(balance, { userId: 'ann', now: NOW, isOnline, errorMessage: null })
-    ?.title;
+function getNoticeTitle(balance: Balance, overrides = {}) {
+  const viewer = {
+    userId: 'ann',
+    now: NOW,
+    isOnline: true,
+    needsPartner: false,
+    errorMessage: null,
+  };
+  return describeCheckout(balance, { ...viewer, ...overrides })?.title;
 }
 
 test.each([
@@ -44,9 +50,16 @@ test('a hold that the sweep has not released yet shows as expired', () => {
 });
 
 test('an unpaid fee asks for a connection while offline', () => {
-  expect(getNoticeTitle(buildBalance(), false)).toBe('Paying needs a connection');
+  expect(getNoticeTitle(buildBalance(), { isOnline: false })).toBe('Paying needs a connection');
 });
 
 test('a paid fee stays confirmed while offline', () => {
-  expect(getNoticeTitle(collectShare(buildBalance(), 'bob', 'rest'), false)).toBe('You’re in');
+  expect(getNoticeTitle(collectShare(buildBalance(), 'bob', 'rest'), { isOnline: false })).toBe(
+    'You’re in',
+  );
+});
+
+test('a paid fee is not called confirmed while the team lacks a partner', () => {
+  const balance = collectShare(buildBalance(4000, ['ann']), 'ann');
+  expect(getNoticeTitle(balance, { needsPartner: true })).toBeUndefined();
 });
