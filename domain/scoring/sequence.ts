@@ -28,7 +28,7 @@ export function listTakenOver(seenSequences: Sequence[]): string[] {
   return rejectRetired(seenSequences).map(({ id, entries }) => `${id}:${entries.length}`);
 }
 
-/** Removes each sequence that was taken over and has not grown since. */
+/** Removes each sequence that has gained no entry since a takeover. */
 export function rejectRetired(sequences: Sequence[]): Sequence[] {
   const notes = sequences.flatMap(({ takenOver }) => takenOver.map((note) => note.split(':')));
   return sequences.filter(

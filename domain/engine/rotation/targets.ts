@@ -10,7 +10,7 @@ export type Target = { getMin: (key: number) => number; getMax: (key: number) =>
 
 /**
  * Derives the counting limit of a problem: games and partnerships spread as evenly as their totals
- * allow, and no two players opposed more than ceil(2 × most games / (players - 1)) times. No
+ * allow, and no two players opposed more than ceil(2 × maxGames / (playerCount - 1)) times. No
  * target is below what the history already holds.
  */
 export function computeTargets(problem: RotationProblem): ByMeasure<Target> {

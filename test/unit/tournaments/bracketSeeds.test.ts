@@ -41,7 +41,7 @@ const seedsArbitrary = fc
     );
   });
 
-test('with three pools seeded A1 B1 C1 A2 B2 C2, C1 does not open against C2', () => {
+test('the two qualifiers of the third of three pools do not meet in the first round', () => {
   const rows = [{}, {}, {}];
   expect(listSeededIds({ A: rows, B: rows, C: rows }, 2)).toEqual([
     'A1',

@@ -32,7 +32,7 @@ function swapSeeds(state: BracketState, seed: number, otherSeed: number): Bracke
 const FOUR_TEAMS = buildBracketState(4);
 const FINISHED = settleSlots(FOUR_TEAMS, [2, 'A'], [3, 'A'], [FINAL_SLOT, 'A']);
 
-test('with six teams, seed 1 waits for the winner of 4 v 5', () => {
+test('the top seed of six has a bye, and then plays the winner of seeds 4 and 5', () => {
   expect(getSlotMatch(buildBracketState(6), 2)).toMatchObject({
     status: 'scheduled',
     sideA: 'seed-1',
