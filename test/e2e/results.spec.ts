@@ -10,19 +10,16 @@ import {
   submitScore,
 } from '@/test/fixtures/matches';
 import { expect, test } from '@/test/support/e2e/fixtures';
+import { pressButton } from '@/test/support/e2e/pressButton';
 
 const DOUBLES = { teamFormat: 'doubles' } as const;
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function fillScore(page: Page, lobCityPoints: number, netGainsPoints: number) {
   await page.getByLabel('Game 1, Lob City').fill(String(lobCityPoints));
   await page.getByLabel('Game 1, Net Gains').fill(String(netGainsPoints));
 }
 
-function scrollUntilVisible(page: Page, rowName: RegExp, stepPixels: number) {
+function expectRowAfterScrolling(page: Page, rowName: RegExp, stepPixels: number) {
   return expect(async () => {
     await page.mouse.wheel(0, stepPixels);
     await expect(page.getByRole('button', { name: rowName })).toBeVisible({ timeout: 1000 });
@@ -42,10 +39,10 @@ test('acceptance 4: the organizer settles a dispute and the standings update', a
   await submitScore(server, match, buildGames([11, 2]));
 
   const opponentPage = await openDevice(players.B[0], getMatchPath(match.id));
-  await clickButton(opponentPage, 'Dispute');
+  await pressButton(opponentPage, 'Dispute');
   await fillScore(opponentPage, 11, 9);
   await opponentPage.getByLabel('Note (optional)').fill('It was much closer.');
-  await clickButton(opponentPage, 'Send dispute');
+  await pressButton(opponentPage, 'Send dispute');
   await expect(opponentPage.getByText('Disputed', { exact: true })).toBeVisible();
   await opponentPage.getByRole('button', { name: /^Standings/ }).click();
 
@@ -53,9 +50,9 @@ test('acceptance 4: the organizer settles a dispute and the standings update', a
   await expect(organizerPage.getByRole('group', { name: 'From Lob City' })).toContainText('11–2');
   await expect(organizerPage.getByRole('group', { name: 'From Net Gains' })).toContainText('11–9');
   await expect(organizerPage.getByText('It was much closer.')).toBeVisible();
-  await clickButton(organizerPage, 'Set final score');
+  await pressButton(organizerPage, 'Set final score');
   await fillScore(organizerPage, 11, 7);
-  await clickButton(organizerPage, 'Save final score');
+  await pressButton(organizerPage, 'Save final score');
 
   await expect(organizerPage.getByText('No disputes')).toBeVisible();
   await expect(getLeaderRow(opponentPage)).toBeVisible();
@@ -71,19 +68,19 @@ test('a result typed offline is sent, confirmed and counted', async ({ server, o
 
   await page.context().setOffline(true);
   await matchRow.click();
-  await clickButton(page, 'Enter result');
+  await pressButton(page, 'Enter result');
   await fillScore(page, 11, 10);
-  await clickButton(page, 'Submit result');
+  await pressButton(page, 'Submit result');
   await expect(page.getByText('11–10 isn’t finished. Play to 11, win by 2.')).toBeVisible();
   await fillScore(page, 11, 7);
-  await clickButton(page, 'Submit result');
+  await pressButton(page, 'Submit result');
   await expect(page.getByText('Not sent yet')).toBeVisible();
 
   await page.context().setOffline(false);
   await expect(opponentPage.getByText('You lost 7–11?')).toBeVisible();
-  await clickButton(opponentPage, 'Confirm');
+  await pressButton(opponentPage, 'Confirm');
   await expect(page.getByText(`Confirmed by ${players.B[0].displayName}`)).toBeVisible();
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Standings' }).click();
   await expect(getLeaderRow(page)).toBeVisible();
 });
@@ -92,8 +89,8 @@ test('an opponent confirms a score from Home', async ({ server, openDevice }) =>
   const { match, players } = await createPublishedMatch(server, DOUBLES);
   await submitScore(server, match);
   const page = await openDevice(players.B[0]);
-  await clickButton(page, 'Review the score from Lob City');
-  await clickButton(page, 'Confirm');
+  await pressButton(page, 'Review the score from Lob City');
+  await pressButton(page, 'Confirm');
   await expect.poll(async () => (await reloadMatch(server, match)).status).toBe('final');
 });
 
@@ -104,14 +101,14 @@ test('the organizer confirms the submitted scores, then corrects one', async ({
   const { organizer, event, match } = await createPublishedMatch(server, DOUBLES);
   await submitScore(server, match);
   const page = await openDevice(organizer, getAdminPath(event.id, 'disputes'));
-  await clickButton(page, 'Confirm 1 submitted score');
-  await clickButton(page, 'Make final');
+  await pressButton(page, 'Confirm 1 submitted score');
+  await pressButton(page, 'Make final');
   await expect(page.getByText('1 score confirmed')).toBeVisible();
 
   await page.goto(getMatchPath(match.id));
-  await clickButton(page, 'Correct the score');
+  await pressButton(page, 'Correct the score');
   await fillScore(page, 9, 11);
-  await clickButton(page, 'Save final score');
+  await pressButton(page, 'Save final score');
   await expect(page.getByText('Corrected by the organizer')).toBeVisible();
   await expect(page.getByText('Net Gains beat Lob City 11–9')).toBeVisible();
 });
@@ -129,7 +126,7 @@ test('the Matches tab loads pages and refreshes earlier ones', async ({ server, 
   const page = await openDevice(league.organizer, getCompetitionPath(league.event.id, 'matches'));
   await page.getByRole('button', { name: /Round 1$/ }).hover();
 
-  await scrollUntilVisible(page, /Round 70$/, 3000);
+  await expectRowAfterScrolling(page, /Round 70$/, 3000);
   await submitScore(server, laterMatches[53]);
-  await scrollUntilVisible(page, /Submitted.*Round 55$/, -300);
+  await expectRowAfterScrolling(page, /Submitted.*Round 55$/, -300);
 });

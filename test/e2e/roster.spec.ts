@@ -5,10 +5,7 @@ import { rosterCommands } from '@/domain/roster/commands';
 import { createLeague, createTournament } from '@/test/fixtures/events';
 import { enterDoubles, enterSingles, enterTeam, loadRegistration } from '@/test/fixtures/roster';
 import { expect, test } from '@/test/support/e2e/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '@/test/support/e2e/pressButton';
 
 function pressDialogButton(page: Page, dialogName: string, name: string) {
   return page.getByRole('dialog', { name: dialogName }).getByRole('button', { name }).click();

@@ -2,11 +2,11 @@ import { expect, test } from 'vitest';
 
 import { eventCommands } from '@/domain/events/commands';
 import { getEventKey } from '@/domain/events/event';
-import { standingsCollection } from '@/domain/standings/standings';
 import { editProfile } from '@/test/fixtures/account';
 import { createPublishedMatch, playMatch, reloadMatch } from '@/test/fixtures/matches';
 import { loadTeamOfPlayer } from '@/test/fixtures/roster';
 import { createScheduledLeague } from '@/test/fixtures/schedule';
+import { loadStandings } from '@/test/fixtures/standings';
 import { findDocumentsContaining } from '@/test/support/searchDocuments';
 import { createTestServer } from '@/test/support/testServer';
 
@@ -19,7 +19,7 @@ test('a new name reaches a finished match and the standings', async () => {
   await playMatch(server, match);
   await editProfile(server, players.A[0].id, RENAME);
 
-  const { tables, playerRows } = await server.get(standingsCollection.getKey(competition.id));
+  const { tables, playerRows } = await loadStandings(server, competition.id);
   const { lineups } = await reloadMatch(server, match);
   for (const { name } of [lineups.A, tables[0].rows[0], playerRows[0]]) {
     expect(name).toBe(RENAME.displayName);

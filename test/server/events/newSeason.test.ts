@@ -8,7 +8,6 @@ import { notificationCollection } from '@/domain/notifications/notification';
 import { payoutCollection } from '@/domain/payments/payout';
 import { rosterCollection } from '@/domain/roster/roster';
 import type { SeasonScope } from '@/domain/schedule/schedule';
-import { standingsCollection } from '@/domain/standings/standings';
 import { createLeague } from '@/test/fixtures/events';
 import {
   createRunningLadder,
@@ -21,14 +20,11 @@ import { buildNewSeasonInput, startNewSeason } from '@/test/fixtures/newSeason';
 import { createPaidOrganizer, payInFull } from '@/test/fixtures/payments';
 import { enterDoubles, enterSingles } from '@/test/fixtures/roster';
 import { createFilledLeague, createScheduledLeague } from '@/test/fixtures/schedule';
+import { loadStandings } from '@/test/fixtures/standings';
 import { createTestServer } from '@/test/support/testServer';
 
 async function loadTeams(server: LocalServer, { competition }: SeasonScope) {
   return (await server.get(rosterCollection.getKey(competition.id))).teams;
-}
-
-function loadStandings(server: LocalServer, { competition }: SeasonScope) {
-  return server.get(standingsCollection.getKey(competition.id));
 }
 
 describe('the previous season', () => {
@@ -50,7 +46,7 @@ describe('the previous season', () => {
     await submitScore(server, league.matches[1]);
     await startNewSeason(server, league);
 
-    expect((await loadStandings(server, league)).playedCount).toBe(2);
+    expect((await loadStandings(server, league.competition.id)).playedCount).toBe(2);
     expect((await reloadMatch(server, league.matches[2])).isCancelled).toBe(true);
   });
 

@@ -5,7 +5,6 @@ import { notificationCollection } from '@/domain/notifications/notification';
 import { listRefunds } from '@/domain/payments/balance';
 import { resultCommands } from '@/domain/results/commands';
 import { scheduleCommands } from '@/domain/schedule/commands';
-import { standingsCollection } from '@/domain/standings/standings';
 import { checkInListCollection } from '@/domain/tournaments/checkIn';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import { createLeague, createTournament } from '@/test/fixtures/events';
@@ -19,6 +18,7 @@ import {
 } from '@/test/fixtures/payments';
 import { enterSingles, loadRegistration, loadTeamOfPlayer } from '@/test/fixtures/roster';
 import { generateAndPublish, listMatches } from '@/test/fixtures/schedule';
+import { loadStandings } from '@/test/fixtures/standings';
 import { drawPools } from '@/test/fixtures/tournaments';
 import { createTestServer } from '@/test/support/testServer';
 
@@ -44,7 +44,7 @@ function submitResult(callerId: string, { id: matchId }) {
 }
 
 async function loadPlayerRows({ competition }) {
-  return (await server.get(standingsCollection.getKey(competition.id))).playerRows;
+  return (await loadStandings(server, competition.id)).playerRows;
 }
 
 test.each(['singles', 'shuffle'])(

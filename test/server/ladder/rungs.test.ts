@@ -6,7 +6,6 @@ import { ladderCommands } from '@/domain/ladder/commands';
 import { matchCollection } from '@/domain/matches/match';
 import { resultCommands } from '@/domain/results/commands';
 import { rosterCommands } from '@/domain/roster/commands';
-import { standingsCollection } from '@/domain/standings/standings';
 import {
   playChallenge,
   reloadLadder,
@@ -16,6 +15,7 @@ import {
 import { buildGames } from '@/test/fixtures/matchDocuments';
 import { playMatch, reloadMatch } from '@/test/fixtures/matches';
 import { enterSingles, enterTeam } from '@/test/fixtures/roster';
+import { loadStandings } from '@/test/fixtures/standings';
 
 import { setUpLadder } from './ladderSetup';
 
@@ -44,7 +44,7 @@ test('a singles ladder is played through wins, losses, forfeits, a leaver and a 
   await playChallenge(server, teams[6], teams[3]);
   expect(await loadOrder()).toEqual([6, 4, 5, 3, 1, 0]);
 
-  expect((await server.get(standingsCollection.getKey(seasonId))).playedCount).toBe(5);
+  expect((await loadStandings(server, seasonId)).playedCount).toBe(5);
   expect(await reloadLadder(server, seasonId)).toMatchObject({ challenges: [], dueAt: null });
 });
 

@@ -3,7 +3,6 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import type { Season } from '@/domain/events/competition';
 import { notificationCollection } from '@/domain/notifications/notification';
 import { AGREEMENT_FIELD, resultCommands } from '@/domain/results/commands';
-import { standingsCollection } from '@/domain/standings/standings';
 import { runAtomically } from '@/functions/core/runAtomically';
 import { saveCompetition } from '@/functions/events/saveCompetition';
 import { RESULT_OBSERVERS } from '@/functions/results/resultObservers';
@@ -16,6 +15,7 @@ import {
   submitScore,
   type PublishedMatch,
 } from '@/test/fixtures/matches';
+import { loadStandings } from '@/test/fixtures/standings';
 import { createTestServer } from '@/test/support/testServer';
 
 const server = createTestServer();
@@ -35,7 +35,7 @@ function voidResult(callerId: string) {
 }
 
 async function getRows() {
-  const { tables } = await server.get(standingsCollection.getKey(league.competition.id));
+  const { tables } = await loadStandings(server, league.competition.id);
   return tables[0]?.rows;
 }
 

@@ -3,7 +3,6 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '@/domain/core/durations';
 import { notificationCollection } from '@/domain/notifications/notification';
 import { resultCommands } from '@/domain/results/commands';
-import { standingsCollection } from '@/domain/standings/standings';
 import { createTournament } from '@/test/fixtures/events';
 import { buildGames, buildLineup } from '@/test/fixtures/matchDocuments';
 import {
@@ -14,6 +13,7 @@ import {
   submitScore,
 } from '@/test/fixtures/matches';
 import { enterTeam } from '@/test/fixtures/roster';
+import { loadStandings } from '@/test/fixtures/standings';
 import { createTestServer } from '@/test/support/testServer';
 
 const server = createTestServer();
@@ -45,7 +45,7 @@ async function getStatus() {
 }
 
 async function getPlayedCount() {
-  return (await server.get(standingsCollection.getKey(match.competitionId))).playedCount;
+  return (await loadStandings(server, match.competitionId)).playedCount;
 }
 
 describe('submit', () => {

@@ -2,7 +2,6 @@ import { DocumentReference, Query } from 'firebase-admin/firestore';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { rosterCommands } from '@/domain/roster/commands';
-import { standingsCollection } from '@/domain/standings/standings';
 import { runAtomically } from '@/functions/core/runAtomically';
 import {
   setStandingsPools,
@@ -19,6 +18,7 @@ import {
   submitScore,
 } from '@/test/fixtures/matches';
 import { enterSingles } from '@/test/fixtures/roster';
+import { loadStandings } from '@/test/fixtures/standings';
 import { createTestServer } from '@/test/support/testServer';
 
 const server = createTestServer();
@@ -27,13 +27,9 @@ afterEach(() => {
   vi.restoreAllMocks();
 });
 
-function getStandings(competitionId: string) {
-  return server.get(standingsCollection.getKey(competitionId));
-}
-
 test('confirmed teams are listed at 0–0', async () => {
   const { competition } = await createPublishedMatch(server, { teamFormat: 'doubles' });
-  expect((await getStandings(competition.id)).tables[0]?.rows).toMatchObject([
+  expect((await loadStandings(server, competition.id)).tables[0]?.rows).toMatchObject([
     { name: 'Lob City', wins: 0, losses: 0 },
     { name: 'Net Gains', wins: 0, losses: 0 },
   ]);
@@ -42,7 +38,7 @@ test('confirmed teams are listed at 0–0', async () => {
 test('a team that leaves before playing is no longer listed', async () => {
   const { competition, players, teams } = await createPublishedMatch(server);
   await server.run(players.A[0].id, rosterCommands.leave, { competitionId: competition.id });
-  const { tables } = await getStandings(competition.id);
+  const { tables } = await loadStandings(server, competition.id);
   expect(tables[0]?.rows).toMatchObject([{ teamId: teams.B.id }]);
 });
 
@@ -53,7 +49,7 @@ test('finals confirmed at the same moment are all counted', async () => {
       playMatch(server, await publishMatch(server, league, league.teams.A, league.teams.B)),
     ),
   );
-  expect((await getStandings(league.competition.id)).playedCount).toBe(12);
+  expect((await loadStandings(server, league.competition.id)).playedCount).toBe(12);
 });
 
 test.each([10, 4032])('the last final of %i costs at most 20 reads', async (matchCount) => {
@@ -74,7 +70,7 @@ test.each([10, 4032])('the last final of %i costs at most 20 reads', async (matc
 
   expect(documentReads.mock.calls.length).toBeLessThanOrEqual(20);
   expect(queries).not.toHaveBeenCalled();
-  expect((await getStandings(league.competition.id)).playedCount).toBe(matchCount);
+  expect((await loadStandings(server, league.competition.id)).playedCount).toBe(matchCount);
 });
 
 test('a team’s results can be voided and restored', async () => {
@@ -84,7 +80,7 @@ test('a team’s results can be voided and restored', async () => {
     await runAtomically(server, (unit) =>
       setTeamResultsVoided(unit, competition.id, teams.B.id, isVoided),
     );
-    return (await getStandings(competition.id)).tables[0]?.rows[0]?.wins;
+    return (await loadStandings(server, competition.id)).tables[0]?.rows[0]?.wins;
   };
   expect([await getLeaderWins(true), await getLeaderWins(false)]).toEqual([0, 1]);
 });
@@ -93,7 +89,10 @@ test('the total match count outlasts later results', async () => {
   const { competition, match } = await createPublishedMatch(server);
   await runAtomically(server, (unit) => setTotalMatchCount(unit, competition.id, 28));
   await playMatch(server, match);
-  expect(await getStandings(competition.id)).toMatchObject({ playedCount: 1, totalCount: 28 });
+  expect(await loadStandings(server, competition.id)).toMatchObject({
+    playedCount: 1,
+    totalCount: 28,
+  });
 });
 
 test('a division has one table per pool', async () => {
@@ -105,7 +104,7 @@ test('a division has one table per pool', async () => {
     { label: 'B', teamIds: teamIds.slice(2) },
   ];
   await runAtomically(server, (unit) => setStandingsPools(unit, competition.id, pools, 1));
-  expect(await getStandings(competition.id)).toMatchObject({
+  expect(await loadStandings(server, competition.id)).toMatchObject({
     advancePerPool: 1,
     tables: pools.map((pool) => ({
       poolLabel: pool.label,

@@ -10,9 +10,10 @@ import {
   generateAndPublish,
   listMatches,
 } from '@/test/fixtures/schedule';
+import { loadStandings } from '@/test/fixtures/standings';
 import { createTestServer } from '@/test/support/testServer';
 
-import { collectRecipientIds, DOUBLES, loadStandings } from './scheduleSetup';
+import { collectRecipientIds, DOUBLES } from './scheduleSetup';
 
 const server = createTestServer();
 
@@ -38,7 +39,7 @@ describe('a substitute', () => {
 
     await playMatch(server, await reloadMatch(server, league.matches[0]));
 
-    const { tables, playerRows } = await loadStandings(server, league);
+    const { tables, playerRows } = await loadStandings(server, league.competition.id);
     expect(tables[0].rows[0]).toMatchObject({ teamId: league.matches[0].sideA, wins: 1 });
     const winnerIds = playerRows.filter(({ wins }) => wins === 1).map(({ playerId }) => playerId);
     expect(winnerIds.sort()).toEqual([substitute.id, league.matches[0].playerIds[1]].sort());

@@ -17,15 +17,10 @@ import {
   listMatches,
   publishDraft,
 } from '@/test/fixtures/schedule';
+import { loadStandings } from '@/test/fixtures/standings';
 import { createTestServer } from '@/test/support/testServer';
 
-import {
-  collectRecipientIds,
-  DOUBLES,
-  loadStandings,
-  loadStoredByes,
-  loadStoredSchedule,
-} from './scheduleSetup';
+import { collectRecipientIds, DOUBLES, loadStoredByes, loadStoredSchedule } from './scheduleSetup';
 
 const server = createTestServer();
 
@@ -132,7 +127,7 @@ test('deleteMatch notifies its players and lowers the standings’ total', async
   expect(await collectRecipientIds(server, () => deleteMatch(league, match))).toEqual(
     match.playerIds.toSorted(),
   );
-  expect((await loadStandings(server, league)).totalCount).toBe(2);
+  expect((await loadStandings(server, league.competition.id)).totalCount).toBe(2);
 });
 
 describe('addMatch', () => {

@@ -8,10 +8,11 @@ import {
   listMatches,
   publishDraft,
 } from '@/test/fixtures/schedule';
+import { loadStandings } from '@/test/fixtures/standings';
 import { failCommitAfter } from '@/test/support/failCommitAfter';
 import { createTestServer } from '@/test/support/testServer';
 
-import { collectRecipientIds, loadStandings, loadStoredSchedule } from './scheduleSetup';
+import { collectRecipientIds, loadStoredSchedule } from './scheduleSetup';
 
 const TIMEOUT_MS = 5 * MINUTE_MS;
 
@@ -56,7 +57,7 @@ test(
       .filter(({ published }) => published)
       .map(({ sideA, sideB }) => [sideA, sideB].sort().join());
     expect([matches.length, new Set(pairKeys).size]).toEqual([2016, 2016]);
-    expect((await loadStandings(server, league)).totalCount).toBe(2016);
+    expect((await loadStandings(server, league.competition.id)).totalCount).toBe(2016);
     expect(await loadStoredSchedule(server, league)).toMatchObject({
       job: null,
       jobResumesAt: null,

@@ -14,9 +14,10 @@ import {
   publishDraft,
 } from '@/test/fixtures/schedule';
 import { writeSequence } from '@/test/fixtures/scoring';
+import { loadStandings } from '@/test/fixtures/standings';
 import { createTestServer } from '@/test/support/testServer';
 
-import { collectRecipientIds, loadStandings, loadStoredSchedule } from './scheduleSetup';
+import { collectRecipientIds, loadStoredSchedule } from './scheduleSetup';
 
 const server = createTestServer();
 
@@ -68,7 +69,7 @@ describe('publishing', () => {
     expect((await server.get(seasonCollection.getKey(league.competition.id))).status).toBe(
       'active',
     );
-    expect((await loadStandings(server, league)).totalCount).toBe(3);
+    expect((await loadStandings(server, league.competition.id)).totalCount).toBe(3);
   });
 
   test('notifies each player once', async () => {
@@ -89,7 +90,7 @@ describe('publishing', () => {
   test('three teams gives no win for a bye', async () => {
     const league = await createScheduledLeague(server, 3);
     await playMatch(server, league.matches[0]);
-    const [{ rows }] = (await loadStandings(server, league)).tables;
+    const [{ rows }] = (await loadStandings(server, league.competition.id)).tables;
     expect(rows.map(({ wins, losses }) => `${wins}–${losses}`)).toEqual(['1–0', '0–0', '0–1']);
   });
 });
@@ -109,7 +110,7 @@ describe('publishing a second generation', () => {
 
     expect(matches).toEqual(expect.arrayContaining(startedMatches));
     expect(matches).toHaveLength(12);
-    expect((await loadStandings(server, league)).totalCount).toBe(12);
+    expect((await loadStandings(server, league.competition.id)).totalCount).toBe(12);
   });
 
   test('keeps match ids, and notifies only the players whose match moves', async () => {

@@ -14,13 +14,13 @@ import {
   listMatches,
   publishDraft,
 } from '@/test/fixtures/schedule';
+import { loadStandings } from '@/test/fixtures/standings';
 import { createTestServer } from '@/test/support/testServer';
 
 import {
   collectRecipientIds,
   DOUBLES,
   hasTeam,
-  loadStandings,
   loadStoredByes,
   loadStoredSchedule,
 } from './scheduleSetup';
@@ -86,7 +86,7 @@ describe('a drop-out', () => {
     async function countWinsAfterDecision(areResultsKept: boolean) {
       const input = { seasonId: league.competition.id, teamId: league.teams[0].id, areResultsKept };
       await server.run(league.organizer.id, scheduleCommands.setDropoutResults, input);
-      return sumBy((await loadStandings(server, league)).tables[0].rows, 'wins');
+      return sumBy((await loadStandings(server, league.competition.id)).tables[0].rows, 'wins');
     }
     expect([await countWinsAfterDecision(false), await countWinsAfterDecision(true)]).toEqual([
       0, 1,

@@ -3,7 +3,6 @@ import type { Match } from '@/domain/matches/match';
 import { notificationCollection } from '@/domain/notifications/notification';
 import { byeListCollection } from '@/domain/schedule/byes';
 import { scheduleCollection, type SeasonScope } from '@/domain/schedule/schedule';
-import { standingsCollection } from '@/domain/standings/standings';
 
 export const DOUBLES = { teamFormat: 'doubles' } as const;
 
@@ -14,10 +13,6 @@ export async function collectRecipientIds(server: LocalServer, action: () => Pro
   await action();
   const newNotices = (await listNotices()).filter(({ id }) => !earlierIds.includes(id));
   return newNotices.map(({ userId }) => userId).sort();
-}
-
-export function loadStandings(server: LocalServer, { competition }: SeasonScope) {
-  return server.get(standingsCollection.getKey(competition.id));
 }
 
 export function loadStoredSchedule(server: LocalServer, { competition }: SeasonScope) {

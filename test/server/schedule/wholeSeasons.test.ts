@@ -17,9 +17,10 @@ import {
   generateAndPublish,
   listMatches,
 } from '@/test/fixtures/schedule';
+import { loadStandings } from '@/test/fixtures/standings';
 import { createTestServer } from '@/test/support/testServer';
 
-import { collectRecipientIds, DOUBLES, hasTeam, loadStandings } from './scheduleSetup';
+import { collectRecipientIds, DOUBLES, hasTeam } from './scheduleSetup';
 
 const OPTIONS = { timeout: 5 * MINUTE_MS };
 
@@ -102,7 +103,10 @@ test(
 
     const matches = await listMatches(server, league, {});
     expect(matches.filter((match) => hasTeam(match, dropoutId))).toHaveLength(10);
-    const { tables, playerRows, playedCount, totalCount } = await loadStandings(server, league);
+    const { tables, playerRows, playedCount, totalCount } = await loadStandings(
+      server,
+      league.competition.id,
+    );
     expect([matches.length, playedCount, totalCount]).toEqual([181, 181, 181]);
     expect(tables[0].rows).toMatchObject(
       teamIds
@@ -177,7 +181,7 @@ test(
 
     const matches = await listMatches(server, league);
     expect(matches).toEqual(expect.arrayContaining(firstWeekMatches));
-    const standings = await loadStandings(server, league);
+    const standings = await loadStandings(server, league.competition.id);
     expect(standings).toMatchObject({ rankedBy: 'player', playedCount: 18, totalCount: 18 });
     const winsByPlayerId = countBy(matches.flatMap((match) => getSidePlayerIds(match, 'A')));
     expect(standings.playerRows).toHaveLength(10);

@@ -11,12 +11,12 @@ import { scheduleCommands } from '@/domain/schedule/commands';
 import { getSidePlayerIds } from '@/domain/schedule/lineups';
 import { getEndTime } from '@/domain/schedule/matchTimes';
 import { DEFAULT_SCORING_RULES, type Side } from '@/domain/scoring/scoringRules';
-import { standingsCollection } from '@/domain/standings/standings';
 import { bracketCollection } from '@/domain/tournaments/bracket';
 import { BRONZE_SLOT, FINAL_SLOT } from '@/domain/tournaments/bracketNodes';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import { getSlotMatch } from '@/test/fixtures/bracketDocuments';
 import { getFirstPlayerId, playMatch } from '@/test/fixtures/matches';
+import { loadStandings } from '@/test/fixtures/standings';
 import {
   buildWin,
   listDivisionMatches,
@@ -120,7 +120,7 @@ describe('correcting a semifinal after the final', () => {
       sideA: semifinal.sideB,
     });
     expect(await loadStatus(setup)).toBe('elimination');
-    expect(await setup.server.get(standingsCollection.getKey(setup.divisionId))).toMatchObject({
+    expect(await loadStandings(setup.server, setup.divisionId)).toMatchObject({
       playedCount: 4,
       totalCount: 5,
     });
@@ -189,7 +189,7 @@ test('undoing the bracket returns to completed pools', async () => {
   await server.run(organizer.id, tournamentCommands.undoDraw, { divisionId, stage: 'elimination' });
   expect(await loadStatus(setup)).toBe('pools');
   expect(await server.find(bracketCollection.getKey(divisionId))).toBeNull();
-  expect(await server.get(standingsCollection.getKey(divisionId))).toMatchObject({
+  expect(await loadStandings(server, divisionId)).toMatchObject({
     playedCount: 2,
     totalCount: 2,
   });

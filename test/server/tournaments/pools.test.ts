@@ -6,12 +6,12 @@ import { divisionCollection } from '@/domain/events/competition';
 import { matchCollection } from '@/domain/matches/match';
 import { rosterCommands } from '@/domain/roster/commands';
 import { teamCollection } from '@/domain/roster/team';
-import { standingsCollection } from '@/domain/standings/standings';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import { listClashMessages } from '@/test/fixtures/bracketDocuments';
 import { createTournament } from '@/test/fixtures/events';
 import { buildDivisionSettings } from '@/test/fixtures/eventSettings';
 import { createPaidOrganizer, payInFull } from '@/test/fixtures/payments';
+import { loadStandings } from '@/test/fixtures/standings';
 import {
   addTeams,
   advanceDivision,
@@ -40,7 +40,7 @@ test('hand seeds are dealt snake-wise into the pools', async () => {
   await server.run(organizer.id, tournamentCommands.setSeeds, { divisionId, teamIds });
   await drawPools(server, setup);
 
-  const { tables } = await server.get(standingsCollection.getKey(divisionId));
+  const { tables } = await loadStandings(server, divisionId);
   const seedsByPool = tables.map(({ rows }) =>
     rows.map(({ teamId }) => teamIds.indexOf(teamId) + 1),
   );
@@ -113,7 +113,7 @@ test('a team that leaves forfeits its remaining pool matches', async () => {
   const { server, players, divisionId } = await setUpPools(4);
   await server.run(getItem(players, 0).id, rosterCommands.leave, { competitionId: divisionId });
 
-  const { tables } = await server.get(standingsCollection.getKey(divisionId));
+  const { tables } = await loadStandings(server, divisionId);
   expect(getItem(tables, 0).rows.map(({ wins }) => wins)).toEqual([1, 1, 1, 0]);
   expect(listRecipientIds(server, 'Win by forfeit')).toEqual(
     players
@@ -127,7 +127,7 @@ test('the line for advancing follows an edit during pool play', async () => {
   const { server, organizer, divisionId } = await setUpPools(4);
   const settings = buildDivisionSettings({ advancePerPool: 3 });
   await server.run(organizer.id, eventCommands.updateDivision, { divisionId, settings });
-  expect(await server.get(standingsCollection.getKey(divisionId))).toMatchObject({
+  expect(await loadStandings(server, divisionId)).toMatchObject({
     advancePerPool: 3,
   });
 });
