@@ -78,7 +78,7 @@ export function describeBalance(balance: Balance, timeZone: string, now: number)
   );
 }
 
-export function describeRefundTerms({ refundUntil }: Balance, timeZone: string, now: number) {
+export function describeRefundDeadline({ refundUntil }: Balance, timeZone: string, now: number) {
   return now < refundUntil
     ? {
         title: 'Full refund if you leave',

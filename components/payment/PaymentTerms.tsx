@@ -2,7 +2,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type { SportEvent } from '@/domain/events/event';
 import type { Balance } from '@/domain/payments/balance';
-import { describeRefundTerms } from '@/utils/describeBalance';
+import { describeRefundDeadline } from '@/utils/describeBalance';
 import { describeEventSchedule } from '@/utils/describeEventSchedule';
 
 interface PaymentTermsProps {
@@ -15,7 +15,7 @@ interface PaymentTermsProps {
 export function PaymentTerms({ event, balance, now }: PaymentTermsProps) {
   return (
     <Card accessibilityLabel="Terms">
-      <ListRow icon="cash-refund" {...describeRefundTerms(balance, event.timeZone, now)} />
+      <ListRow icon="cash-refund" {...describeRefundDeadline(balance, event.timeZone, now)} />
       {balance.isOwing && (
         <ListRow
           icon="timer-sand"

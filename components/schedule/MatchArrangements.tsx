@@ -1,12 +1,10 @@
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type { SheetAction } from '@/components/ui/overlay/ActionSheet';
-import { isLadder, type SportEvent } from '@/domain/events/event';
-import { getVenueDate } from '@/domain/events/venueTime';
+import { type SportEvent } from '@/domain/events/event';
 import type { Match } from '@/domain/matches/match';
-import { isAffectedByAbsence } from '@/domain/schedule/absence';
+import { acceptsAbsences, isAffectedByAbsence } from '@/domain/schedule/absence';
 import { listPlayers } from '@/domain/schedule/lineups';
-import { getMatchDate } from '@/domain/schedule/matchTimes';
 import { useFormSheet } from '@/hooks/useFormSheet';
 import { useNow } from '@/hooks/useNow';
 import { useUserId } from '@/hooks/useSession';
@@ -25,14 +23,9 @@ interface MatchArrangementsProps {
 /** The Match page's absences, with "Can’t make it" for a player and the edits for an organizer. */
 export function MatchArrangements({ match, event, canOrganize }: MatchArrangementsProps) {
   const userId = useUserId();
-  const today = getVenueDate(useNow(), match.timeZone);
+  const now = useNow();
   const [sheet, openSheet] = useFormSheet();
-  const takesAbsences =
-    match.status === 'scheduled' &&
-    match.published &&
-    !match.isCancelled &&
-    !isLadder(event) &&
-    getMatchDate(match) >= today;
+  const takesAbsences = acceptsAbsences(match, event, now);
   const isPlayer = match.playerIds.includes(userId);
 
   const eventAbsences = useEventAbsences(takesAbsences && canOrganize ? event.id : null).data;

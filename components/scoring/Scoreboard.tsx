@@ -13,6 +13,7 @@ import { formatScoringRules, getScoreAnnouncement } from '@/domain/scoring/descr
 import { getOppositeSide, type Side } from '@/domain/scoring/scoringRules';
 import { useFreeRotation } from '@/hooks/useFreeRotation';
 import { useLiveScore } from '@/hooks/useLiveScore';
+import { formatCourt } from '@/utils/describeMatch';
 
 import { CallBar } from './CallBar';
 import { FinishControls } from './FinishControls';
@@ -76,7 +77,7 @@ const ScoreboardLayout = memo(function ScoreboardLayout(props: ScoreboardLayoutP
   return (
     <StackScreen
       title={joinDetails(
-        match.court === null ? match.roundLabel : `Court ${match.court}`,
+        formatCourt(match) ?? match.roundLabel,
         match.bestOf > 1 ? `Game ${gameNumber}` : null,
       )}
       subtitle={formatScoringRules(match)}

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collections';
 import { CommandError } from '@/domain/core/CommandError';
 import { idSchema, localTimeSchema, timestampSchema } from '@/domain/core/fieldSchemas';
-import { getVenueDayEnd, getVenueInstant } from '@/domain/events/venueTime';
+import { isLadder, type SportEvent } from '@/domain/events/event';
+import { getVenueDate, getVenueDayEnd, getVenueInstant } from '@/domain/events/venueTime';
 import { formatDay, formatTime } from '@/domain/format/instant';
 import type { Match } from '@/domain/matches/match';
 
@@ -67,6 +68,17 @@ export function listAbsentIds(absences: AbsencePeriod[], instant: number): strin
 export function isAffectedByAbsence(match: Match, absence: AbsencePeriod): boolean {
   const absentIds = listAbsentIds([absence], match.scheduledAt);
   return match.status === 'scheduled' && absentIds.some((id) => match.playerIds.includes(id));
+}
+
+/** Absences apply to published, unplayed matches from today on. A ladder has none. */
+export function acceptsAbsences(match: Match, event: SportEvent, now: number): boolean {
+  return (
+    match.status === 'scheduled' &&
+    match.published &&
+    !match.isCancelled &&
+    !isLadder(event) &&
+    getMatchDate(match) >= getVenueDate(now, match.timeZone)
+  );
 }
 
 /** Returns a predicate for any subject, such as "can’t make it", and the day that it applies to. */
