@@ -50,18 +50,18 @@ export function queueMatchCommand<C extends Command>(
 }
 
 export function retryQueues(): OutboxThunk {
-  return createSessionThunk(({ worker }) => worker.retryAll());
+  return createSessionThunk(({ worker }) => worker.retryAllQueues());
 }
 
 /** Clearing the refusal sends the queue again, and lets a repeated refusal show its toast. */
-export function retryRefused(matchId: string): OutboxThunk {
+export function retryRefusedWrite(matchId: string): OutboxThunk {
   return createSessionThunk(({ outbox }) =>
     outbox.updateQueue(matchId, (queue) => ({ ...queue, refusal: null })),
   );
 }
 
 /** Discards a refused command, or the whole queue if its points were refused. */
-export function discardRefused(matchId: string): OutboxThunk {
+export function discardRefusedWrite(matchId: string): OutboxThunk {
   return createSessionThunk(({ outbox }) => {
     const refusal = outbox.getQueue(matchId)?.refusal;
     if (!refusal) return;

@@ -11,7 +11,7 @@ export function ConfirmAllButton({ eventId, matches }: { eventId: string; matche
   const { run, isRunning } = useCommand(resultCommands.confirmSubmittedResults);
   const label = `Confirm ${formatCount(matches.length, 'submitted score')}`;
 
-  async function confirmAll() {
+  async function confirmSubmissions() {
     const isConfirmed = await confirm({
       title: `${label}?`,
       message: 'This skips the wait for the other side. You can still correct a score afterwards.',
@@ -28,5 +28,7 @@ export function ConfirmAllButton({ eventId, matches }: { eventId: string; matche
     }
   }
 
-  return <Button label={label} icon="check-all" isLoading={isRunning} onPress={confirmAll} />;
+  return (
+    <Button label={label} icon="check-all" isLoading={isRunning} onPress={confirmSubmissions} />
+  );
 }

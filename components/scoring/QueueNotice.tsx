@@ -10,7 +10,7 @@ import { useOutboxDispatch } from '@/hooks/useOutboxDispatch';
 import { describeQueue, getQueueNoun } from '@/services/scoreSync/describeQueue';
 import { hasUnsentItems, type MatchQueue } from '@/services/scoreSync/matchQueue';
 import { shareText } from '@/services/sharing';
-import { discardRefused, retryRefused } from '@/slices/outboxThunks';
+import { discardRefusedWrite, retryRefusedWrite } from '@/slices/outboxThunks';
 
 /** Explains a queue that waits for signal or was refused. Renders nothing while it flows. */
 export function QueueNotice({ queue }: { queue: MatchQueue }) {
@@ -40,7 +40,7 @@ function RefusedQueueCard({ queue, reason }: { queue: MatchQueue; reason: string
       confirmLabel: `Discard ${noun}`,
       isDestructive: true,
     });
-    if (isConfirmed) await dispatch(discardRefused(queue.matchId));
+    if (isConfirmed) await dispatch(discardRefusedWrite(queue.matchId));
   }
 
   const buttonProps = { size: 'small', variant: 'outline', isFlexible: true } as const;
@@ -57,7 +57,7 @@ function RefusedQueueCard({ queue, reason }: { queue: MatchQueue; reason: string
         <Button
           {...buttonProps}
           label="Retry"
-          onPress={() => dispatch(retryRefused(queue.matchId))}
+          onPress={() => dispatch(retryRefusedWrite(queue.matchId))}
         />
         <Button {...buttonProps} label="Share" onPress={() => shareText(description)} />
         <Button {...buttonProps} label="Discard" variant="danger" onPress={discardQueue} />

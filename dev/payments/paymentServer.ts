@@ -45,7 +45,7 @@ export async function startPaymentServer(options: PaymentServerOptions) {
   httpServer.on('request', (request, response) => {
     void handleRequest(context, request, response).finally(saveRecords);
   });
-  const bankTimer = startSlowBank(context);
+  const bankTimer = startCardApprovalTimer(context);
 
   async function stopServer() {
     clearInterval(bankTimer);
@@ -73,7 +73,7 @@ async function handleRequest(
 }
 
 /** Approves each processing card at the second tick that sees it: after one to two minutes. */
-function startSlowBank({ provider, webhookSender }: RouteContext) {
+function startCardApprovalTimer({ provider, webhookSender }: RouteContext) {
   let waitingIds: string[] = [];
   return setInterval(() => {
     for (const id of waitingIds) {

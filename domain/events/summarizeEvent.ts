@@ -67,12 +67,12 @@ export function summarizeTournament(
 
 /** A tournament stays in `pools` from the first draw until no division is in or before pools. */
 function getTournamentStatus(divisions: Division[]): Tournament['status'] {
-  const areAllIn = (...statuses: Division['status'][]) =>
+  const hasOnlyStatuses = (...statuses: Division['status'][]) =>
     divisions.every(({ status }) => statuses.includes(status));
-  if (areAllIn('cancelled')) return 'cancelled';
-  if (areAllIn('finished')) return 'finished';
-  if (areAllIn('elimination', 'finished')) return 'elimination';
-  return areAllIn('open') ? 'open' : 'pools';
+  if (hasOnlyStatuses('cancelled')) return 'cancelled';
+  if (hasOnlyStatuses('finished')) return 'finished';
+  if (hasOnlyStatuses('elimination', 'finished')) return 'elimination';
+  return hasOnlyStatuses('open') ? 'open' : 'pools';
 }
 
 function deriveFields(

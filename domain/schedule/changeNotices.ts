@@ -92,14 +92,15 @@ function summarizeEffects(orderedEffects: Effect[]): string {
   const count = orderedEffects.length;
   const firstMatch = getItem(orderedEffects, 0).match;
   const lastMatch = getItem(orderedEffects, count - 1).match;
-  const areAll = (type: EffectType) => orderedEffects.every((effect) => effect.type === type);
-  if (areAll('added')) return `You’re in ${count} matches, starting ${describeSlot(firstMatch)}.`;
-  if (areAll('time')) return `Your ${count} matches now start ${describeSlot(firstMatch)}.`;
+  const hasOnlyType = (type: EffectType) => orderedEffects.every((effect) => effect.type === type);
+  if (hasOnlyType('added'))
+    return `You’re in ${count} matches, starting ${describeSlot(firstMatch)}.`;
+  if (hasOnlyType('time')) return `Your ${count} matches now start ${describeSlot(firstMatch)}.`;
 
   const preposition = getMatchDate(firstMatch) === getMatchDate(lastMatch) ? 'on' : 'from';
   const period = `${preposition} ${formatDay(firstMatch.scheduledAt, firstMatch.timeZone)}`;
-  if (areAll('removed')) return `You have ${count} fewer matches ${period}.`;
-  if (areAll('partner')) return `Your partner has changed for ${count} matches ${period}.`;
+  if (hasOnlyType('removed')) return `You have ${count} fewer matches ${period}.`;
+  if (hasOnlyType('partner')) return `Your partner has changed for ${count} matches ${period}.`;
   return `Your matches ${period} have changed.`;
 }
 

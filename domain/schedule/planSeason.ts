@@ -51,15 +51,15 @@ function findRemedies(
   request: LayoutRequest,
   possibleSessions: Session[],
 ): Shortfall['remedies'] {
-  const fitsWith = (overrides: Partial<LayoutRequest>) =>
+  const canFitMatches = (overrides: Partial<LayoutRequest>) =>
     layOut({ ...request, ...overrides }).overflowCount === 0;
 
   const maxUsefulCourts = Math.floor(request.teams.length / 2);
   const courtCount = range(request.courtCount + 1, maxUsefulCourts + 1, 1).find((count) =>
-    fitsWith({ courtCount: count }),
+    canFitMatches({ courtCount: count }),
   );
   const sessionCount = range(request.sessions.length + 1, possibleSessions.length + 1, 1).find(
-    (count) => fitsWith({ sessions: possibleSessions.slice(0, count) }),
+    (count) => canFitMatches({ sessions: possibleSessions.slice(0, count) }),
   );
   const shortenedLayout = layOut({ ...request, length: 'fill' });
 

@@ -68,7 +68,7 @@ export class UnitOfWork {
 
   /** Creates or replaces the document. Throws if `data` violates the key's schema. */
   set<Data>(key: DocumentKey<Data>, data: NoInfer<Data>): void {
-    this.stage(key.path, key.schema.parse(data));
+    this.stageDocument(key.path, key.schema.parse(data));
   }
 
   /** Replaces top-level fields of a document that this unit has read or set. */
@@ -79,7 +79,7 @@ export class UnitOfWork {
   }
 
   delete(key: DocumentKey<unknown>): void {
-    this.stage(key.path, null);
+    this.stageDocument(key.path, null);
   }
 
   /**
@@ -143,7 +143,7 @@ export class UnitOfWork {
     batch.update(reference, hasChanges ? changedFields : data, precondition);
   }
 
-  private stage(path: string, current: unknown): void {
+  private stageDocument(path: string, current: unknown): void {
     this.documentsByPath.set(path, { ...this.documentsByPath.get(path), current });
   }
 

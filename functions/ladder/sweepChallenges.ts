@@ -34,15 +34,15 @@ async function processChallenge(unit: UnitOfWork, seasonId: string, challengeId:
 
   const scope = await loadCompetition(unit, seasonId);
   const context = { ...(await loadLadderContext(unit, scope)), challenge };
-  const deferUntil = (dueAt: number) => upsertChallenge(ladder, { ...challenge, dueAt });
+  const deferChallenge = (dueAt: number) => upsertChallenge(ladder, { ...challenge, dueAt });
   const action = getDueAction(challenge, await findChallengeMatch(unit, challenge), unit.now);
   switch (action.type) {
     case 'remind':
-      return saveLadder(unit, context, deferUntil(challenge.deadline), {
+      return saveLadder(unit, context, deferChallenge(challenge.deadline), {
         notices: [createReminderNotice(context, challenge)],
       });
     case 'defer':
-      return saveLadder(unit, context, deferUntil(action.dueAt));
+      return saveLadder(unit, context, deferChallenge(action.dueAt));
     case 'forfeit': {
       const source = { actorId: null, now: unit.now, note: action.note };
       return forfeitChallenge(unit, context, action.side, source);

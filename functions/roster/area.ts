@@ -8,8 +8,8 @@ import { declineInvite } from './declineInvite';
 import { declineTeam } from './declineTeam';
 import { editTeam } from './editTeam';
 import { invitePartner } from './invitePartner';
-import { join } from './join';
-import { leave } from './leave';
+import { joinRoster } from './joinRoster';
+import { leaveRoster } from './leaveRoster';
 import { moveTeam } from './moveTeam';
 import { pairPlayers } from './pairPlayers';
 import { removeMember } from './removeMember';
@@ -26,8 +26,8 @@ export const rosterArea: ServerArea = {
     declineTeam,
     editTeam,
     invitePartner,
-    join,
-    leave,
+    joinRoster,
+    leaveRoster,
     moveTeam,
     pairPlayers,
     removeMember,

@@ -64,11 +64,11 @@ export class SyncWorker {
 
   constructor(private readonly options: SyncWorkerOptions) {
     this.unsubscribe = options.outbox.subscribe((matchId) => this.syncMatch(matchId));
-    this.retryAll();
+    this.retryAllQueues();
   }
 
   /** Sends every queue now, refused ones included, without waiting for requests in flight. */
-  retryAll(): void {
+  retryAllQueues(): void {
     for (const { matchId } of this.options.outbox.listQueues()) this.restartMatch(matchId);
   }
 

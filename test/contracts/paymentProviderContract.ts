@@ -68,7 +68,7 @@ export function describePaymentProviderContract(
   }
 
   /** Sends 1,000 of 2,001 cents twice with one key, then the other 1,001, then one cent too many. */
-  async function drainAmount(createOptions, sendTransfer) {
+  async function transferFullAmount(createOptions, sendTransfer) {
     const repeatedOptions = createOptions();
     const requests = [
       [1000, repeatedOptions],
@@ -136,7 +136,7 @@ export function describePaymentProviderContract(
 
     test('refunds count once per key, up to the charge', async () => {
       const { provider, paymentId, createOptions } = await setUpCharge();
-      const statuses = await drainAmount(createOptions, (amountCents, options) =>
+      const statuses = await transferFullAmount(createOptions, (amountCents, options) =>
         provider.refundPayment(paymentId, amountCents, options),
       );
       expect(statuses).toEqual(['succeeded', 'succeeded', 'succeeded', 'failed']);
@@ -184,7 +184,7 @@ export function describePaymentProviderContract(
 
     test('reversals count once per key, up to the payout', async () => {
       const { provider, payout, createOptions } = await setUpPayout();
-      const statuses = await drainAmount(createOptions, (amountCents, options) =>
+      const statuses = await transferFullAmount(createOptions, (amountCents, options) =>
         provider.reversePayout(payout.providerTransferId, amountCents, options),
       );
       expect(statuses).toEqual(['succeeded', 'succeeded', 'succeeded', 'failed']);

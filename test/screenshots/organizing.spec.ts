@@ -15,50 +15,50 @@ import { pressButton } from '@/test/support/e2e/pressButton';
 const LONG_NAME = 'The Greater Hill Country Invitational Pickleball Tournament';
 
 /** Captures the screen with `text` scrolled to the top. */
-async function captureAt(page: Page, text: string, name: string) {
+async function captureScrolledScreen(page: Page, text: string, name: string) {
   const element = page.getByText(text).filter({ visible: true }).last();
   await element.evaluate((node) => node.scrollIntoView());
   await captureScreen(page, `organizing/${name}`);
 }
 
-async function captureWith(page: Page, text: string, name: string) {
+async function captureWithText(page: Page, text: string, name: string) {
   await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
   await captureScreen(page, `organizing/${name}`);
 }
 
 test('the Create Event wizard', async ({ server, openDevice }) => {
   const page = await openDevice(await server.createUser(), '/organize');
-  await captureWith(page, 'Run your own league', 'organize-empty');
+  await captureWithText(page, 'Run your own league', 'organize-empty');
 
   await pressButton(page, 'Create event');
-  await captureWith(page, 'What are you running?', 'wizard-basics');
+  await captureWithText(page, 'What are you running?', 'wizard-basics');
   await page.getByLabel('Event name').fill('Tuesday Night Doubles');
   await pressButton(page, 'Next');
-  await captureWith(page, 'How you play', 'wizard-setup');
+  await captureWithText(page, 'How you play', 'wizard-setup');
   await pressButton(page, 'Next');
-  await captureAt(page, 'Where you play', 'wizard-errors');
+  await captureScrolledScreen(page, 'Where you play', 'wizard-errors');
   await fillVenue(page, 'Riverside Park', 'Austin, TX');
-  await captureAt(page, 'Who can join', 'wizard-entry');
+  await captureScrolledScreen(page, 'Who can join', 'wizard-entry');
   await pressButton(page, 'Next');
-  await captureWith(page, 'Season name', 'wizard-season');
+  await captureWithText(page, 'Season name', 'wizard-season');
   await page.getByLabel('Skip a date').selectOption({ index: 3 });
-  await captureAt(page, 'When you play', 'wizard-scoring');
+  await captureScrolledScreen(page, 'When you play', 'wizard-scoring');
   await pressButton(page, 'Create league');
-  await captureWith(page, 'Invite code', 'wizard-created');
+  await captureWithText(page, 'Invite code', 'wizard-created');
   await pressButton(page, 'Manage league');
-  await captureWith(page, 'No schedule yet', 'overview-new');
+  await captureWithText(page, 'No schedule yet', 'overview-new');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Create event');
   await page.getByRole('radio', { name: /^Tournament/ }).click();
   await page.getByLabel('Event name').fill('Spring Open');
   await pressButton(page, 'Next');
-  await captureWith(page, 'Austin, TX', 'wizard-tournament-setup');
+  await captureWithText(page, 'Austin, TX', 'wizard-tournament-setup');
   await pressButton(page, 'Next');
-  await captureWith(page, 'Match day', 'wizard-divisions');
+  await captureWithText(page, 'Match day', 'wizard-divisions');
   await pressButton(page, 'Add division');
-  await captureWith(page, 'Division name', 'wizard-division');
-  await captureAt(page, 'Pool play', 'wizard-division-pools');
+  await captureWithText(page, 'Division name', 'wizard-division');
+  await captureScrolledScreen(page, 'Pool play', 'wizard-division-pools');
 });
 
 test('a league’s admin screens', async ({ server, openDevice }) => {
@@ -72,30 +72,30 @@ test('a league’s admin screens', async ({ server, openDevice }) => {
   await createTournament(server, organizer.id, { name: LONG_NAME, visibility: 'invite' });
 
   const page = await openDevice(organizer, '/organize');
-  await captureWith(page, LONG_NAME, 'organize');
+  await captureWithText(page, LONG_NAME, 'organize');
   await pressButton(page, /Tuesday Night League/);
-  await captureWith(page, '1 disputed score', 'overview');
-  await captureAt(page, 'Invite players', 'overview-invite');
+  await captureWithText(page, '1 disputed score', 'overview');
+  await captureScrolledScreen(page, 'Invite players', 'overview-invite');
 
   await pressButton(page, 'News');
-  await captureWith(page, 'No news yet', 'news-empty');
+  await captureWithText(page, 'No news yet', 'news-empty');
   await pressButton(page, 'Send an announcement');
   const message = 'The lights on court 3 are out, so we play on 1, 2 and 4 tonight.';
   await page.getByRole('textbox', { name: 'Message' }).fill(message);
-  await captureWith(page, 'Send to everyone', 'announcement');
+  await captureWithText(page, 'Send to everyone', 'announcement');
   await pressButton(page, 'Send to everyone');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureWith(page, organizer.displayName, 'news');
+  await captureWithText(page, organizer.displayName, 'news');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Event settings');
   await pressButton(page, /^Edit league/);
-  await captureWith(page, 'Event name', 'edit');
+  await captureWithText(page, 'Event name', 'edit');
   await pressButton(page, 'Back');
   await pressButton(page, /^Cancel league/);
-  await captureWith(page, 'This can’t be undone', 'cancel');
+  await captureWithText(page, 'This can’t be undone', 'cancel');
   await pressButton(page, 'Cancel for everyone');
-  await captureWith(page, 'its players have been told', 'overview-cancelled');
+  await captureWithText(page, 'its players have been told', 'overview-cancelled');
 });
 
 test('a tournament’s admin screens', async ({ server, openDevice }) => {
@@ -114,14 +114,14 @@ test('a tournament’s admin screens', async ({ server, openDevice }) => {
   await server.run(organizer.id, eventCommands.addCoOrganizer, coOrganizerInput);
 
   const page = await openDevice(organizer, getAdminPath(event.id, 'overview'));
-  await captureWith(page, '2 unpaid entry fees', 'overview-tournament');
+  await captureWithText(page, '2 unpaid entry fees', 'overview-tournament');
   await pressButton(page, 'Event settings');
-  await captureWith(page, coOrganizer.displayName, 'settings');
+  await captureWithText(page, coOrganizer.displayName, 'settings');
   await pressButton(page, 'Add a co-organizer');
   await page.getByLabel('Username').fill('nobody');
   await pressButton(page, 'Add co-organizer');
-  await captureWith(page, 'Nobody has that username.', 'co-organizer');
+  await captureWithText(page, 'Nobody has that username.', 'co-organizer');
 
   const playerPage = await openDevice(players[0], getAdminPath(event.id, 'overview'));
-  await captureWith(playerPage, 'Organizers only', 'organizers-only');
+  await captureWithText(playerPage, 'Organizers only', 'organizers-only');
 });

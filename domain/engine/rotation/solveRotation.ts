@@ -48,26 +48,26 @@ export function solveRotation(problem: RotationProblem, random: SeededRandom): R
 
   // The greedy sit-outs are even after every round, so first try to keep them as they are.
   let best = runStage(buildGreedyRounds(problem, random), FIXED_STAGE);
-  const improveFrom = (rounds: Round[], stage: Stage) => {
+  const improveSolution = (rounds: Round[], stage: Stage) => {
     const solution = runStage(rounds, stage);
     if (solution.penalty < best.penalty) best = solution;
   };
   // Who sits out together limits who can meet, so try other groupings.
   const triesGroupings = runsAllStages && hasSitOutGroups;
   for (let restart = 0; restart < MAX_RESTARTS && triesGroupings && best.penalty > 0; restart++) {
-    improveFrom(buildGreedyRounds(problem, random), FIXED_STAGE);
+    improveSolution(buildGreedyRounds(problem, random), FIXED_STAGE);
   }
   if (best.penalty === 0) return best.rounds;
 
-  if (triesGroupings) improveFrom(best.rounds, SPACED_STAGE);
+  if (triesGroupings) improveSolution(best.rounds, SPACED_STAGE);
   if (best.penalty > 0 && runsAllStages && areRoundsInterchangeable && !hasHistory) {
     for (const rounds of searchSymmetric(problem, random)) {
-      improveFrom(rounds, REPAIR_STAGE);
+      improveSolution(rounds, REPAIR_STAGE);
       if (best.penalty === 0) break;
     }
   }
   for (const stage of FINAL_STAGES) {
-    if (best.penalty > 0) improveFrom(best.rounds, stage);
+    if (best.penalty > 0) improveSolution(best.rounds, stage);
   }
   return areRoundsInterchangeable ? orderRounds(problem, best.rounds, random) : best.rounds;
 }

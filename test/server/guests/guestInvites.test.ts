@@ -21,7 +21,7 @@ beforeEach(async () => {
   input = { competitionId: league.competition.id, guestId: team.memberIds[0] };
 });
 
-function acceptAs({ id }) {
+function acceptInviteAs({ id }) {
   return server.run(id, guestCommands.acceptGuestInvite, input);
 }
 
@@ -70,14 +70,14 @@ test('a new invite replaces the earlier one', async () => {
     ...input,
     contact: stranger.username,
   });
-  await expect(acceptAs(invitee)).rejects.toMatchObject({ code: 'not-found' });
-  await acceptAs(stranger);
+  await expect(acceptInviteAs(invitee)).rejects.toMatchObject({ code: 'not-found' });
+  await acceptInviteAs(stranger);
   expect((await loadTeamOfPlayer(server, input.competitionId, stranger.id)).id).toBe(team.id);
 });
 
 test('an invitee who has joined meanwhile cannot take a second spot', async () => {
   await enterSingles(server, input.competitionId, [invitee]);
-  await expect(acceptAs(invitee)).rejects.toMatchObject({ code: 'already-exists' });
+  await expect(acceptInviteAs(invitee)).rejects.toMatchObject({ code: 'already-exists' });
 });
 
 test('the spot of an account cannot be handed over', async () => {

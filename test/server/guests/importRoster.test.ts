@@ -144,7 +144,7 @@ describe.each([
   'inviteAccount',
   'withdrawGuestInvite',
 ])('%s', (commandName) => {
-  async function runAs(callerId: string | null) {
+  async function runCommandsAs(callerId: string | null) {
     const guestId = findGuest(await importList(server, league, 'Pat Lee'), 'Pat Lee').id;
     const guest = { name: 'Kim Ito', skillRating: null, contact: player.username };
     const input = {
@@ -158,10 +158,10 @@ describe.each([
   }
 
   test('refuses a player', async () => {
-    await expect(runAs(player.id)).rejects.toMatchObject({ code: 'permission-denied' });
+    await expect(runCommandsAs(player.id)).rejects.toMatchObject({ code: 'permission-denied' });
   });
 
   test('refuses a signed-out caller', async () => {
-    await expect(runAs(null)).rejects.toMatchObject({ code: 'unauthenticated' });
+    await expect(runCommandsAs(null)).rejects.toMatchObject({ code: 'unauthenticated' });
   });
 });

@@ -48,8 +48,8 @@ describe('sending a challenge', () => {
   });
 
   test('after the season’s last day is refused', async () => {
-    const { server, teams, sweepAfter } = await setUpLadder(2);
-    await sweepAfter(60 * DAY_MS);
+    const { server, teams, runSweepsAfter } = await setUpLadder(2);
+    await runSweepsAfter(60 * DAY_MS);
     await expect(sendChallenge(server, teams[1], teams[0])).rejects.toThrow('has ended');
   });
 

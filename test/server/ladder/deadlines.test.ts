@@ -14,22 +14,22 @@ import {
 import { setUpLadder } from './ladderSetup';
 
 test('a silent defender is reminded once, a day before the deadline', async () => {
-  const { server, teams, loadNotices, sweepAfter } = await setUpLadder(2);
+  const { server, teams, loadNotices, runSweepsAfter } = await setUpLadder(2);
   await sendChallenge(server, teams[1], teams[0]);
-  await sweepAfter(2 * DAY_MS);
-  await sweepAfter(1);
+  await runSweepsAfter(2 * DAY_MS);
+  await runSweepsAfter(1);
 
   const [, ...reminders] = await loadNotices(teams[0]);
   expect(reminders).toMatchObject([{ body: 'Answer by Thu, Mar 4, 9:00 AM, or you forfeit.' }]);
 });
 
 test('a silent defender forfeits after exactly three days', async () => {
-  const { server, teams, loadOrder, sweepAfter } = await setUpLadder(2);
+  const { server, teams, loadOrder, runSweepsAfter } = await setUpLadder(2);
   await sendChallenge(server, teams[1], teams[0]);
 
-  await sweepAfter(3 * DAY_MS - 1);
+  await runSweepsAfter(3 * DAY_MS - 1);
   expect(await loadOrder()).toEqual([0, 1]);
-  await sweepAfter(1);
+  await runSweepsAfter(1);
   expect(await loadOrder()).toEqual([1, 0]);
 });
 
@@ -43,10 +43,10 @@ test('concurrent sweeps record one forfeit', async () => {
 });
 
 test.each([0, 1])('an unanswered proposal by team %i wins after seven days', async (index) => {
-  const { server, teams, sweepAfter } = await setUpLadder(2);
+  const { server, teams, runSweepsAfter } = await setUpLadder(2);
   const reference = await createAcceptedChallenge(server, teams[1], teams[0]);
   await proposeTime(server, reference, teams[index]);
-  await sweepAfter(7 * DAY_MS);
+  await runSweepsAfter(7 * DAY_MS);
 
   expect(await server.list(matchCollection)).toMatchObject([
     { status: 'forfeit', winnerTeamId: teams[index].id },
@@ -54,9 +54,9 @@ test.each([0, 1])('an unanswered proposal by team %i wins after seven days', asy
 });
 
 test('an agreed match without a score expires, and nobody moves', async () => {
-  const { server, teams, loadOrder, loadChallenges, sweepAfter } = await setUpLadder(2);
+  const { server, teams, loadOrder, loadChallenges, runSweepsAfter } = await setUpLadder(2);
   await scheduleChallenge(server, teams[1], teams[0]);
-  await sweepAfter(7 * DAY_MS);
+  await runSweepsAfter(7 * DAY_MS);
 
   expect(await loadChallenges()).toEqual([]);
   expect(await server.list(matchCollection)).toEqual([]);
@@ -64,11 +64,11 @@ test('an agreed match without a score expires, and nobody moves', async () => {
 });
 
 test('a match that an organizer moved past the deadline keeps its challenge open', async () => {
-  const { server, organizer, teams, loadChallenges, sweepAfter } = await setUpLadder(2);
+  const { server, organizer, teams, loadChallenges, runSweepsAfter } = await setUpLadder(2);
   const match = await scheduleChallenge(server, teams[1], teams[0]);
   const slot = buildSlot(server, { date: '2027-03-12' });
   await server.run(organizer.id, scheduleCommands.rescheduleMatch, { matchId: match.id, ...slot });
-  await sweepAfter(9 * DAY_MS);
+  await runSweepsAfter(9 * DAY_MS);
 
   expect(await loadChallenges()).toHaveLength(1);
 });

@@ -28,10 +28,10 @@ export async function setUpLadder(teamCount: number, overrides: Partial<LeagueSe
     return sortBy(notifications, 'createdAt').map(({ payload }) => payload);
   }
 
-  async function sweepAfter(durationMs: number): Promise<void> {
+  async function runSweepsAfter(durationMs: number): Promise<void> {
     server.advanceTime(durationMs);
     await server.runSweeps();
   }
 
-  return { ...league, server, seasonId, loadOrder, loadChallenges, loadNotices, sweepAfter };
+  return { ...league, server, seasonId, loadOrder, loadChallenges, loadNotices, runSweepsAfter };
 }

@@ -22,7 +22,7 @@ import { setUpLadder } from './ladderSetup';
 const DEFENDER_WINS = buildGames([6, 11]);
 
 test('a singles ladder is played through wins, losses, forfeits, a leaver and a newcomer', async () => {
-  const { server, seasonId, organizer, teams, players, loadOrder, sweepAfter } =
+  const { server, seasonId, organizer, teams, players, loadOrder, runSweepsAfter } =
     await setUpLadder(6);
 
   await playChallenge(server, teams[3], teams[0]);
@@ -32,7 +32,7 @@ test('a singles ladder is played through wins, losses, forfeits, a leaver and a 
   const declined = await sendChallenge(server, teams[4], teams[1]);
   await server.run(players[1].id, ladderCommands.declineChallenge, declined);
   await sendChallenge(server, teams[5], teams[0]);
-  await sweepAfter(3 * DAY_MS);
+  await runSweepsAfter(3 * DAY_MS);
   expect(await loadOrder()).toEqual([3, 4, 2, 5, 1, 0]);
 
   await server.run(players[2].id, rosterCommands.leave, { competitionId: seasonId });

@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 /** Runs the sweeps at `now`, and returns the titles of one player's reminders so far. */
-async function sweepAt(now: number): Promise<string[]> {
+async function runSweepsAt(now: number): Promise<string[]> {
   server.setNow(now);
   await server.runSweeps();
   return server.pushSender.sentPushes
@@ -25,14 +25,14 @@ async function sweepAt(now: number): Promise<string[]> {
 
 test('a match is reminded 60 minutes before, and no earlier', async () => {
   const [match] = await generateAndPublish(server, league);
-  expect(await sweepAt(match.scheduledAt - HOUR_MS - 1)).toEqual([]);
-  expect(await sweepAt(match.scheduledAt - HOUR_MS)).toEqual(['You play at 6:00 PM · Court 1']);
+  expect(await runSweepsAt(match.scheduledAt - HOUR_MS - 1)).toEqual([]);
+  expect(await runSweepsAt(match.scheduledAt - HOUR_MS)).toEqual(['You play at 6:00 PM · Court 1']);
 });
 
 test('overlapping and repeated sweeps remind once', async () => {
   const [match] = await generateAndPublish(server, league);
-  await Promise.all([sweepAt(match.scheduledAt - HOUR_MS), server.runSweeps()]);
-  expect(await sweepAt(match.scheduledAt - MINUTE_MS)).toHaveLength(1);
+  await Promise.all([runSweepsAt(match.scheduledAt - HOUR_MS), server.runSweeps()]);
+  expect(await runSweepsAt(match.scheduledAt - MINUTE_MS)).toHaveLength(1);
 });
 
 test('a moved match is not reminded at its old time', async () => {
@@ -40,15 +40,15 @@ test('a moved match is not reminded at its old time', async () => {
   await rescheduleMatch(server, league.organizer.id, match, {
     scheduledAt: match.scheduledAt + DAY_MS,
   });
-  expect(await sweepAt(match.scheduledAt - HOUR_MS)).toEqual([]);
+  expect(await runSweepsAt(match.scheduledAt - HOUR_MS)).toEqual([]);
 });
 
 test('a match that moves after its reminder is reminded again', async () => {
   const [match] = await generateAndPublish(server, league);
-  await sweepAt(match.scheduledAt - HOUR_MS);
+  await runSweepsAt(match.scheduledAt - HOUR_MS);
   const scheduledAt = match.scheduledAt + 2 * HOUR_MS;
   await rescheduleMatch(server, league.organizer.id, match, { scheduledAt });
-  expect(await sweepAt(scheduledAt - HOUR_MS)).toEqual([
+  expect(await runSweepsAt(scheduledAt - HOUR_MS)).toEqual([
     'You play at 6:00 PM · Court 1',
     'You play at 8:00 PM · Court 1',
   ]);
@@ -56,14 +56,14 @@ test('a match that moves after its reminder is reminded again', async () => {
 
 test('a change of court does not repeat the reminder', async () => {
   const [match] = await generateAndPublish(server, league);
-  await sweepAt(match.scheduledAt - HOUR_MS);
+  await runSweepsAt(match.scheduledAt - HOUR_MS);
   await rescheduleMatch(server, league.organizer.id, match, { court: 2 });
-  expect(await sweepAt(match.scheduledAt - MINUTE_MS)).toHaveLength(1);
+  expect(await runSweepsAt(match.scheduledAt - MINUTE_MS)).toHaveLength(1);
 });
 
 test('a draft is not reminded', async () => {
   const [draft] = await generateDraft(server, league);
-  expect(await sweepAt(draft.scheduledAt - HOUR_MS)).toEqual([]);
+  expect(await runSweepsAt(draft.scheduledAt - HOUR_MS)).toEqual([]);
 });
 
 test('a cancelled match is not reminded', async () => {
@@ -72,16 +72,16 @@ test('a cancelled match is not reminded', async () => {
     eventId: match.eventId,
     message: '',
   });
-  expect(await sweepAt(match.scheduledAt - HOUR_MS)).toEqual([]);
+  expect(await runSweepsAt(match.scheduledAt - HOUR_MS)).toEqual([]);
 });
 
 test('a match that was played early is not reminded', async () => {
   const [match] = await generateAndPublish(server, league);
   await playMatch(server, match);
-  expect(await sweepAt(match.scheduledAt - HOUR_MS)).toEqual([]);
+  expect(await runSweepsAt(match.scheduledAt - HOUR_MS)).toEqual([]);
 });
 
 test('a match is not reminded after its start', async () => {
   const [match] = await generateAndPublish(server, league);
-  expect(await sweepAt(match.scheduledAt)).toEqual([]);
+  expect(await runSweepsAt(match.scheduledAt)).toEqual([]);
 });

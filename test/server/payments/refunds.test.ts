@@ -35,7 +35,7 @@ async function setUpEntry(overrides = {}) {
   return { ...entry, server, competitionId: entry.competition.id };
 }
 
-async function sweepAfter(server, durationMs: number) {
+async function runSweepsAfter(server, durationMs: number) {
   server.advanceTime(durationMs);
   await server.runSweeps();
 }
@@ -55,21 +55,21 @@ async function approveProcessingCard(server, { id, providerPaymentId }) {
 describe('the 48 h hold', () => {
   test('lasts until its final millisecond', async () => {
     const { server, team } = await setUpEntry();
-    await sweepAfter(server, 48 * HOUR_MS - 1);
+    await runSweepsAfter(server, 48 * HOUR_MS - 1);
     expect(await loadTeamStatus(server, team)).toBe('awaiting_payment');
   });
 
   test('reminds the members once at 24 h', async () => {
     const { server, sam } = await setUpEntry();
-    await sweepAfter(server, 24 * HOUR_MS);
-    await sweepAfter(server, HOUR_MS);
+    await runSweepsAfter(server, 24 * HOUR_MS);
+    await runSweepsAfter(server, HOUR_MS);
     expect(await listPaymentNoticeTitles(server, sam.id)).toEqual(['Don’t lose your spot']);
   });
 
   test('ends in a release that refunds the paid share', async () => {
     const { server, team, dana } = await setUpEntry();
     await payShare(server, team, dana.id);
-    await sweepAfter(server, 48 * HOUR_MS);
+    await runSweepsAfter(server, 48 * HOUR_MS);
 
     expect(await loadRegistration(server, team, dana.id)).toMatchObject({
       status: 'withdrawn',
@@ -82,7 +82,7 @@ describe('the 48 h hold', () => {
     const { server, competitionId } = await setUpEntry({ capacity: 2 });
     await payInFull(server, await enterTeam(server, competitionId, await server.createUsers(2)));
     const waitingTeam = await enterTeam(server, competitionId, await server.createUsers(2));
-    await sweepAfter(server, 48 * HOUR_MS);
+    await runSweepsAfter(server, 48 * HOUR_MS);
 
     const { holdExpiresAt } = await loadTeamBalance(server, waitingTeam);
     expect(holdExpiresAt).toBe(server.getNow() + 48 * HOUR_MS);
@@ -92,7 +92,7 @@ describe('the 48 h hold', () => {
     const { server, team, dana } = await setUpEntry();
     server.advanceTime(48 * HOUR_MS - 1);
     await submitCard(server, await openCheckout(server, team, dana.id, 'rest'));
-    await sweepAfter(server, 1);
+    await runSweepsAfter(server, 1);
     expect(await loadTeamStatus(server, team)).toBe('confirmed');
   });
 });
@@ -102,7 +102,7 @@ describe('unwanted money', () => {
     const { server, team, dana } = await setUpEntry();
     const payment = await openCheckout(server, team, dana.id);
     await submitCard(server, payment, TEST_CARDS.hangs);
-    await sweepAfter(server, 48 * HOUR_MS);
+    await runSweepsAfter(server, 48 * HOUR_MS);
 
     expect(await approveProcessingCard(server, payment)).toMatchObject({
       status: 'refunded',
@@ -169,7 +169,7 @@ describe('departures', () => {
       const payment = await payShare(server, team, dana.id);
       await server.paymentProvider.queueFault('refundPayment', fault);
       await server.run(dana.id, rosterCommands.leave, { competitionId });
-      await sweepAfter(server, MINUTE_MS);
+      await runSweepsAfter(server, MINUTE_MS);
 
       expect((await server.get(paymentCollection.getKey(payment.id))).status).toBe('refunded');
       expect(getRefundedCents(server)).toBe(2000);
@@ -181,7 +181,7 @@ describe('the end of a competition', () => {
   test('cancellation refunds everyone, even after the payout', async () => {
     const { server, team, organizer, event, competitionId } = await setUpEntry();
     await payInFull(server, team);
-    await sweepAfter(server, team.refundUntil - server.getNow());
+    await runSweepsAfter(server, team.refundUntil - server.getNow());
     const lateTeam = await enterTeam(server, competitionId, await server.createUsers(2));
     await payShare(server, lateTeam, lateTeam.memberIds[0]);
     await server.run(organizer.id, eventCommands.cancelEvent, { eventId: event.id, message: '' });

@@ -109,7 +109,7 @@ describe('a final', () => {
 });
 
 describe('confirming all submitted scores', () => {
-  function confirmAll(matchIds: string[], callerId = league.organizer.id) {
+  function confirmSubmissions(matchIds: string[], callerId = league.organizer.id) {
     return server.run(callerId, resultCommands.confirmSubmittedResults, {
       eventId: league.event.id,
       submissions: matchIds.map((matchId) => ({ matchId, submissionId: 'submission-1' })),
@@ -119,24 +119,24 @@ describe('confirming all submitted scores', () => {
   test('settles each listed match', async () => {
     const rematch = await publishMatch(server, league, league.teams.A, league.teams.B);
     await Promise.all([submitScore(server, league.match), submitScore(server, rematch)]);
-    await confirmAll([league.match.id, rematch.id]);
+    await confirmSubmissions([league.match.id, rematch.id]);
     expect(await getRows()).toMatchObject([{ wins: 2 }, { losses: 2 }]);
   });
 
   test('skips a score that changed after the organizer saw it', async () => {
     await submitScore(server, league.match);
     await submitScore(server, league.match, buildGames([11, 0]));
-    expect(await confirmAll([league.match.id])).toEqual({ confirmedCount: 0 });
+    expect(await confirmSubmissions([league.match.id])).toEqual({ confirmedCount: 0 });
   });
 
   test('skips a match of another event', async () => {
     const { match } = await createPublishedMatch(server);
     await submitScore(server, match);
-    expect(await confirmAll([match.id])).toEqual({ confirmedCount: 0 });
+    expect(await confirmSubmissions([match.id])).toEqual({ confirmedCount: 0 });
   });
 
   test('is refused for a player', async () => {
-    await expect(confirmAll([], league.players.A[0].id)).rejects.toMatchObject({
+    await expect(confirmSubmissions([], league.players.A[0].id)).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });

@@ -27,16 +27,16 @@ beforeEach(async () => {
   match = await publishMatch(server, league, teams.A, teams.B);
 });
 
-function submitAs(userId: string, input = {}) {
+function submitResultAs(userId: string, input = {}) {
   return server.run(userId, resultCommands.submitResult, { matchId: match.id, games, ...input });
 }
 
-async function confirmAs(userId: string) {
+async function confirmResultAs(userId: string) {
   const submissionId = (await reloadMatch(server, match)).submissions[0]?.id ?? 'none';
   return server.run(userId, resultCommands.confirmResult, { matchId: match.id, submissionId });
 }
 
-function disputeAs(userId: string, input = {}) {
+function disputeResultAs(userId: string, input = {}) {
   return server.run(userId, resultCommands.disputeResult, { matchId: match.id, ...input });
 }
 
@@ -56,11 +56,11 @@ describe('submit', () => {
   });
 
   test('someone outside the match is refused', async () => {
-    await expect(submitAs(stranger.id)).rejects.toMatchObject({ code: 'permission-denied' });
+    await expect(submitResultAs(stranger.id)).rejects.toMatchObject({ code: 'permission-denied' });
   });
 
   test('an organizer who is not playing settles the match at once', async () => {
-    await submitAs(organizer.id);
+    await submitResultAs(organizer.id);
     expect(await getStatus()).toBe('final');
   });
 
@@ -78,7 +78,9 @@ describe('submit', () => {
   test('a result queued before a void is refused', async () => {
     await submitScore(server, match);
     await server.run(organizer.id, resultCommands.voidResult, { matchId: match.id });
-    await expect(submitAs(players.B[0].id, { attempt: 1 })).rejects.toThrow('reset this match');
+    await expect(submitResultAs(players.B[0].id, { attempt: 1 })).rejects.toThrow(
+      'reset this match',
+    );
   });
 
   test('the opponent is notified', async () => {
@@ -93,12 +95,15 @@ describe('submit', () => {
 
   test('both sides submitting one score at once count it once', async () => {
     const playedCount = await getPlayedCount();
-    await Promise.all(match.playerIds.map((playerId) => submitAs(playerId)));
+    await Promise.all(match.playerIds.map((playerId) => submitResultAs(playerId)));
     expect([await getStatus(), await getPlayedCount()]).toEqual(['final', playedCount + 1]);
   });
 
   test('a reported forfeit is settled by the other side’s confirmation', async () => {
-    await submitAs(players.A[0].id, { games: [], concession: { kind: 'forfeit', side: 'B' } });
+    await submitResultAs(players.A[0].id, {
+      games: [],
+      concession: { kind: 'forfeit', side: 'B' },
+    });
     expect(await confirmScore(server, await reloadMatch(server, match))).toMatchObject({
       status: 'forfeit',
       winnerTeamId: teams.A.id,
@@ -107,7 +112,7 @@ describe('submit', () => {
 
   test('a player cannot report a double forfeit', async () => {
     const input = { concession: { kind: 'double_forfeit' } };
-    await expect(submitAs(players.A[0].id, input)).rejects.toThrow('Only an organizer');
+    await expect(submitResultAs(players.A[0].id, input)).rejects.toThrow('Only an organizer');
   });
 });
 
@@ -123,22 +128,22 @@ describe('a submitted score', () => {
   ];
 
   test.each(wrongCallers)('cannot be confirmed by %s', async (_, userId) => {
-    await expect(confirmAs(userId)).rejects.toMatchObject({ code: 'permission-denied' });
+    await expect(confirmResultAs(userId)).rejects.toMatchObject({ code: 'permission-denied' });
   });
 
   test.each(wrongCallers)('cannot be disputed by %s', async (_, userId) => {
-    await expect(disputeAs(userId)).rejects.toMatchObject({ name: 'CommandError' });
+    await expect(disputeResultAs(userId)).rejects.toMatchObject({ name: 'CommandError' });
   });
 
   test('counts in the standings only once it is confirmed', async () => {
     const playedCount = await getPlayedCount();
-    await confirmAs(players.B[1]?.id ?? '');
+    await confirmResultAs(players.B[1]?.id ?? '');
     expect(await getPlayedCount()).toBe(playedCount + 1);
   });
 
   test('can be disputed with a score and a note', async () => {
     const ownResult = { games: buildGames([9, 11]) };
-    await disputeAs(players.B[0].id, { ownResult, note: 'We won.' });
+    await disputeResultAs(players.B[0].id, { ownResult, note: 'We won.' });
     expect(await reloadMatch(server, match)).toMatchObject({
       status: 'disputed',
       submissions: [{ games }, ownResult],
@@ -156,7 +161,7 @@ describe('a submitted score', () => {
   });
 
   test('does not auto-confirm once disputed', async () => {
-    await disputeAs(players.B[0].id);
+    await disputeResultAs(players.B[0].id);
     server.advanceTime(2 * DAY_MS);
     await server.runSweeps();
     expect(await getStatus()).toBe('disputed');

@@ -27,7 +27,7 @@ const { organizer, event, competition, match, players, teams } = publicLeague;
 const [player] = players.A;
 const draft = await publishMatch(server, publicLeague, teams.A, teams.B, { published: false });
 
-function readAs(userId: string | null, path: string) {
+function readDocumentAs(userId: string | null, path: string) {
   return getDoc(doc(getClient(userId), path));
 }
 
@@ -36,29 +36,29 @@ describe.each([
   ['the standings', `standings/${competition.id}`, `standings/${privateLeague.competition.id}`],
 ])('%s', (_, publicPath, privatePath) => {
   test('of a public event can be read by any user', async () => {
-    await assertSucceeds(readAs(stranger.id, publicPath));
+    await assertSucceeds(readDocumentAs(stranger.id, publicPath));
   });
 
   test('cannot be read signed out', async () => {
-    await assertFails(readAs(null, publicPath));
+    await assertFails(readDocumentAs(null, publicPath));
   });
 
   test('of an invite-only event can be read by its players', async () => {
-    await assertSucceeds(readAs(privateLeague.players.A[0].id, privatePath));
+    await assertSucceeds(readDocumentAs(privateLeague.players.A[0].id, privatePath));
   });
 
   test('of an invite-only event cannot be read by a stranger', async () => {
-    await assertFails(readAs(stranger.id, privatePath));
+    await assertFails(readDocumentAs(stranger.id, privatePath));
   });
 });
 
 describe('a draft match', () => {
   test('can be read by the organizer', async () => {
-    await assertSucceeds(readAs(organizer.id, `matches/${draft.id}`));
+    await assertSucceeds(readDocumentAs(organizer.id, `matches/${draft.id}`));
   });
 
   test('cannot be read by its players', async () => {
-    await assertFails(readAs(player.id, `matches/${draft.id}`));
+    await assertFails(readDocumentAs(player.id, `matches/${draft.id}`));
   });
 });
 
@@ -83,7 +83,7 @@ describe.each([
   ['the organizer', organizer.id],
 ])('%s', (_, userId) => {
   test('cannot read the result record', async () => {
-    await assertFails(readAs(userId, `resultRecords/${competition.id}`));
+    await assertFails(readDocumentAs(userId, `resultRecords/${competition.id}`));
   });
 
   test.each([

@@ -28,26 +28,28 @@ async function setUpEntry(visibility: SportEvent['visibility']) {
   const { teamId } = await server.run(dana.id, rosterCommands.createTeam, input);
 
   const getClient = await createRulesClients(server);
-  const readAs = (userId: string | null, path: string) => getDoc(doc(getClient(userId), path));
+  const readDocumentAs = (userId: string | null, path: string) =>
+    getDoc(doc(getClient(userId), path));
   const paths = {
     roster: `rosters/${competitionId}`,
     team: `teams/${teamId}`,
     registration: `registrations/${getRegistrationId(competitionId, dana.id)}`,
   };
-  return { ...league, teamId, paths, getClient, readAs };
+  return { ...league, teamId, paths, getClient, readDocumentAs };
 }
 
 describe.each(['roster', 'team'] as const)('a %s', (kind) => {
   it('of a public event is read by signed-in users only', async () => {
-    const { paths, readAs, lee } = await setUpEntry('public');
-    await assertSucceeds(readAs(lee.id, paths[kind]));
-    await assertFails(readAs(null, paths[kind]));
+    const { paths, readDocumentAs, lee } = await setUpEntry('public');
+    await assertSucceeds(readDocumentAs(lee.id, paths[kind]));
+    await assertFails(readDocumentAs(null, paths[kind]));
   });
 
   it('of an invite-only event is read by its players, invitees and organizers only', async () => {
-    const { paths, readAs, organizer, dana, sam, lee } = await setUpEntry('invite');
-    for (const { id } of [organizer, dana, sam]) await assertSucceeds(readAs(id, paths[kind]));
-    await assertFails(readAs(lee.id, paths[kind]));
+    const { paths, readDocumentAs, organizer, dana, sam, lee } = await setUpEntry('invite');
+    for (const { id } of [organizer, dana, sam])
+      await assertSucceeds(readDocumentAs(id, paths[kind]));
+    await assertFails(readDocumentAs(lee.id, paths[kind]));
   });
 });
 
@@ -66,18 +68,20 @@ describe('team invites', () => {
   });
 
   it('open an invite-only event until they are declined', async () => {
-    const { server, event, competitionId, teamId, readAs, sam } = await setUpEntry('invite');
-    await assertSucceeds(readAs(sam.id, getEventKey(event.id).path));
+    const { server, event, competitionId, teamId, readDocumentAs, sam } =
+      await setUpEntry('invite');
+    await assertSucceeds(readDocumentAs(sam.id, getEventKey(event.id).path));
     await server.run(sam.id, rosterCommands.declineInvite, { competitionId, teamId });
-    await assertFails(readAs(sam.id, getEventKey(event.id).path));
+    await assertFails(readDocumentAs(sam.id, getEventKey(event.id).path));
   });
 });
 
 describe('a registration', () => {
   it('is read by its player and the organizers only', async () => {
-    const { paths, readAs, organizer, dana, lee } = await setUpEntry('public');
-    for (const { id } of [organizer, dana]) await assertSucceeds(readAs(id, paths.registration));
-    await assertFails(readAs(lee.id, paths.registration));
+    const { paths, readDocumentAs, organizer, dana, lee } = await setUpEntry('public');
+    for (const { id } of [organizer, dana])
+      await assertSucceeds(readDocumentAs(id, paths.registration));
+    await assertFails(readDocumentAs(lee.id, paths.registration));
   });
 });
 

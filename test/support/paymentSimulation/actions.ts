@@ -56,12 +56,12 @@ async function checkOut(world, balance, payerId) {
   if (random.chance(0.2)) await server.run(payerId, paymentCommands.cancelPayment, { paymentId });
 }
 
-async function payAlone(world) {
+async function payOneShare(world) {
   const balance = pickOwingBalance(world);
   if (balance) await checkOut(world, balance, world.random.pick(balance.memberIds));
 }
 
-export async function payTogether(world) {
+export async function paySharesConcurrently(world) {
   const balance = pickOwingBalance(world);
   if (balance) await runConcurrently(balance.memberIds.map((id) => checkOut(world, balance, id)));
 }
@@ -88,7 +88,7 @@ async function replayWebhooks({ server, random, webhooks }) {
   await runConcurrently(events.filter(Boolean).map((event) => deliverWebhook(server, event)));
 }
 
-async function waitAndSweep({ server, random, runSweeps }) {
+async function runSweepsAfterDelay({ server, random, runSweeps }) {
   server.advanceTime(random.pick(WAIT_DURATIONS_MS));
   await runConcurrently(random.chance(0.25) ? [runSweeps(), runSweeps()] : [runSweeps()]);
 }
@@ -148,11 +148,11 @@ async function cancelEvent({ random, event, runAsOrganizer }) {
 
 /** Each action appears as many times as its weight. */
 export const WEIGHTED_ACTIONS = [
-  [payAlone, 4],
-  [payTogether, 3],
+  [payOneShare, 4],
+  [paySharesConcurrently, 3],
   [finishLatePayment, 2],
   [replayWebhooks, 2],
-  [waitAndSweep, 6],
+  [runSweepsAfterDelay, 6],
   [leaveTeam, 1],
   [removeOrMoveTeam, 1],
   [refundPayment, 2],

@@ -15,7 +15,7 @@ import { createTournament } from '@/test/fixtures/events';
 import { createPaidOrganizer } from '@/test/fixtures/payments';
 import { enterTeam } from '@/test/fixtures/roster';
 
-import { payTogether, runConcurrently, WEIGHTED_ACTIONS } from './actions';
+import { paySharesConcurrently, runConcurrently, WEIGHTED_ACTIONS } from './actions';
 import { CrashInjector } from './CrashInjector';
 import { findFinalViolations, findStepViolations } from './invariants';
 
@@ -60,7 +60,7 @@ export async function simulateHistory(seed: number) {
     }
     if (random.chance(0.25)) crashInjector.scheduleCrash(random.getInteger(1, 8));
 
-    const actions = [stepIndex === 0 ? payTogether : random.pick(WEIGHTED_ACTIONS)];
+    const actions = [stepIndex === 0 ? paySharesConcurrently : random.pick(WEIGHTED_ACTIONS)];
     if (random.chance(0.3)) actions.push(random.pick(WEIGHTED_ACTIONS));
     await runConcurrently(actions.map((runAction) => runAction(world))).catch((cause) => {
       if (!crashInjector.hasCrashed) throw new Error(`Seed ${seed} failed`, { cause });

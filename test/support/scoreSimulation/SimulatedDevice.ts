@@ -89,7 +89,7 @@ export class SimulatedDevice {
     this.link.hasSignal = hasSignal;
     if (!isReported) return;
     this.reportsOnline = hasSignal;
-    if (hasSignal) this.process?.worker.retryAll();
+    if (hasSignal) this.process?.worker.retryAllQueues();
   }
 
   receiveSnapshot(): void {

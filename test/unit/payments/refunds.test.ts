@@ -29,7 +29,7 @@ function getRefundAmounts(balance) {
   );
 }
 
-function refundAnn(balance, amountCents: number) {
+function refundAnnPayment(balance, amountCents: number) {
   const adjustment = { id: 'credit-1', amountCents, recordedBy: 'organizer', createdAt: NOW };
   return reconcileBalance(grantRefund(balance, 'ann', adjustment), NOW);
 }
@@ -80,19 +80,19 @@ test('a success that follows a decline is collected', () => {
 
 describe('an organizer’s refund', () => {
   test('leaves a fully paid team owing nothing', () => {
-    expect(getOwedCents(refundAnn(PAID_BALANCE, 2000))).toBe(0);
+    expect(getOwedCents(refundAnnPayment(PAID_BALANCE, 2000))).toBe(0);
   });
 
   test('is owed again by a team that is still paying', () => {
-    expect(getOwedCents(refundAnn(collectShare(buildBalance(), 'ann'), 500))).toBe(2500);
+    expect(getOwedCents(refundAnnPayment(collectShare(buildBalance(), 'ann'), 500))).toBe(2500);
   });
 
   test('cannot exceed the payment', () => {
-    expect(() => refundAnn(PAID_BALANCE, 2001)).toThrow('up to $20');
+    expect(() => refundAnnPayment(PAID_BALANCE, 2001)).toThrow('up to $20');
   });
 
   test('makes the status refunded only once the provider has sent it', () => {
-    const balance = refundAnn(collectShare(buildBalance(), 'ann', 'rest'), 4000);
+    const balance = refundAnnPayment(collectShare(buildBalance(), 'ann', 'rest'), 4000);
     expect([balance, completeTransfers(balance)].map(getPaymentStatus)).toEqual([
       'paid',
       'refunded',
@@ -100,13 +100,13 @@ describe('an organizer’s refund', () => {
   });
 
   test('waits for a reversal after a payout', () => {
-    const balance = refundAnn(payOutBalance(PAID_BALANCE), 500);
+    const balance = refundAnnPayment(payOutBalance(PAID_BALANCE), 500);
     expect(listRefunds(balance)).toMatchObject([{ status: 'unfunded' }]);
     expect(balance.reversals).toMatchObject([{ status: 'pending', amountCents: 500 }]);
   });
 
   test('is funded without a reversal if the payout in progress fails', () => {
-    const waitingBalance = refundAnn(addPayoutShare(PAID_BALANCE, 'payout-1'), 500);
+    const waitingBalance = refundAnnPayment(addPayoutShare(PAID_BALANCE, 'payout-1'), 500);
     const balance = reconcileBalance(cancelPayoutShare(waitingBalance, 'payout-1', NOW), NOW);
     expect(listRefunds(balance)).toMatchObject([{ status: 'pending' }]);
     expect(balance.reversals).toEqual([]);
@@ -114,7 +114,7 @@ describe('an organizer’s refund', () => {
 });
 
 describe('idempotency keys', () => {
-  const balance = refundAnn(PAID_BALANCE, 500);
+  const balance = refundAnnPayment(PAID_BALANCE, 500);
   const getKey = (current) => getIdempotencyKey(listRefunds(current)[0]);
 
   test('an unknown outcome keeps the key', () => {

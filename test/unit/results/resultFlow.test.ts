@@ -185,10 +185,11 @@ describe('in any history without the organizer', () => {
     );
   }
 
-  const autoConfirm: Step = (match) => acceptSubmittedResult(match, { actorId: null, now: NOW });
+  const autoConfirmResult: Step = (match) =>
+    acceptSubmittedResult(match, { actorId: null, now: NOW });
   const anyStep = fc.oneof(
     { arbitrary: createSteps(playerId), weight: 6 },
-    fc.constant(autoConfirm),
+    fc.constant(autoConfirmResult),
   );
 
   function checkHistories(step: fc.Arbitrary<Step>, check: (before: Match, after: Match) => void) {

@@ -177,7 +177,7 @@ describe('the sync worker', () => {
     await clock.advance(MINUTE_MS);
 
     app.network.hasSignal = true;
-    app.worker.retryAll();
+    app.worker.retryAllQueues();
     await clock.advance(MINUTE_MS);
     expect(app.received).toEqual(['AB'.repeat(50)]);
   });
@@ -284,7 +284,7 @@ describe('the sync worker', () => {
     expect(app.getQueue().refusal).not.toBeNull();
 
     app.refusedMatchIds.clear();
-    app.worker.retryAll();
+    app.worker.retryAllQueues();
     await clock.advance(SECOND_MS);
     expect(app.getQueue().refusal).toBeNull();
   });

@@ -7,7 +7,7 @@ import { changeRoster } from './changeRoster';
 import { defineRosterHandler } from './defineRosterHandler';
 import { loadPlayer } from './loadPlayer';
 
-export const join = defineRosterHandler(
+export const joinRoster = defineRosterHandler(
   rosterCommands.join,
   'viewer',
   async (unit, scope, { callerId }) => {

@@ -4,7 +4,7 @@ import { removePlayer } from '@/domain/roster/departures';
 import { changeRoster } from './changeRoster';
 import { defineRosterHandler } from './defineRosterHandler';
 
-export const leave = defineRosterHandler(
+export const leaveRoster = defineRosterHandler(
   rosterCommands.leave,
   'viewer',
   async (unit, scope, { callerId }) => {
