@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { seedLadder } from '@/dev/sampleData/ladder';
 import { seedReturningLeague } from '@/dev/sampleData/newSeason';
 import type { LocalServer } from '@/dev/LocalServer';
@@ -10,16 +8,11 @@ import { createRunningLadder, proposeTime, sendChallenge } from '@/test/fixtures
 import { playMatch, submitScore } from '@/test/fixtures/matches';
 import { enterDoubles } from '@/test/fixtures/roster';
 import { createScheduledLeague } from '@/test/fixtures/schedule';
-import { captureScreen } from '@/test/support/e2e/captureScreen';
+import { captureWithText } from '@/test/support/e2e/captureScreen';
 import { test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
 
 const LONG_NAME = 'The Extraordinarily Patient Dinkers of Greater Travis County';
-
-async function captureState(page: Page, name: string, expectedText: string) {
-  await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, `ladder/${name}`);
-}
 
 async function seedLeague(server: LocalServer, seed: typeof seedLadder) {
   const dana = await server.createUser({ displayName: 'Dana Reyes' });
@@ -32,39 +25,39 @@ async function seedLeague(server: LocalServer, seed: typeof seedLadder) {
 test('a running ladder', async ({ server, openDevice }) => {
   const { event, dana, olivia } = await seedLeague(server, seedLadder);
   const page = await openDevice(dana);
-  await captureState(page, 'home', 'challenged you');
+  await captureWithText(page, 'ladder/home', 'challenged you');
   await pressButton(page, /^Answer/);
-  await captureState(page, 'challenged', 'Accept challenge');
+  await captureWithText(page, 'ladder/challenged', 'Accept challenge');
 
   const adminPage = await openDevice(olivia, getAdminPath(event.id, 'schedule'));
-  await captureState(adminPage, 'admin', 'Open challenges');
+  await captureWithText(adminPage, 'ladder/admin', 'Open challenges');
   await adminPage
     .getByRole('button', { name: /^Move / })
     .first()
     .click();
-  await captureState(adminPage, 'admin-move', 'New rung');
+  await captureWithText(adminPage, 'ladder/admin-move', 'New rung');
 });
 
 test('arranging a doubles challenge', async ({ server, openDevice }) => {
   const { event, competition } = await createRunningLadder(server, 0, { teamFormat: 'doubles' });
   const players = await server.createUsers(10);
   const page = await openDevice(players[6], getCompetitionPath(event.id, 'standings'));
-  await captureState(page, 'empty', 'Nobody is on the ladder yet');
+  await captureWithText(page, 'ladder/empty', 'Nobody is on the ladder yet');
 
   const names = ['Lob City', LONG_NAME, '', 'Dink Twice', 'Soft Hands'];
   const teams = await enterDoubles(server, competition.id, players, names);
-  await captureState(page, 'free', 'Challenge someone');
+  await captureWithText(page, 'ladder/free', 'Challenge someone');
 
   const reference = await sendChallenge(server, teams[4], teams[3]);
   await pressButton(page, 'Accept challenge');
   await pressButton(page, 'Suggest a time');
-  await captureState(page, 'suggest-time', 'Send suggestion');
+  await captureWithText(page, 'ladder/suggest-time', 'Send suggestion');
   await pressButton(page, 'Send suggestion');
   await page.getByText('Waiting for Soft Hands').waitFor();
   await proposeTime(server, reference, teams[4], { time: '19:30', court: 2 });
-  await captureState(page, 'review-time', 'Accept time');
+  await captureWithText(page, 'ladder/review-time', 'Accept time');
   await pressButton(page, 'Accept time');
-  await captureState(page, 'agreed', 'Open match');
+  await captureWithText(page, 'ladder/agreed', 'Open match');
 });
 
 test('starting a new season', async ({ server, openDevice }) => {
@@ -76,13 +69,13 @@ test('starting a new season', async ({ server, openDevice }) => {
   await submitScore(server, matches[1]);
 
   const page = await openDevice(organizer, getAdminPath(event.id, 'overview'));
-  await captureState(page, 'season-ended', 'has ended');
+  await captureWithText(page, 'ladder/season-ended', 'has ended');
   await pressButton(page, 'Start a new season');
-  await captureState(page, 'new-season-dates', 'Step 1 of 3');
+  await captureWithText(page, 'ladder/new-season-dates', 'Step 1 of 3');
   await pressButton(page, 'Next');
-  await captureState(page, 'new-season-setup', 'Step 2 of 3');
+  await captureWithText(page, 'ladder/new-season-setup', 'Step 2 of 3');
   await pressButton(page, 'Next');
-  await captureState(page, 'new-season-roster', 'unplayed matches');
+  await captureWithText(page, 'ladder/new-season-roster', 'unplayed matches');
 });
 
 test('an archived season', async ({ server, openDevice }) => {
@@ -90,14 +83,14 @@ test('an archived season', async ({ server, openDevice }) => {
   const page = await openDevice(olivia, getEventPath(event.id));
   const pastSeason = page.getByRole('button', { name: /^(Winter|Spring|Summer|Fall) / });
   await pastSeason.scrollIntoViewIfNeeded();
-  await captureState(page, 'past-seasons', 'Past seasons');
+  await captureWithText(page, 'ladder/past-seasons', 'Past seasons');
   await pastSeason.click();
-  await captureState(page, 'archived-standings', 'Kitchen Cabinet');
+  await captureWithText(page, 'ladder/archived-standings', 'Kitchen Cabinet');
 
   await page.goto(getAdminPath(event.id, 'overview'));
   await pressButton(page, /^Season: /);
-  await captureState(page, 'season-switcher', 'Archived');
+  await captureWithText(page, 'ladder/season-switcher', 'Archived');
   await page.getByRole('radio').filter({ hasText: 'Archived' }).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await captureState(page, 'archived-admin', 'What players see');
+  await captureWithText(page, 'ladder/archived-admin', 'What players see');
 });

@@ -7,7 +7,7 @@ import { createLeague, createTournament } from '@/test/fixtures/events';
 import { publishMatch, submitScore } from '@/test/fixtures/matches';
 import { createPaidOrganizer } from '@/test/fixtures/payments';
 import { enterDoubles, enterSingles } from '@/test/fixtures/roster';
-import { captureScreen } from '@/test/support/e2e/captureScreen';
+import { captureScreen, captureWithText } from '@/test/support/e2e/captureScreen';
 import { fillVenue } from '@/test/support/e2e/eventWizard';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
@@ -21,43 +21,38 @@ async function captureScrolledScreen(page: Page, text: string, name: string) {
   await captureScreen(page, `organizing/${name}`);
 }
 
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(page, `organizing/${name}`);
-}
-
 test('the Create Event wizard', async ({ server, openDevice }) => {
   const page = await openDevice(await server.createUser(), '/organize');
-  await captureWithText(page, 'Run your own league', 'organize-empty');
+  await captureWithText(page, 'organizing/organize-empty', 'Run your own league');
 
   await pressButton(page, 'Create event');
-  await captureWithText(page, 'What are you running?', 'wizard-basics');
+  await captureWithText(page, 'organizing/wizard-basics', 'What are you running?');
   await page.getByLabel('Event name').fill('Tuesday Night Doubles');
   await pressButton(page, 'Next');
-  await captureWithText(page, 'How you play', 'wizard-setup');
+  await captureWithText(page, 'organizing/wizard-setup', 'How you play');
   await pressButton(page, 'Next');
   await captureScrolledScreen(page, 'Where you play', 'wizard-errors');
   await fillVenue(page, 'Riverside Park', 'Austin, TX');
   await captureScrolledScreen(page, 'Who can join', 'wizard-entry');
   await pressButton(page, 'Next');
-  await captureWithText(page, 'Season name', 'wizard-season');
+  await captureWithText(page, 'organizing/wizard-season', 'Season name');
   await page.getByLabel('Skip a date').selectOption({ index: 3 });
   await captureScrolledScreen(page, 'When you play', 'wizard-scoring');
   await pressButton(page, 'Create league');
-  await captureWithText(page, 'Invite code', 'wizard-created');
+  await captureWithText(page, 'organizing/wizard-created', 'Invite code');
   await pressButton(page, 'Manage league');
-  await captureWithText(page, 'No schedule yet', 'overview-new');
+  await captureWithText(page, 'organizing/overview-new', 'No schedule yet');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Create event');
   await page.getByRole('radio', { name: /^Tournament/ }).click();
   await page.getByLabel('Event name').fill('Spring Open');
   await pressButton(page, 'Next');
-  await captureWithText(page, 'Austin, TX', 'wizard-tournament-setup');
+  await captureWithText(page, 'organizing/wizard-tournament-setup', 'Austin, TX');
   await pressButton(page, 'Next');
-  await captureWithText(page, 'Match day', 'wizard-divisions');
+  await captureWithText(page, 'organizing/wizard-divisions', 'Match day');
   await pressButton(page, 'Add division');
-  await captureWithText(page, 'Division name', 'wizard-division');
+  await captureWithText(page, 'organizing/wizard-division', 'Division name');
   await captureScrolledScreen(page, 'Pool play', 'wizard-division-pools');
 });
 
@@ -72,30 +67,30 @@ test('a league’s admin screens', async ({ server, openDevice }) => {
   await createTournament(server, organizer.id, { name: LONG_NAME, visibility: 'invite' });
 
   const page = await openDevice(organizer, '/organize');
-  await captureWithText(page, LONG_NAME, 'organize');
+  await captureWithText(page, 'organizing/organize', LONG_NAME);
   await pressButton(page, /Tuesday Night League/);
-  await captureWithText(page, '1 disputed score', 'overview');
+  await captureWithText(page, 'organizing/overview', '1 disputed score');
   await captureScrolledScreen(page, 'Invite players', 'overview-invite');
 
   await pressButton(page, 'News');
-  await captureWithText(page, 'No news yet', 'news-empty');
+  await captureWithText(page, 'organizing/news-empty', 'No news yet');
   await pressButton(page, 'Send an announcement');
   const message = 'The lights on court 3 are out, so we play on 1, 2 and 4 tonight.';
   await page.getByRole('textbox', { name: 'Message' }).fill(message);
-  await captureWithText(page, 'Send to everyone', 'announcement');
+  await captureWithText(page, 'organizing/announcement', 'Send to everyone');
   await pressButton(page, 'Send to everyone');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureWithText(page, organizer.displayName, 'news');
+  await captureWithText(page, 'organizing/news', organizer.displayName);
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Event settings');
   await pressButton(page, /^Edit league/);
-  await captureWithText(page, 'Event name', 'edit');
+  await captureWithText(page, 'organizing/edit', 'Event name');
   await pressButton(page, 'Back');
   await pressButton(page, /^Cancel league/);
-  await captureWithText(page, 'This can’t be undone', 'cancel');
+  await captureWithText(page, 'organizing/cancel', 'This can’t be undone');
   await pressButton(page, 'Cancel for everyone');
-  await captureWithText(page, 'its players have been told', 'overview-cancelled');
+  await captureWithText(page, 'organizing/overview-cancelled', 'its players have been told');
 });
 
 test('a tournament’s admin screens', async ({ server, openDevice }) => {
@@ -114,14 +109,14 @@ test('a tournament’s admin screens', async ({ server, openDevice }) => {
   await server.run(organizer.id, eventCommands.addCoOrganizer, coOrganizerInput);
 
   const page = await openDevice(organizer, getAdminPath(event.id, 'overview'));
-  await captureWithText(page, '2 unpaid entry fees', 'overview-tournament');
+  await captureWithText(page, 'organizing/overview-tournament', '2 unpaid entry fees');
   await pressButton(page, 'Event settings');
-  await captureWithText(page, coOrganizer.displayName, 'settings');
+  await captureWithText(page, 'organizing/settings', coOrganizer.displayName);
   await pressButton(page, 'Add a co-organizer');
   await page.getByLabel('Username').fill('nobody');
   await pressButton(page, 'Add co-organizer');
-  await captureWithText(page, 'Nobody has that username.', 'co-organizer');
+  await captureWithText(page, 'organizing/co-organizer', 'Nobody has that username.');
 
   const playerPage = await openDevice(players[0], getAdminPath(event.id, 'overview'));
-  await captureWithText(playerPage, 'Organizers only', 'organizers-only');
+  await captureWithText(playerPage, 'organizing/organizers-only', 'Organizers only');
 });

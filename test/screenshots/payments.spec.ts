@@ -13,7 +13,7 @@ import {
   updatePayoutAccount,
 } from '@/test/fixtures/payments';
 import { enterDoubles, enterTeam } from '@/test/fixtures/roster';
-import { captureScreen } from '@/test/support/e2e/captureScreen';
+import { captureScreen, captureWithText } from '@/test/support/e2e/captureScreen';
 import { test } from '@/test/support/e2e/fixtures';
 import {
   getHostedPage,
@@ -23,26 +23,21 @@ import {
 
 const LONG_NAME = 'The Unreasonably Competitive Kitchen Line Appreciation Club';
 
-async function captureWithText(page, text: string, name: string) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `payments/${name}`);
-}
-
 test('payments: paying a split fee', async ({ server, openDevice }) => {
   const { dana, sam, team, competition } = await createPaidEntry(server);
   const page = await openDevice(dana, getPlayerPaymentPath(competition, dana));
-  await captureWithText(page, 'Split 50/50', 'pay');
+  await captureWithText(page, 'payments/pay', 'Split 50/50');
 
   await page.getByRole('button', { name: 'Pay $20.00' }).click();
   await getHostedPage(page).getByRole('button', { name: 'Declines' }).click();
   await captureScreen(page, 'payments/hosted-checkout');
   await getHostedPage(page).getByRole('button', { name: 'Pay' }).click();
-  await captureWithText(page, 'Your card was declined', 'pay-declined');
+  await captureWithText(page, 'payments/pay-declined', 'Your card was declined');
 
   await payOnHostedPage(page, '$20.00');
-  await captureWithText(page, 'Partial', 'pay-partial');
+  await captureWithText(page, 'payments/pay-partial', 'Partial');
   await payShare(server, team, sam.id);
-  await captureWithText(page, 'You’re in', 'pay-done');
+  await captureWithText(page, 'payments/pay-done', 'You’re in');
 });
 
 test('payments: a rotating team with a hanging card', async ({ server, openDevice }) => {
@@ -55,9 +50,9 @@ test('payments: a rotating team with a hanging card', async ({ server, openDevic
   await enterTeam(server, competition.id, players, { name: LONG_NAME });
   const page = await openDevice(players[0], getPlayerPaymentPath(competition, players[0]));
   await payOnHostedPage(page, '$333.34', TEST_CARDS.hangs);
-  await captureWithText(page, 'no need to pay again', 'pay-processing');
+  await captureWithText(page, 'payments/pay-processing', 'no need to pay again');
   await page.goto(RECEIPTS_PATH);
-  await captureWithText(page, 'No receipts yet', 'receipts-empty');
+  await captureWithText(page, 'payments/receipts-empty', 'No receipts yet');
 });
 
 test('payments: the Payouts tab', async ({ server, openDevice }) => {
@@ -76,11 +71,11 @@ test('payments: the Payouts tab', async ({ server, openDevice }) => {
   });
 
   const page = await openDevice(organizer, getAdminPath(event.id, 'payouts'));
-  await captureWithText(page, 'Dink Twice', 'payouts');
+  await captureWithText(page, 'payments/payouts', 'Dink Twice');
   await page.getByRole('button', { name: 'Dink Twice' }).click();
-  await captureWithText(page, 'Extend the hold', 'team-fee-sheet');
+  await captureWithText(page, 'payments/team-fee-sheet', 'Extend the hold');
   await page.getByRole('dialog').getByRole('button', { name: 'Refund' }).click();
-  await captureWithText(page, 'Amount to refund', 'refund-sheet');
+  await captureWithText(page, 'payments/refund-sheet', 'Amount to refund');
 });
 
 test('payments: a refund that the organizer owes', async ({ server, openDevice }) => {
@@ -107,9 +102,13 @@ test('payments: a refund that the organizer owes', async ({ server, openDevice }
   await payInFull(server, await enterTeam(server, competition.id, await server.createUsers(1)));
   await server.runSweeps();
 
-  await captureWithText(await openDevice(dana, RECEIPTS_PATH), 'owed by the organizer', 'receipts');
+  await captureWithText(
+    await openDevice(dana, RECEIPTS_PATH),
+    'payments/receipts',
+    'owed by the organizer',
+  );
   const page = await openDevice(organizer, getAdminPath(event.id, 'payouts'));
-  await captureWithText(page, 'The last payout failed', 'payouts-attention');
+  await captureWithText(page, 'payments/payouts-attention', 'The last payout failed');
   await page.getByText('Sent', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'payments/payouts-history');
 });
@@ -119,5 +118,5 @@ test('payments: a free event without a payout account', async ({ server, openDev
   await server.auth.updateUser(organizer.id, { emailVerified: false });
   const { event } = await createLeague(server, organizer.id);
   const page = await openDevice(organizer, getAdminPath(event.id, 'payouts'));
-  await captureWithText(page, 'Verify your e-mail first', 'payouts-free');
+  await captureWithText(page, 'payments/payouts-free', 'Verify your e-mail first');
 });

@@ -14,14 +14,14 @@ import { writeSequence } from '@/test/fixtures/scoring';
 import { captureScreen } from '@/test/support/e2e/captureScreen';
 import { test } from '@/test/support/e2e/fixtures';
 
-async function captureWithText(page: Page, name: string, expectedText: string) {
+async function captureScrolledScreen(page: Page, name: string, expectedText: string) {
   await page.getByText(expectedText).last().scrollIntoViewIfNeeded();
   await captureScreen(page, `results/${name}`);
 }
 
 async function capturePath(page: Page, name: string, path: string, expectedText: string) {
   await page.goto(path);
-  await captureWithText(page, name, expectedText);
+  await captureScrolledScreen(page, name, expectedText);
 }
 
 test('a league in play', async ({ server, openDevice }) => {
@@ -48,16 +48,16 @@ test('a league in play', async ({ server, openDevice }) => {
   const getPath = (round: number, index: number) => getMatchPath(getMatch(round, index).id);
 
   const page = await openDevice(player, getCompetitionPath(event.id, 'standings'));
-  await captureWithText(page, 'standings', 'By player');
-  await captureWithText(page, 'standings-live', 'Only final scores count');
+  await captureScrolledScreen(page, 'standings', 'By player');
+  await captureScrolledScreen(page, 'standings-live', 'Only final scores count');
   await page.getByRole('radio', { name: 'By player' }).click();
-  await captureWithText(page, 'standings-players', 'By player');
+  await captureScrolledScreen(page, 'standings-players', 'By player');
   await page.getByRole('tab', { name: 'Matches' }).click();
-  await captureWithText(page, 'matches-upcoming', 'Today');
+  await captureScrolledScreen(page, 'matches-upcoming', 'Today');
   await page.getByRole('radio', { name: 'Results' }).click();
-  await captureWithText(page, 'matches-results', 'Forfeit');
+  await captureScrolledScreen(page, 'matches-results', 'Forfeit');
   await page.getByRole('radio', { name: 'Mine' }).click();
-  await captureWithText(page, 'matches-mine', 'Submitted');
+  await captureScrolledScreen(page, 'matches-mine', 'Submitted');
 
   await capturePath(page, 'match-upcoming', getPath(4, 0), 'Riverside Park');
   await page.getByRole('button', { name: 'Enter result' }).click();
@@ -70,23 +70,23 @@ test('a league in play', async ({ server, openDevice }) => {
     .last()
     .fill('10');
   await page.getByRole('button', { name: 'Submit result' }).click();
-  await captureWithText(page, 'enter-result', 'isn’t finished');
+  await captureScrolledScreen(page, 'enter-result', 'isn’t finished');
   await page.getByRole('radio', { name: 'Forfeit' }).click();
-  await captureWithText(page, 'enter-forfeit', 'Who forfeited?');
+  await captureScrolledScreen(page, 'enter-forfeit', 'Who forfeited?');
   await capturePath(page, 'match-to-confirm', getPath(3, 0), 'sent this score');
   await page.getByRole('button', { name: 'Dispute' }).click();
-  await captureWithText(page, 'dispute-form', 'Dispute this score');
+  await captureScrolledScreen(page, 'dispute-form', 'Dispute this score');
   await capturePath(page, 'match-live', getPath(4, 1), 'serves from');
   await capturePath(page, 'match-disputed', getPath(3, 1), 'With the organizer');
   await capturePath(page, 'match-final', getPath(2, 0), 'Riverside Park');
-  await captureWithText(page, 'match-log', 'Submitted by');
+  await captureScrolledScreen(page, 'match-log', 'Submitted by');
   await page.goto('/');
   await page.getByRole('button', { name: /^Review the score/ }).click();
-  await captureWithText(page, 'review-from-home', 'With no answer');
+  await captureScrolledScreen(page, 'review-from-home', 'With no answer');
 
   const organizerPage = await openDevice(organizer, getAdminPath(event.id, 'disputes'));
-  await captureWithText(organizerPage, 'disputes', 'Needs your decision');
-  await captureWithText(organizerPage, 'disputes-sequences', 'Dink Twice');
+  await captureScrolledScreen(organizerPage, 'disputes', 'Needs your decision');
+  await captureScrolledScreen(organizerPage, 'disputes-sequences', 'Dink Twice');
   await capturePath(organizerPage, 'match-forfeit', getPath(3, 2), 'Correct the score');
 });
 
@@ -96,10 +96,10 @@ test('a tournament, empty and in pools', async ({ server, openDevice }) => {
   const { event, competition } = tournament;
 
   const page = await openDevice(organizer, getAdminPath(event.id, 'disputes'));
-  await captureWithText(page, 'disputes-empty', 'No disputes');
+  await captureScrolledScreen(page, 'disputes-empty', 'No disputes');
   await capturePath(page, 'matches-empty', getCompetitionPath(event.id, 'matches'), 'No matches');
   await page.getByRole('tab', { name: 'Pools' }).click();
-  await captureWithText(page, 'standings-empty', 'No standings yet');
+  await captureScrolledScreen(page, 'standings-empty', 'No standings yet');
 
   const teams = await enterSingles(server, competition.id, await server.createUsers(8));
   const pools = chunk(teams, 4).map((poolTeams, index) => ({
@@ -111,5 +111,5 @@ test('a tournament, empty and in pools', async ({ server, openDevice }) => {
     const match = await publishMatch(server, tournament, teamA, teamB, { stage: 'pool' });
     await playMatch(server, match, buildGames([11, 4 + index]));
   }
-  await captureWithText(page, 'pools', '2 matches played');
+  await captureScrolledScreen(page, 'pools', '2 matches played');
 });

@@ -14,18 +14,13 @@ import {
   listMatches,
   publishDraft,
 } from '@/test/fixtures/schedule';
-import { captureScreen } from '@/test/support/e2e/captureScreen';
+import { captureWithText } from '@/test/support/e2e/captureScreen';
 import { test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
 import { getMatchRows } from '@/test/support/e2e/scheduleTab';
 
-async function captureState(page: Page, name: string, expectedText: string) {
-  await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-  await captureScreen(page, `schedule/${name}`);
-}
-
 async function captureSheet(page: Page, name: string, expectedText: string) {
-  await captureState(page, name, expectedText);
+  await captureWithText(page, `schedule/${name}`, expectedText);
   await page.keyboard.press('Escape');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
@@ -35,19 +30,19 @@ test('building a schedule', async ({ server, openDevice }) => {
   const { organizer, event, competition } = await createFilledLeague(server, 7, settings);
   const page = await openDevice(organizer, getAdminPath(event.id, 'schedule'));
 
-  await captureState(page, 'empty', 'No schedule yet');
+  await captureWithText(page, 'schedule/empty', 'No schedule yet');
   await pressButton(page, 'Add a match by hand');
   await captureSheet(page, 'add-match', 'Opponent');
   await pressButton(page, 'Generate schedule');
-  await captureState(page, 'generate', 'Play everyone once');
+  await captureWithText(page, 'schedule/generate', 'Play everyone once');
   await pressButton(page, 'Generate');
-  await captureState(page, 'shortfall', 'don’t fit');
+  await captureWithText(page, 'schedule/shortfall', 'don’t fit');
   await pressButton(page, /^Use 2 courts/);
-  await captureState(page, 'draft', 'Hidden from players');
+  await captureWithText(page, 'schedule/draft', 'Hidden from players');
 
   const job = { type: 'publish', batchCount: 11, appliedBatchCount: 7 } as const;
   await runAtomically(server, (unit) => updateSchedule(unit, competition, { job }));
-  await captureState(page, 'progress', 'Publishing the schedule');
+  await captureWithText(page, 'schedule/progress', 'Publishing the schedule');
 });
 
 test('running a season', async ({ server, openDevice }) => {
@@ -70,16 +65,16 @@ test('running a season', async ({ server, openDevice }) => {
 
   const playerPage = await openDevice(player, getMatchPath(nextMatch.id));
   await pressButton(playerPage, 'Can’t make it');
-  await captureState(playerPage, 'cant-make-it', 'The whole day');
+  await captureWithText(playerPage, 'schedule/cant-make-it', 'The whole day');
   await pressButton(playerPage, 'Let them know');
-  await captureState(playerPage, 'match-absent', 'I can play after all');
+  await captureWithText(playerPage, 'schedule/match-absent', 'I can play after all');
   await playerPage.goto(MY_SCHEDULE_PATH);
-  await captureState(playerPage, 'my-schedule', 'You have a bye');
+  await captureWithText(playerPage, 'schedule/my-schedule', 'You have a bye');
 
   const page = await openDevice(organizer, getAdminPath(event.id, 'overview'));
-  await captureState(page, 'overview', 'absence to cover');
+  await captureWithText(page, 'schedule/overview', 'absence to cover');
   await pressButton(page, /^1 absence to cover/);
-  await captureState(page, 'alerts', 'Fill the byes');
+  await captureWithText(page, 'schedule/alerts', 'Fill the byes');
   await pressButton(page, /^Substitute for/);
   await captureSheet(page, 'substitute', 'In place of');
   await pressButton(page, 'Count them');
@@ -89,13 +84,13 @@ test('running a season', async ({ server, openDevice }) => {
     .click();
   await captureSheet(page, 'postpone', 'New date');
   await getMatchRows(page).first().click();
-  await captureState(page, 'match-menu', 'Delete the match');
+  await captureWithText(page, 'schedule/match-menu', 'Delete the match');
   await pressButton(page, 'Change time or court');
   await page.getByRole('combobox', { name: 'Court' }).selectOption({ label: 'Court 3' });
   await pressButton(page, 'Save');
   await captureSheet(page, 'clash', 'is taken by');
   await pressButton(page, 'Fill the byes');
-  await captureState(page, 'draft-addition', 'No other match moves');
+  await captureWithText(page, 'schedule/draft-addition', 'No other match moves');
 });
 
 test('a shuffle', async ({ server, openDevice }) => {
@@ -103,7 +98,7 @@ test('a shuffle', async ({ server, openDevice }) => {
   const league = await createFilledLeague(server, 10, settings);
   await generateDraft(server, league, { isCompact: true });
   const page = await openDevice(league.organizer, getAdminPath(league.event.id, 'schedule'));
-  await captureState(page, 'shuffle-draft', 'Round 1');
+  await captureWithText(page, 'schedule/shuffle-draft', 'Round 1');
 
   const [match] = await publishDraft(server, league);
   await server.run(league.organizer.id, scheduleCommands.reportAbsence, {
@@ -111,5 +106,5 @@ test('a shuffle', async ({ server, openDevice }) => {
     playerId: match.playerIds[0],
     extent: { type: 'late', arrivalTime: '19:00' },
   });
-  await captureState(page, 'shuffle-late-arrival', 'Replan the day');
+  await captureWithText(page, 'schedule/shuffle-late-arrival', 'Replan the day');
 });

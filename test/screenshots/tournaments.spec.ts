@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 
@@ -10,16 +9,11 @@ import { createLargeBracket } from '@/test/fixtures/largeBracket';
 import { buildPlayer } from '@/test/fixtures/rosterDocuments';
 import { createTournamentInPlay, TOURNAMENT_PLAYER_COUNT } from '@/test/fixtures/tournamentInPlay';
 import { addTeams } from '@/test/fixtures/tournaments';
-import { captureScreen } from '@/test/support/e2e/captureScreen';
+import { captureScreen, captureWithText } from '@/test/support/e2e/captureScreen';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
 
 const LONG_TEAM_NAME = 'The Greater Lake Travis Sunrise Dinking and Breakfast League';
-
-async function captureWithText(page: Page, name: string, expectedText: string) {
-  await page.getByText(expectedText).last().waitFor();
-  await captureScreen(page, `tournaments/${name}`);
-}
 
 test('a tournament in play', async ({ server, openDevice }) => {
   const organizer = await server.createUser();
@@ -31,28 +25,28 @@ test('a tournament in play', async ({ server, openDevice }) => {
   );
 
   const page = await openDevice(getItem(players, 0), getCompetitionPath(event.id, 'bracket'));
-  await captureWithText(page, 'bracket', 'Winner of 3 v 6');
+  await captureWithText(page, 'tournaments/bracket', 'Winner of 3 v 6');
   await pressButton(page, 'Fit to screen');
-  await captureWithText(page, 'bracket-fitted', 'Bronze match');
+  await captureWithText(page, 'tournaments/bracket-fitted', 'Bronze match');
   await page.getByRole('radio', { name: 'List' }).click();
-  await captureWithText(page, 'bracket-list', 'Quarterfinals');
+  await captureWithText(page, 'tournaments/bracket-list', 'Quarterfinals');
   await page.goto(getCompetitionPath(event.id, 'bracket', finished.id));
-  await captureWithText(page, 'podium', 'Gold');
+  await captureWithText(page, 'tournaments/podium', 'Gold');
   await page.goto(getCompetitionPath(event.id, 'bracket', inPools.id));
-  await captureWithText(page, 'bracket-empty', 'Pools come first');
+  await captureWithText(page, 'tournaments/bracket-empty', 'Pools come first');
   await page.getByRole('tab', { name: 'Courts' }).click();
-  await captureWithText(page, 'courts-player', 'At the courts?');
+  await captureWithText(page, 'tournaments/courts-player', 'At the courts?');
 
   const adminPage = await openDevice(organizer, getAdminPath(event.id, 'bracket', inPools.id));
-  await captureWithText(adminPage, 'admin-pools', '4 of 12 played');
+  await captureWithText(adminPage, 'tournaments/admin-pools', '4 of 12 played');
   await adminPage.goto(getAdminPath(event.id, 'bracket', inElimination.id));
-  await captureWithText(adminPage, 'admin-elimination', 'Bracket seeds');
+  await captureWithText(adminPage, 'tournaments/admin-elimination', 'Bracket seeds');
   await pressButton(adminPage, /^Seed 1/);
-  await captureWithText(adminPage, 'admin-swap', 'Swap with');
+  await captureWithText(adminPage, 'tournaments/admin-swap', 'Swap with');
   await adminPage.goto(getCheckInPath(event.id));
-  await captureWithText(adminPage, 'check-in', '35 of 38 here');
+  await captureWithText(adminPage, 'tournaments/check-in', '35 of 38 here');
   await adminPage.goto(getCompetitionPath(event.id, 'courts'));
-  await captureWithText(adminPage, 'courts-organizer', '35 of 38 here');
+  await captureWithText(adminPage, 'tournaments/courts-organizer', '35 of 38 here');
   await adminPage.setViewportSize({ width: 1024, height: 844 });
   await captureScreen(adminPage, 'tournaments/courts-wide');
 });
@@ -73,16 +67,16 @@ test('seeding and the pool preview', async ({ server, openDevice }) => {
   }
 
   const page = await openDevice(organizer, getAdminPath(event.id, 'bracket'));
-  await captureWithText(page, 'admin-seeding', 'Seeded by rating');
+  await captureWithText(page, 'tournaments/admin-seeding', 'Seeded by rating');
   await pressButton(page, /^Seed 2/);
   await pressButton(page, 'Move');
   await expect(page.getByRole('button', { name: `Seed 2 · ${LONG_TEAM_NAME}` })).toBeVisible();
   await pressButton(page, 'Preview pools');
-  await captureWithText(page, 'admin-preview', 'Expect medals');
+  await captureWithText(page, 'tournaments/admin-preview', 'Expect medals');
   await page.getByRole('switch').click();
-  await captureWithText(page, 'admin-preview-all', '30 matches');
+  await captureWithText(page, 'tournaments/admin-preview-all', '30 matches');
   await page.goto(getAdminPath(event.id, 'bracket', getItem(divisions, 2).id));
-  await captureWithText(page, 'admin-empty', 'Waiting for players');
+  await captureWithText(page, 'tournaments/admin-empty', 'Waiting for players');
 });
 
 test('a bracket of 256 opens on the viewer’s match and pans', async ({ server, openDevice }) => {

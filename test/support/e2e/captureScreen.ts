@@ -54,3 +54,9 @@ export async function captureScreen(page: Page, name: string) {
   const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
   await saveSideBySide(page, [lightImage, darkImage, smallImage, largeTextImage], outputPath);
 }
+
+/** Captures the screen once `expectedText` is visible. */
+export async function captureWithText(page: Page, name: string, expectedText: string) {
+  await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
+}
