@@ -22,7 +22,7 @@ import { verifyWebhookSignature } from './webhookSignature';
  */
 type Fault = 'error' | 'timeout' | 'reject' | 'delay';
 
-export type Operation = Exclude<keyof PaymentProvider, 'verifyWebhook'>;
+type Operation = Exclude<keyof PaymentProvider, 'verifyWebhook'>;
 
 /**
  * An in-process payment provider. The methods after `verifyWebhook` play the cardholder, the bank

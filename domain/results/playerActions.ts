@@ -21,7 +21,7 @@ import {
   settleMatch,
 } from './matchTransitions';
 
-export interface PlayerAction {
+interface PlayerAction {
   actorId: string;
   now: number;
 }
