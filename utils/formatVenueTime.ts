@@ -6,9 +6,12 @@ import { formatRelativeDateTime, formatTime } from '@/domain/format/instant';
 
 // Each formats the venue's wall clock, and names the zone when the device's clock differs from it.
 
-export function formatVenueTime(timestamp: number, timeZone: string): string {
-  return formatTime(timestamp, timeZone) + getZoneSuffix(timestamp, timeZone);
-}
+/** Memoized because time zone conversion is slow, and the rows of a schedule share few times. */
+export const formatVenueTime = memoize(
+  (timestamp: number, timeZone: string) =>
+    formatTime(timestamp, timeZone) + getZoneSuffix(timestamp, timeZone),
+  (timestamp, timeZone) => `${timestamp} ${timeZone} ${DateTime.fromMillis(timestamp).offset}`,
+);
 
 export function formatVenueDateTime(timestamp: number, timeZone: string, now: number): string {
   return formatRelativeDateTime(timestamp, timeZone, now) + getZoneSuffix(timestamp, timeZone);
