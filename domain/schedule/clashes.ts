@@ -14,15 +14,20 @@ interface Clash {
   field: 'time' | 'court';
 }
 
-/** Finds a player or a court that `match` double-books. A settled match occupies neither. */
-export function findClash(match: Match, otherMatches: Match[]): Clash | null {
-  const simultaneousMatches = otherMatches.filter(
+/** Lists the matches that occupy a court and players during `match`. A settled match does not. */
+export function listSimultaneousMatches(match: Match, otherMatches: Match[]): Match[] {
+  return otherMatches.filter(
     (other) =>
       other.id !== match.id &&
       !isSettled(other) &&
       !other.isCancelled &&
       areOverlapping(match, other),
   );
+}
+
+/** Finds a player or a court that `match` double-books. */
+export function findClash(match: Match, otherMatches: Match[]): Clash | null {
+  const simultaneousMatches = listSimultaneousMatches(match, otherMatches);
   for (const other of simultaneousMatches) {
     const player = listPlayers(other).find(({ id }) => match.playerIds.includes(id));
     if (!player) continue;

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
@@ -6,7 +7,7 @@ import type { Match } from '@/domain/matches/match';
 
 import type { AbsencePeriod } from './absence';
 import type { Bye } from './byes';
-import { findClash } from './clashes';
+import { listSimultaneousMatches } from './clashes';
 import { findTeamSide } from './lineups';
 import { createDraftMatch, createSidePlanner, type RosterScope } from './plannedMatch';
 import { listSlotTimes } from './sessions';
@@ -58,9 +59,16 @@ function moveToFreeSlot(
 ): Match | undefined {
   const date = getVenueDate(match.scheduledAt, event.timeZone);
   const slotTimes = listSlotTimes(competition, date, event.timeZone).filter((time) => time > now);
-  return sortBy(slotTimes, (time) => Math.abs(time - match.scheduledAt))
-    .flatMap((scheduledAt) =>
-      range(1, event.courtCount + 1).map((court) => ({ ...match, scheduledAt, court })),
-    )
-    .find((candidate) => findClash(candidate, otherMatches) === null);
+  for (const scheduledAt of sortBy(slotTimes, (time) => Math.abs(time - match.scheduledAt))) {
+    const movedMatch = { ...match, scheduledAt };
+    const bookings = listSimultaneousMatches(movedMatch, otherMatches);
+    const [court] = difference(
+      range(1, event.courtCount + 1),
+      bookings.map((other) => other.court),
+    );
+    const busyPlayerIds = bookings.flatMap(({ playerIds }) => playerIds);
+    const arePlayersFree = match.playerIds.every((id) => !busyPlayerIds.includes(id));
+    if (court && arePlayersFree) return { ...movedMatch, court };
+  }
+  return undefined;
 }

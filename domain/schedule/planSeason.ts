@@ -1,5 +1,3 @@
-import range from 'lodash/range';
-
 import { CommandError } from '@/domain/core/CommandError';
 import { getItem } from '@/domain/engine/getItem';
 import type { Season } from '@/domain/events/competition';
@@ -55,11 +53,11 @@ function findRemedies(
     layOut({ ...request, ...overrides }).overflowCount === 0;
 
   const maxUsefulCourts = Math.floor(request.teams.length / 2);
-  const courtCount = range(request.courtCount + 1, maxUsefulCourts + 1, 1).find((count) =>
+  const courtCount = findMinCount(request.courtCount + 1, maxUsefulCourts, (count) =>
     canFitMatches({ courtCount: count }),
   );
-  const sessionCount = range(request.sessions.length + 1, possibleSessions.length + 1, 1).find(
-    (count) => canFitMatches({ sessions: possibleSessions.slice(0, count) }),
+  const sessionCount = findMinCount(request.sessions.length + 1, possibleSessions.length, (count) =>
+    canFitMatches({ sessions: possibleSessions.slice(0, count) }),
   );
   const shortenedLayout = layOut({ ...request, length: 'fill' });
 
@@ -73,4 +71,17 @@ function findRemedies(
       : null,
     roundCount: shortenedLayout.matchCount > 0 ? shortenedLayout.roundCount : null,
   };
+}
+
+/** Bisects, because each probe lays out a whole season. Any count that it returns was probed. */
+function findMinCount(
+  min: number,
+  max: number,
+  isSufficient: (count: number) => boolean,
+): number | undefined {
+  if (min > max) return undefined;
+  const count = Math.floor((min + max) / 2);
+  return isSufficient(count)
+    ? (findMinCount(min, count - 1, isSufficient) ?? count)
+    : findMinCount(count + 1, max, isSufficient);
 }
