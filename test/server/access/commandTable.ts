@@ -42,7 +42,11 @@ function buildEventRows({ now, users, league, openTournament }: World): CommandT
   const divisionId = openTournament.divisionIds.empty;
   const division = buildDivisionSettings({ name: 'Masters Doubles', teamFormat: 'doubles' });
   const newLeague = buildLeagueSettings(now, { seasonName: 'Season 2' });
-  const newSeason = newSeasonSchema.parse({ ...newLeague, copiesRoster: true });
+  const newSeason = newSeasonSchema.parse({
+    ...newLeague,
+    capacity: league.settings.capacity,
+    copiesRoster: true,
+  });
   return {
     'events.createLeague': [SIGNED_IN, newLeague],
     'events.createTournament': [SIGNED_IN, buildTournamentSettings(now)],
