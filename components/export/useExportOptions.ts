@@ -6,6 +6,7 @@ import type { Competition } from '@/domain/events/competition';
 import type { SportEvent } from '@/domain/events/event';
 import { getVenueDate } from '@/domain/events/venueTime';
 import { formatLocalDay } from '@/domain/format/calendar';
+import { isLadderSeason } from '@/domain/ladder/ladder';
 import { getMatchDate } from '@/domain/schedule/matchTimes';
 import { combineQueries } from '@/hooks/combineQueries';
 import { useNow } from '@/hooks/useNow';
@@ -13,10 +14,12 @@ import { useIsOnline } from '@/hooks/useSession';
 import { printHtml } from '@/services/printing';
 import { shareCsv } from '@/services/shareCsv';
 import { useAllPublishedMatches } from '@/slices/exportApi';
+import { useLadder } from '@/slices/ladderApi';
 import { useRoster } from '@/slices/rosterApi';
 import { useStandings } from '@/slices/standingsApi';
 import { useBracket } from '@/slices/tournamentsApi';
 import {
+  createLadderCsv,
   createRosterCsv,
   createScheduleCsv,
   createStandingsCsv,
@@ -39,17 +42,20 @@ export function useExportOptions(event: SportEvent, competition: Competition) {
   const context = { event, competition, now: useNow() };
   const isOnline = useIsOnline();
   const isDivision = competition.type === 'division';
+  const isLadder = isLadderSeason(competition);
   const queries = {
     roster: useRoster(competition.id),
     matches: useAllPublishedMatches({ eventId: event.id, competitionId: competition.id }),
     standings: useStandings(competition.id),
     bracket: useBracket(isDivision ? competition.id : null),
+    ladder: useLadder(isLadder ? { id: competition.id, eventId: event.id } : null),
   };
   const { errorMessage, retry } = combineQueries(queries);
   const roster = queries.roster.data;
   const matches = queries.matches.data;
   const standings = queries.standings.data;
   const bracket = queries.bracket.data;
+  const ladder = queries.ladder.data;
   const days = useMemo(() => Object.entries(groupBy(matches, getMatchDate)), [matches]);
   const nextDay = days.find(([date]) => date >= getVenueDate(context.now, event.timeZone));
 
@@ -121,9 +127,13 @@ export function useExportOptions(event: SportEvent, competition: Competition) {
     {
       title: 'Standings',
       icon: 'podium',
-      ...(standings
-        ? offerCsv('Ranks, wins and points', 'standings', () => createStandingsCsv(standings))
-        : describeUnavailable('Once an entry is confirmed', standings)),
+      ...(standings && (ladder || !isLadder)
+        ? offerCsv('Ranks, wins and points', 'standings', () =>
+            ladder
+              ? createLadderCsv(standings, ladder.rungs.teamIds)
+              : createStandingsCsv(standings),
+          )
+        : describeUnavailable('Once an entry is confirmed', standings, isLadder ? ladder : null)),
     },
   ];
 

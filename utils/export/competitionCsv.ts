@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy';
 import range from 'lodash/range';
 
 import { getVenueTime } from '@/domain/events/venueTime';
@@ -73,6 +74,16 @@ export function createStandingsCsv({ rankedBy, tables, playerRows }: Standings):
     table.rows.map((row) => [...(hasPools ? [table.poolLabel] : []), ...listPlacingCells(row)]),
   );
   return createCsv([...(hasPools ? ['Pool'] : []), 'Rank', 'Team', ...PLACING_HEADER], rows);
+}
+
+/** A ladder ranks by rung, whatever the records are. `teamIds` run from the top rung down. */
+export function createLadderCsv({ tables }: Standings, teamIds: string[]): string {
+  const rowsByTeamId = keyBy(tables[0]?.rows, 'teamId');
+  const rows = teamIds.flatMap((teamId, index) => {
+    const row = rowsByTeamId[teamId];
+    return row ? [listPlacingCells({ ...row, rank: index + 1 })] : [];
+  });
+  return createCsv(['Rung', 'Team', ...PLACING_HEADER], rows);
 }
 
 function listLineupCells({ name, players }: Lineup): CsvCell[] {

@@ -5,7 +5,11 @@ import { buildStandings } from '@/domain/standings/buildStandings';
 import { applyMatch } from '@/domain/standings/recordedResults';
 import { createResultRecord } from '@/domain/standings/resultRecord';
 import { buildGames, buildLineup, buildMatch } from '@/test/fixtures/matchDocuments';
-import { createScheduleCsv, createStandingsCsv } from '@/utils/export/competitionCsv';
+import {
+  createLadderCsv,
+  createScheduleCsv,
+  createStandingsCsv,
+} from '@/utils/export/competitionCsv';
 
 const FINAL_MATCH = buildMatch({
   status: 'final',
@@ -61,5 +65,14 @@ test('a shuffle’s standings list players', () => {
     'Player a2',
     'Player b1',
     'Player b2',
+  ]);
+});
+
+test('a ladder is ranked by rung, not by wins', () => {
+  const record = createResultRecord({ id: 'season-1', eventId: 'league-1', teamFormat: 'doubles' });
+  const standings = buildStandings(applyMatch(record, FINAL_MATCH));
+  expect(parseCsv(createLadderCsv(standings, ['team-b', 'team-a']))).toMatchObject([
+    { Rung: '1', Wins: '0' },
+    { Rung: '2', Wins: '1' },
   ]);
 });
