@@ -71,7 +71,7 @@ export function PostponeSheet({ competition, firstMatch, ...sheetProps }: Postpo
       {!isSeason && (
         <IconRow
           icon="layers-outline"
-          text="Every division moves. To change the date on the event page too, edit the event."
+          text="Every division moves, and so does the tournament’s date."
         />
       )}
     </Sheet>

@@ -1,5 +1,8 @@
 import { CommandError } from '@/domain/core/CommandError';
 import { assertDateNotPast } from '@/domain/events/assertDateNotPast';
+import { getDivisionTimes } from '@/domain/events/buildCompetition';
+import { getTournamentSettings } from '@/domain/events/currentSettings';
+import type { Tournament } from '@/domain/events/event';
 import { getVenueDayEnd, getVenueInstant } from '@/domain/events/venueTime';
 import { formatLocalDay } from '@/domain/format/calendar';
 import { scheduleCommands } from '@/domain/schedule/commands';
@@ -8,7 +11,9 @@ import { isMovable, moveMatch, moveToDate } from '@/domain/schedule/matchTimes';
 import { isScheduledSeason } from '@/domain/schedule/schedule';
 import { movePlayingDate } from '@/domain/schedule/seasonDates';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
-import { saveCompetition } from '@/functions/events/saveCompetition';
+import type { UnitOfWork } from '@/functions/core/UnitOfWork';
+import { loadDivisions } from '@/functions/events/loadCompetitions';
+import { saveCompetition, saveEvent } from '@/functions/events/saveCompetition';
 
 import { assertSlotsFree, loadMatchesBetween } from './loadMatches';
 import { loadEditableSchedule, updateByes } from './loadSchedule';
@@ -43,6 +48,8 @@ export const postponeDay = defineAtomicHandler(
     if (isScheduledSeason(scope)) {
       await saveCompetition(unit, movePlayingDate(scope, date, newDate));
       await updateByes(unit, scope, (byes) => byes.map(postponeItem));
+    } else if (scope.event.type === 'tournament' && scope.event.date === date) {
+      await moveTournament(unit, scope.event, newDate);
     }
     await saveMatchChanges(unit, scope, diffMatches(matches, movedMatches), {
       actorId: callerId,
@@ -51,3 +58,12 @@ export const postponeDay = defineAtomicHandler(
     return { movedCount: matches.length };
   },
 );
+
+/** The date must follow the matches, because a tournament's phase is `finished` after it. */
+async function moveTournament(unit: UnitOfWork, tournament: Tournament, date: string) {
+  const divisions = (await loadDivisions(unit, tournament)).map((division) => ({
+    ...division,
+    ...getDivisionTimes({ ...getTournamentSettings(tournament, division), date }),
+  }));
+  await saveEvent(unit, { ...tournament, date }, divisions);
+}

@@ -3,6 +3,9 @@ import { describe, expect, test } from 'vitest';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/core/durations';
 import { getItem } from '@/domain/engine/getItem';
+import { tournamentCollection } from '@/domain/events/event';
+import { addDays } from '@/domain/events/venueTime';
+import { scheduleCommands } from '@/domain/schedule/commands';
 import { checkInListCollection } from '@/domain/tournaments/checkIn';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import { listClashMessages } from '@/test/fixtures/bracketDocuments';
@@ -79,6 +82,19 @@ describe('sendToCourt', () => {
   test('refuses a court that the event lacks', async () => {
     const { matches, sendToCourt } = await setUpMorning();
     await expect(sendToCourt(getItem(matches, 0).id, 5)).rejects.toThrow('There is no Court 5.');
+  });
+});
+
+test('a rained-out tournament takes its new date, and does not finish on the old one', async () => {
+  const { server, organizer, event, competition } = await setUpMorning();
+  const newDate = addDays(event.date, 7);
+  const input = { competitionId: competition.id, date: event.date, newDate };
+  await server.run(organizer.id, scheduleCommands.postponeDay, input);
+  server.advanceTime(48 * HOUR_MS);
+  await server.runSweeps();
+  expect(await server.get(tournamentCollection.getKey(event.id))).toMatchObject({
+    date: newDate,
+    summary: { startDate: newDate, phase: 'open' },
   });
 });
 
