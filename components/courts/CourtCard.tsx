@@ -22,21 +22,28 @@ import { useCommand } from '@/hooks/useCommand';
 import { useUserId } from '@/hooks/useSession';
 import { showSuccessToast } from '@/lib/toast';
 import { getStatusBadge } from '@/utils/describeMatch';
-import { formatVenueTime } from '@/utils/formatVenueTime';
+import { describeNextMatch } from '@/utils/describeNextMatch';
 
 interface CourtCardProps {
   status: CourtStatus;
   checkedInIds: string[];
   canSendMatch: boolean;
   now: number;
+  onEnterScore(match: Match): void;
 }
 
-export function CourtCard({ status, checkedInIds, canSendMatch, now }: CourtCardProps) {
+export function CourtCard({
+  status,
+  checkedInIds,
+  canSendMatch,
+  now,
+  onEnterScore,
+}: CourtCardProps) {
   const { court, currentMatch } = status;
   const suggestedMatch = canSendMatch ? status.suggestedMatch : null;
   const nextMatch = suggestedMatch ?? status.nextMatch;
   const badge = getCourtBadge(currentMatch);
-  const matchProps = { checkedInIds, now };
+  const matchProps = { court, checkedInIds, now };
 
   return (
     <Card railTone={badge.tone} accessibilityLabel={`Court ${court}`} style={styles.card}>
@@ -47,27 +54,25 @@ export function CourtCard({ status, checkedInIds, canSendMatch, now }: CourtCard
         <Pill {...badge} />
       </Row>
       {currentMatch && <BoardMatch match={currentMatch} {...matchProps} isCurrent />}
-      {canSendMatch && currentMatch && isOverdue(currentMatch, now) && (
-        <SendButton
-          key={currentMatch.id}
-          match={currentMatch}
-          court={court}
-          label={`Starting late? Call to Court ${court}`}
-          variant="text"
-        />
+      {canSendMatch && currentMatch && (
+        <Row isWrapping>
+          {isOverdue(currentMatch, now) && (
+            <SendButton key={currentMatch.id} match={currentMatch} court={court} isLate />
+          )}
+          <Button
+            label="Enter score"
+            accessibilityLabel={`Enter score for Court ${court}`}
+            variant="outline"
+            size="small"
+            isFlexible
+            onPress={() => onEnterScore(currentMatch)}
+          />
+        </Row>
       )}
       {currentMatch && nextMatch && <Divider />}
       {nextMatch && <BoardMatch match={nextMatch} {...matchProps} isCurrent={false} />}
       {!currentMatch && !nextMatch && <Text variant="secondary">Nothing is planned here.</Text>}
-      {suggestedMatch && (
-        <SendButton
-          key={court}
-          match={suggestedMatch}
-          court={court}
-          label={`Send to Court ${court} now`}
-          variant="primary"
-        />
-      )}
+      {suggestedMatch && <SendButton key={court} match={suggestedMatch} court={court} />}
     </Card>
   );
 }
@@ -80,26 +85,28 @@ function getCourtBadge(currentMatch: Match | null): ReturnType<typeof getStatusB
 
 interface BoardMatchProps {
   match: Match;
+  court: number;
   checkedInIds: string[];
   now: number;
   isCurrent: boolean;
 }
 
-function BoardMatch({ match, checkedInIds, now, isCurrent }: BoardMatchProps) {
+function BoardMatch({ match, court, checkedInIds, now, isCurrent }: BoardMatchProps) {
   const isMine = match.playerIds.includes(useUserId());
   // A tournament at which nobody has checked in is not using check-in.
   const showsCheckIn = checkedInIds.length > 0 && match.status === 'scheduled';
   const missingNames = listPlayers(match)
     .filter(({ id }) => showsCheckIn && !checkedInIds.includes(id))
     .map(({ displayName }) => getFirstName(displayName));
-  const time = formatVenueTime(match.scheduledAt, match.timeZone);
-  const timing = isOverdue(match, now) ? `, was due ${time}` : ` at ${time}`;
-  const nextLabel = `${isMine ? 'You’re next' : 'Next'}${timing}`;
 
   return (
     <Touchable onPress={() => router.push(getMatchPath(match.id))} style={styles.match}>
       <Text variant="caption">
-        {joinDetails(!isCurrent && nextLabel, match.competitionName, match.roundLabel)}
+        {joinDetails(
+          !isCurrent && describeNextMatch(match, { court, isMine, now }),
+          match.competitionName,
+          match.roundLabel,
+        )}
       </Text>
       {isCurrent ? (
         <ScoreLines match={match} />
@@ -122,11 +129,11 @@ function BoardMatch({ match, checkedInIds, now, isCurrent }: BoardMatchProps) {
 interface SendButtonProps {
   match: Match;
   court: number;
-  label: string;
-  variant: 'primary' | 'text';
+  /** True for an overdue match that already holds `court`. */
+  isLate?: boolean;
 }
 
-function SendButton({ match, court, ...buttonProps }: SendButtonProps) {
+function SendButton({ match, court, isLate = false }: SendButtonProps) {
   const { run, isRunning } = useCommand(tournamentCommands.sendToCourt);
 
   async function sendMatch() {
@@ -136,8 +143,10 @@ function SendButton({ match, court, ...buttonProps }: SendButtonProps) {
 
   return (
     <Button
-      {...buttonProps}
-      icon="bullhorn-outline"
+      label={isLate ? 'Late? Call now' : `Send to Court ${court} now`}
+      icon={isLate ? undefined : 'bullhorn-outline'}
+      variant={isLate ? 'outline' : 'primary'}
+      isFlexible={isLate}
       size="small"
       isLoading={isRunning}
       onPress={sendMatch}

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CheckInCard } from '@/components/courts/CheckInCard';
 import { CourtCard } from '@/components/courts/CourtCard';
 import { ConfirmAllButton } from '@/components/results/ConfirmAllButton';
+import { FinalResultSheet } from '@/components/results/FinalResultSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Flex';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -20,6 +21,7 @@ import type { Match } from '@/domain/matches/match';
 import { isMatchDay } from '@/domain/tournaments/checkIn';
 import { buildCourtBoard } from '@/domain/tournaments/courtBoard';
 import { combineQueries } from '@/hooks/combineQueries';
+import { useFormSheet } from '@/hooks/useFormSheet';
 import { useNow } from '@/hooks/useNow';
 import { useUserId } from '@/hooks/useSession';
 import { useCheckedInIds, useCourtBoardMatches } from '@/slices/tournamentsApi';
@@ -52,6 +54,7 @@ interface CourtBoardProps {
 function CourtBoard({ event, matches, checkedInIds }: CourtBoardProps) {
   const now = useNow(REFRESH_INTERVAL_MS);
   const userId = useUserId();
+  const [sheet, openSheet] = useFormSheet();
   const isOrganizing = isOrganizer(event, userId);
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
@@ -65,35 +68,41 @@ function CourtBoard({ event, matches, checkedInIds }: CourtBoardProps) {
       ]);
   const submittedMatches = matches.filter(({ status }) => status === 'submitted');
   const canSendMatch = isOrganizing && isMatchDay(event, now);
+  const openScoreSheet = (match: Match) =>
+    openSheet((state) => <FinalResultSheet {...state} match={match} />);
 
   return (
-    <ScreenList
-      data={matches.length > 0 ? chunk(orderedBoard, columnCount) : []}
-      ListHeaderComponent={<CheckInCard event={event} />}
-      ListEmptyComponent={<IdleCourts event={event} isOrganizing={isOrganizing} />}
-      footer={
-        isOrganizing &&
-        submittedMatches.length > 0 && (
-          <ConfirmAllButton eventId={event.id} matches={submittedMatches} />
-        )
-      }
-      renderItem={({ item: statuses }) => (
-        <Row gap="md" align="stretch">
-          {range(columnCount).map((column) => (
-            <View key={column} style={styles.cell}>
-              {statuses[column] && (
-                <CourtCard
-                  status={statuses[column]}
-                  checkedInIds={checkedInIds}
-                  canSendMatch={canSendMatch}
-                  now={now}
-                />
-              )}
-            </View>
-          ))}
-        </Row>
-      )}
-    />
+    <>
+      <ScreenList
+        data={matches.length > 0 ? chunk(orderedBoard, columnCount) : []}
+        ListHeaderComponent={<CheckInCard event={event} />}
+        ListEmptyComponent={<IdleCourts event={event} isOrganizing={isOrganizing} />}
+        footer={
+          isOrganizing &&
+          submittedMatches.length > 0 && (
+            <ConfirmAllButton eventId={event.id} matches={submittedMatches} />
+          )
+        }
+        renderItem={({ item: statuses }) => (
+          <Row gap="md" align="stretch">
+            {range(columnCount).map((column) => (
+              <View key={column} style={styles.cell}>
+                {statuses[column] && (
+                  <CourtCard
+                    status={statuses[column]}
+                    checkedInIds={checkedInIds}
+                    canSendMatch={canSendMatch}
+                    now={now}
+                    onEnterScore={openScoreSheet}
+                  />
+                )}
+              </View>
+            ))}
+          </Row>
+        )}
+      />
+      {sheet}
+    </>
   );
 }
 

@@ -59,6 +59,31 @@ test('acceptance 8: three pools of four send six teams on, with byes for the top
   await expect(getCards(/^Semifinal/)).toHaveText([/^1\D+Winner of 4 v 5/, /^2\D+Winner of 3 v 6/]);
 });
 
+test('the organizer enters a score on the court board', async ({ server, openDevice }) => {
+  const drawnAt = Date.now() - 40 * MINUTE_MS;
+  const date = getVenueDate(drawnAt, 'America/Chicago');
+  // Drawing with an earlier clock makes the match overdue.
+  server.setNow(drawnAt);
+  const settings = { date, startTime: '00:00', courtCount: 1 };
+  const tournament = await createFilledTournament(server, 2, {}, settings);
+  await drawPools(server, tournament);
+  server.setNow(null);
+  const boardPath = getCompetitionPath(tournament.event.id, 'courts');
+  const page = await openDevice(tournament.organizer, boardPath);
+
+  await pressButton(page, 'Enter score for Court 1');
+  await page
+    .getByLabel(/^Game 1,/)
+    .first()
+    .fill('11');
+  await page
+    .getByLabel(/^Game 1,/)
+    .last()
+    .fill('6');
+  await pressButton(page, 'Save final score');
+  await expect(page.getByText('Nothing on court')).toBeVisible();
+});
+
 test('a player checks in, and the organizer calls the match early and confirms its score', async ({
   server,
   openDevice,
