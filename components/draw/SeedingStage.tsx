@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import without from 'lodash/without';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { ScreenBody } from '@/components/ui/screen/ScreenBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { getAdminPath } from '@/domain/core/routes';
+import { getAdminPath, getEventSettingsPath } from '@/domain/core/routes';
 import { getEntrantNoun } from '@/domain/events/labels';
+import { MIN_POOL_SIZE } from '@/domain/events/tournamentSettings';
 import { formatCount } from '@/domain/format/text';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import { createPools, MIN_DRAW_SIZE, resolveAdvancePerPool } from '@/domain/tournaments/pools';
@@ -85,6 +87,16 @@ export function SeedingStage({ event, division, roster }: DivisionProps) {
         headline={`${formatCount(rows.length, noun)}, ${formatCount(pools.length, 'pool')}`}
         detail={describeAdvancing(resolveAdvancePerPool(pools, division.advancePerPool))}
       />
+      {pools.length > 1 && pools.some(({ teamIds }) => teamIds.length < MIN_POOL_SIZE) && (
+        <Notice
+          tone="warning"
+          message={`A pool of two ${noun}s plays only one match. A larger pool size avoids that.`}
+          action={{
+            label: 'Edit the division',
+            onPress: () => router.push(getEventSettingsPath(event.id)),
+          }}
+        />
+      )}
       <SectionHeader
         title={isSeededByHand ? 'Seeded by hand' : 'Seeded by rating'}
         action={isSeededByHand ? { label: 'Use ratings', onPress: seedByRating } : undefined}

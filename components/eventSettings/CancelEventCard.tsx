@@ -62,7 +62,7 @@ export function CancelEventCard({ event }: { event: SportEvent }) {
         <Notice
           tone="warning"
           title="This can’t be undone"
-          message="Everyone who signed up is told, unplayed matches are called off, and every fee paid in the app is refunded, even if it was already paid out to you."
+          message="Everyone who signed up is told, unplayed matches are called off, and every fee paid in the app is refunded, even if it was already paid out to you. Any cash is yours to hand back."
         />
         <FormTextField
           control={form.control}

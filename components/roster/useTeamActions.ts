@@ -11,7 +11,11 @@ import type { Player, Team } from '@/domain/roster/team';
 import { useCommand } from '@/hooks/useCommand';
 import { useConfirm } from '@/hooks/useConfirm';
 import { showSuccessToast } from '@/lib/toast';
-import { describeMove, describeRemoval } from '@/utils/roster/describeConsequences';
+import {
+  describeMove,
+  describeRecipients,
+  describeRemoval,
+} from '@/utils/roster/describeConsequences';
 import { describeMembers, formatFirstNames } from '@/utils/roster/describeTeam';
 
 /** Returns functions that list what an organizer can do with a team. Each action asks first. */
@@ -25,8 +29,9 @@ export function useTeamActions(roster: Roster) {
   const removeMember = useCommand(rosterCommands.removeMember);
 
   async function confirmPairing(team: Team, otherTeam: Team) {
-    const names = formatFirstNames([...team.members, ...otherTeam.members]);
-    const message = 'They become a team right away, and we’ll tell them both.';
+    const players = [...team.members, ...otherTeam.members];
+    const names = formatFirstNames(players);
+    const message = `They become a team right away. ${describeRecipients(players)}`;
     if (!(await confirm({ title: `Pair up ${names}?`, message, confirmLabel: 'Pair up' }))) return;
     const { ok } = await pairPlayers.run({
       competitionId,

@@ -28,13 +28,12 @@ export function LateJoinersCard({ scope, schedule, openSheet }: LateJoinersCardP
 
   const canFillByes =
     otherTeams.length === 0 && (byeList?.byes ?? []).some(({ scheduledAt }) => scheduledAt > now);
-  const subject =
-    otherTeams.length > 0 ? `${team.name} and ${otherTeams.length} more have` : `${team.name} has`;
+  const names = otherTeams.length > 0 ? `${team.name} and ${otherTeams.length} more` : team.name;
   return (
     <Card railTone="info">
       <ListRow
         icon="account-plus-outline"
-        title={`${subject} no matches`}
+        title={`No matches yet for ${names}`}
         subtitle={
           canFillByes
             ? 'Filling the byes moves no other match.'

@@ -6,7 +6,7 @@ import { PagedMatchList } from '@/components/match/PagedMatchList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ActionSheet, type SheetAction } from '@/components/ui/overlay/ActionSheet';
 import { useAdminScope } from '@/context/AdminScopeContext';
-import { getMatchPath } from '@/domain/core/routes';
+import { getAdminPath, getMatchPath } from '@/domain/core/routes';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
 import { isLadder, type SportEvent } from '@/domain/events/event';
 import { formatDateTime } from '@/domain/format/instant';
@@ -66,7 +66,7 @@ export function ScheduleList({ view, roster, header, footer, openSheet }: Schedu
         query={{ eventId: event.id, competitionId: competition.id, filter: view }}
         header={header}
         footer={footer}
-        emptyState={<NoMatches view={view} event={event} />}
+        emptyState={<NoMatches view={view} />}
         renderEntry={(match) => (
           <MatchRow
             match={match}
@@ -95,16 +95,21 @@ function describeSlot(match: Match): string {
   return joinDetails(formatDateTime(match.scheduledAt, match.timeZone), formatCourt(match));
 }
 
-function NoMatches({ view, event }: { view: ScheduleView; event: SportEvent }) {
+function NoMatches({ view }: { view: ScheduleView }) {
+  const { event, competition } = useAdminScope();
   if (view === 'settled') {
     const message = 'A match appears here once its score is final.';
     return <EmptyState icon="scoreboard-outline" title="No results yet" message={message} />;
   }
+  const openDraw = () => router.replace(getAdminPath(event.id, 'bracket', competition.id));
   return (
     <EmptyState
       icon="calendar-check-outline"
       title="No matches to play"
       message={describeMatchSource(event)}
+      action={
+        event.type === 'tournament' ? { label: 'Go to the draw', onPress: openDraw } : undefined
+      }
     />
   );
 }

@@ -17,6 +17,10 @@ export function getHoldDeadline({ competition, now }: RosterContext, team: Team)
   return hasOnlyGuests(team) ? competition.startsAt : Math.min(deadline, competition.startsAt);
 }
 
+export function listUnpaidTeamIds({ teams }: Roster): string[] {
+  return teams.filter(({ status }) => status === 'awaiting_payment').map(({ id }) => id);
+}
+
 export function listUnpaidGuestTeams({ teams }: Roster): Team[] {
   return teams.filter((team) => team.status === 'awaiting_payment' && hasOnlyGuests(team));
 }

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@/domain/core/durations';
 import { timestampSchema } from '@/domain/core/fieldSchemas';
 import type { Tournament } from '@/domain/events/event';
 import type { Match } from '@/domain/matches/match';
-import type { Roster } from '@/domain/roster/roster';
+import { listUnpaidTeamIds } from '@/domain/roster/holds';
 import { buildPreview, previewSchema } from '@/domain/schedule/preview';
 
 import { getRoundLabel, listBracketNodes } from './bracketNodes';
@@ -42,10 +42,6 @@ export function buildDrawPreview(
 /** Revisions only grow, so the sum changes whenever any of the rosters does. */
 export function sumRosterRevisions(draws: PoolDraw[]): number {
   return sumBy(draws, ({ roster }) => roster.revision);
-}
-
-export function listUnpaidTeamIds({ teams }: Roster): string[] {
-  return teams.filter(({ status }) => status === 'awaiting_payment').map(({ id }) => id);
 }
 
 function countEliminationSlots(draws: PoolDraw[], courtCount: number): number {

@@ -1,10 +1,11 @@
 import { CommandError } from '@/domain/core/CommandError';
 import type { Match } from '@/domain/matches/match';
 import { withdrawTeam } from '@/domain/roster/departures';
+import { listUnpaidTeamIds } from '@/domain/roster/holds';
 import { listChangeNotices } from '@/domain/schedule/changeNotices';
 import { diffMatches } from '@/domain/schedule/matchChanges';
 import { tournamentCommands } from '@/domain/tournaments/commands';
-import { listUnpaidTeamIds, sumRosterRevisions } from '@/domain/tournaments/drawPreview';
+import { sumRosterRevisions } from '@/domain/tournaments/drawPreview';
 import type { PoolDraw } from '@/domain/tournaments/planPools';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';

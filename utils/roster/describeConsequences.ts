@@ -1,10 +1,13 @@
+import compact from 'lodash/compact';
+import partition from 'lodash/partition';
+
 import type { Competition } from '@/domain/events/competition';
 import { formatMoney } from '@/domain/format/money';
 import type { Balance } from '@/domain/payments/balance';
 import { canFillSpots } from '@/domain/roster/eligibility';
 import type { Participation } from '@/domain/roster/participation';
 import { getWaitlist, type Roster } from '@/domain/roster/roster';
-import { holdsSpot, isPlaced, type Player, type Team } from '@/domain/roster/team';
+import { holdsSpot, isGuestId, isPlaced, type Player, type Team } from '@/domain/roster/team';
 
 import { describeLeavingRefund } from './describeLeavingRefund';
 import { formatFirstNames } from './describeTeam';
@@ -27,19 +30,28 @@ export function describeLeaving(
 }
 
 export function describeRemoval(scope: RosterScope, team: Team, players: Player[]): string {
-  const refundText = mayHavePaid(team) ? ', and anything paid for them is refunded' : '';
-  const outcome = describeDeparture(scope, team, players);
-  return `We’ll tell ${formatFirstNames(players)}${refundText}. ${outcome}`;
+  const outcome = `${describeRecipients(players)} ${describeDeparture(scope, team, players)}`;
+  if (!mayHavePaid(team)) return outcome;
+  return `${outcome} Anything paid by card is refunded, and any cash is yours to hand back.`;
+}
+
+/** Says who is notified. A guest has no account, and so receives nothing. */
+export function describeRecipients(players: Player[]): string {
+  const [guests, users] = partition(players, ({ id }) => isGuestId(id));
+  return compact([
+    users.length > 0 && `We’ll tell ${formatFirstNames(users)}.`,
+    guests.length > 0 && `You’ll need to tell ${formatFirstNames(guests)} yourself.`,
+  ]).join(' ');
 }
 
 export function describeMove(team: Team, target: Competition): string {
   const differenceCents = target.feeCents - team.feeCents;
   const difference = formatMoney(Math.abs(differenceCents), target.currency);
-  const notice = `We’ll tell ${formatFirstNames(team.members)}.`;
+  const notice = describeRecipients(team.members);
   if (differenceCents === 0) return notice;
   return differenceCents > 0
     ? `${notice} The fee is ${difference} more, which they must pay to keep a spot.`
-    : `${notice} The fee is ${difference} less, and anything overpaid is refunded.`;
+    : `${notice} The fee is ${difference} less, and anything overpaid by card is refunded.`;
 }
 
 function describeDeparture(

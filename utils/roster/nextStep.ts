@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
 
 import {
   getAdminPath,
@@ -45,7 +46,7 @@ type StepButton = Pick<NextStep, 'label' | 'action' | 'isPrimary'>;
 /** Chooses an event's main step among its current season or divisions. */
 export function getMainStep(participations: [Participation, ...Participation[]]): NextStep {
   const [{ event, player }] = participations;
-  const ownSteps = participations.filter(isInvolved).map(getNextStep);
+  const ownSteps = sortBy(participations.filter(isInvolved), hasEnded).map(getNextStep);
   const ownStep = minBy(ownSteps, ({ isPrimary }) => (isPrimary ? 0 : 1));
   if (ownStep?.isPrimary) return ownStep;
   if (!isOrganizer(event, player.id)) return ownStep ?? getEntryStep(participations);

@@ -77,6 +77,16 @@ describe('the main action of a doubles league', () => {
   });
 });
 
+describe('the main action of a player with two entries', () => {
+  it('follows the one that has not finished', () => {
+    const driver = new RosterDriver();
+    driver.enterPlayer('a');
+    const running = driver.getParticipation('a');
+    const finished = { ...running, competition: { ...running.competition, status: 'finished' } };
+    expect(getMainStep([finished, running]).title).toBe('You’re in');
+  });
+});
+
 describe('the confirmation before leaving a paid team', () => {
   it('states what happens to the partner and to the fee', () => {
     const driver = new RosterDriver({ teamFormat: 'doubles', feeCents: 4000 });
