@@ -18,6 +18,7 @@ import { createLeague } from '@/test/fixtures/events';
 import { importList } from '@/test/fixtures/guests';
 import { buildGames } from '@/test/fixtures/matchDocuments';
 import { buildIrregularRoster } from '@/test/fixtures/irregularRoster';
+import { createPaidOrganizer } from '@/test/fixtures/payments';
 import { createScheduledLeague, listMatches } from '@/test/fixtures/schedule';
 import { createFilledTournament, drawPools } from '@/test/fixtures/tournaments';
 import { expect, test } from '@/test/support/e2e/fixtures';
@@ -178,4 +179,16 @@ test('a second calendar export updates a moved match', async ({ server, openDevi
   for (const calendar of [firstCalendar, secondCalendar]) {
     expect(calendar.match(/^UID:.*/gm)).toEqual([`UID:${match.id}@dinkwell`]);
   }
+});
+
+test('the cash of an imported roster is recorded in one step', async ({ server, openDevice }) => {
+  const organizer = await createPaidOrganizer(server);
+  const league = await createLeague(server, organizer.id, { feeCents: 4000 });
+  await importList(server, league, 'Pat Lee\nKim Ito\nBo Diaz');
+  const page = await openDevice(organizer, getAdminPath(league.event.id, 'roster'));
+
+  await pressButton(page, 'Settle their fees');
+  await pressButton(page, /^Mark as paid in cash/);
+  await page.getByRole('tab', { name: 'Schedule' }).click();
+  await expect(page.getByText('3 confirmed players')).toBeVisible();
 });

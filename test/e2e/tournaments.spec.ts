@@ -59,7 +59,10 @@ test('acceptance 8: three pools of four send six teams on, with byes for the top
   await expect(getCards(/^Semifinal/)).toHaveText([/^1\D+Winner of 4 v 5/, /^2\D+Winner of 3 v 6/]);
 });
 
-test('the organizer enters a score on the court board', async ({ server, openDevice }) => {
+test('the organizer calls a late match and enters its score on the court board', async ({
+  server,
+  openDevice,
+}) => {
   const drawnAt = Date.now() - 40 * MINUTE_MS;
   const date = getVenueDate(drawnAt, 'America/Chicago');
   // Drawing with an earlier clock makes the match overdue.
@@ -71,6 +74,8 @@ test('the organizer enters a score on the court board', async ({ server, openDev
   const boardPath = getCompetitionPath(tournament.event.id, 'courts');
   const page = await openDevice(tournament.organizer, boardPath);
 
+  await pressButton(page, 'Late? Call now');
+  await expect(page.getByText('Players called to Court 1')).toBeVisible();
   await pressButton(page, 'Enter score for Court 1');
   await page
     .getByLabel(/^Game 1,/)
