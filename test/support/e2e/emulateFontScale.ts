@@ -84,7 +84,8 @@ function scaleTexts(fontScale: number) {
   function refreshOverrides() {
     clearOverrides();
     const elements = document.querySelectorAll('[dir=auto], [dir=auto] span');
-    const texts = Array.from(elements, measureText);
+    // An override would freeze an unscaled text that sizes itself from its layout.
+    const texts = Array.from(elements, measureText).filter(({ scale }) => scale !== 1);
     for (const text of texts) applyScale(text, text.scale);
     for (const text of texts.filter(({ adjustsFontSizeToFit }) => adjustsFontSizeToFit)) {
       const { clientWidth, scrollWidth } = text.element;
