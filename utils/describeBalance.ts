@@ -36,7 +36,7 @@ export function getBalanceBadge(balance: Balance): StatusBadge {
 
   const status = getPaymentStatus(balance);
   if (status === 'refunded') return BADGES_BY_STATUS.refunded;
-  if (balance.closedAt !== null) return { label: 'Withdrawn', tone: 'neutral' };
+  if (balance.closedAt !== null) return { label: 'Closed', tone: 'neutral' };
   const waivedCents = getCreditCents(balance, 'waiver');
   if (waivedCents > 0 && waivedCents >= balance.feeCents) return { label: 'Waived', tone: 'info' };
   return BADGES_BY_STATUS[status];
@@ -48,7 +48,7 @@ export function describeProgress(balance: Balance): string {
   return `${formatMoney(getSettledCents(balance), currency)} of ${formatMoney(feeCents, currency)}`;
 }
 
-/** "$20 of $40 · 31 h left", "$40 · card · Mar 8" or "$40 · $40 refunded · left Mar 6" */
+/** "$20 of $40 · 31 h left", "$40 · card · Mar 8" or "$40 refunded · closed Mar 6" */
 export function describeBalance(balance: Balance, timeZone: string, now: number): string {
   const { holdExpiresAt, closedAt, currency } = balance;
   if (holdExpiresAt !== null) {
@@ -59,7 +59,7 @@ export function describeBalance(balance: Balance, timeZone: string, now: number)
   const refundText = refundedCents > 0 && `${formatMoney(refundedCents, currency)} refunded`;
   if (closedAt !== null) {
     const paidText = `${formatMoney(collectedCents + cashCents, currency)} paid`;
-    return joinDetails(refundText || paidText, `left ${formatDate(closedAt, timeZone)}`);
+    return joinDetails(refundText || paidText, `closed ${formatDate(closedAt, timeZone)}`);
   }
 
   const methods = [
