@@ -15,6 +15,9 @@ export default defineConfig({
           name: 'server',
           include: ['test/server/**/*.test.ts'],
           globalSetup: 'test/support/serverGlobalSetup.ts',
+          setupFiles: ['test/support/serverFileSetup.ts'],
+          // Data is isolated by project id, so each worker needs to load the server only once.
+          isolate: false,
         },
       },
       { extends: true, test: { name: 'indexes', include: ['test/indexes.test.ts'] } },

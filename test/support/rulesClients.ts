@@ -3,14 +3,11 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import memoize from 'lodash/memoize';
-import { afterAll } from 'vitest';
+
+import { addFileCleanup } from './fileCleanup';
 
 // The SDK logs every denied write, and these tests cause them on purpose.
 setLogLevel('silent');
-
-const openEnvironments = [];
-
-afterAll(() => Promise.all(openEnvironments.splice(0).map((environment) => environment.cleanup())));
 
 /**
  * Loads firestore.rules into the project of `server`. The returned function gives the client SDK's
@@ -21,7 +18,7 @@ export async function createRulesClients(server) {
     projectId: server.projectId,
     firestore: { rules: readFileSync('firestore.rules', 'utf8') },
   });
-  openEnvironments.push(environment);
+  addFileCleanup(() => environment.cleanup());
   return memoize((userId) =>
     userId === null
       ? environment.unauthenticatedContext().firestore()

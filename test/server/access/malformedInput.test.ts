@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import partition from 'lodash/partition';
 import without from 'lodash/without';
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { CommandError } from '@/domain/core/CommandError';
 import { paymentCollection } from '@/domain/payments/payment';
@@ -24,9 +24,6 @@ import {
   type Mutation,
 } from './mutations';
 import { getUserId } from './roles';
-
-// The webhook logs each report that does not match its payment.
-vi.mock('firebase-functions/logger');
 
 /** Bounds, for each test, the inputs that pass the schema and so reach the database. */
 const MAX_HANDLER_RUN_COUNT = Number(process.env.MAX_HANDLER_RUN_COUNT ?? 4);

@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getUserAccountKey } from '@/domain/account/user';
 import { DAY_MS, MINUTE_MS } from '@/domain/core/durations';
@@ -16,8 +16,6 @@ import {
 } from '@/test/fixtures/payments';
 import { enterTeam } from '@/test/fixtures/roster';
 import { createTestServer } from '@/test/support/testServer';
-
-vi.mock('firebase-functions/logger');
 
 /** A team has paid $40, and the clock stands at its refund date. */
 async function setUpDuePayout() {

@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { TEST_CARDS } from '@/dev/payments/testCards';
 import { HOUR_MS, MINUTE_MS } from '@/domain/core/durations';
@@ -26,8 +26,6 @@ import {
 } from '@/test/fixtures/payments';
 import { enterDoubles, enterTeam } from '@/test/fixtures/roster';
 import { createTestServer } from '@/test/support/testServer';
-
-vi.mock('firebase-functions/logger');
 
 async function setUpEntry(overrides = {}) {
   const server = createTestServer();

@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { TEST_CARDS } from '@/dev/payments/testCards';
 import { signWebhook } from '@/dev/payments/webhookSignature';
@@ -14,8 +14,6 @@ import {
   submitCard,
 } from '@/test/fixtures/payments';
 import { createTestServer } from '@/test/support/testServer';
-
-vi.mock('firebase-functions/logger');
 
 async function setUpSubmittedCard(card = TEST_CARDS.succeeds) {
   const server = createTestServer();
