@@ -25,11 +25,11 @@ export function buildCollectionTable(world: World): Record<string, CollectionRow
   const openId = world.openTournament.eventId;
   const drawnId = world.drawnTournament.eventId;
 
-  const inEvent = (eventId: string, fields = {}) => ({
+  const buildEventScope = (eventId: string, fields = {}) => ({
     document: { eventId, ...fields },
     filters: [where('eventId', '==', eventId)],
   });
-  const eventRow = (id: string) => ({
+  const buildEventRow = (id: string) => ({
     document: id,
     filters: [where('organizerIds', 'array-contains', world.users.organizer.id)],
     get: VIEWERS,
@@ -57,39 +57,42 @@ export function buildCollectionTable(world: World): Record<string, CollectionRow
       update: ['player'],
     },
 
-    leagues: eventRow(leagueId),
-    tournaments: eventRow(openId),
+    leagues: buildEventRow(leagueId),
+    tournaments: buildEventRow(openId),
     'leagues/private/secrets': { document: leagueId, get: ORGANIZERS },
     'tournaments/private/secrets': { document: openId, get: ORGANIZERS },
-    seasons: { ...inEvent(leagueId), ...forViewers },
-    divisions: { ...inEvent(openId), ...forViewers },
-    announcements: { ...inEvent(leagueId), ...forViewers },
+    seasons: { ...buildEventScope(leagueId), ...forViewers },
+    divisions: { ...buildEventScope(openId), ...forViewers },
+    announcements: { ...buildEventScope(leagueId), ...forViewers },
 
-    rosters: { ...inEvent(leagueId), ...forViewers },
-    teams: { ...inEvent(leagueId), ...forViewers },
-    registrations: { ...inEvent(leagueId, { userId: playerId }), ...forPlayerAndOrganizers },
+    rosters: { ...buildEventScope(leagueId), ...forViewers },
+    teams: { ...buildEventScope(leagueId), ...forViewers },
+    registrations: {
+      ...buildEventScope(leagueId, { userId: playerId }),
+      ...forPlayerAndOrganizers,
+    },
     guestInvites: {
       filters: [where('eventId', '==', openId), where('addressedBy', '==', 'username')],
       get: ['invited', ...ORGANIZERS],
       list: ORGANIZERS,
     },
 
-    balances: { ...inEvent(openId, { memberIds: [playerId] }), ...forPlayerAndOrganizers },
-    payments: { ...inEvent(openId, { payerId: playerId }), ...forPlayerAndOrganizers },
-    ledger: { ...inEvent(openId, { payerId: playerId }), ...forPlayerAndOrganizers },
-    payouts: { ...inEvent(openId), get: ORGANIZERS, list: ORGANIZERS },
+    balances: { ...buildEventScope(openId, { memberIds: [playerId] }), ...forPlayerAndOrganizers },
+    payments: { ...buildEventScope(openId, { payerId: playerId }), ...forPlayerAndOrganizers },
+    ledger: { ...buildEventScope(openId, { payerId: playerId }), ...forPlayerAndOrganizers },
+    payouts: { ...buildEventScope(openId), get: ORGANIZERS, list: ORGANIZERS },
 
-    schedules: { ...inEvent(leagueId), get: ORGANIZERS },
-    byeLists: { ...inEvent(leagueId), get: VIEWERS },
-    absences: { ...inEvent(leagueId), ...forPlayerAndOrganizers },
+    schedules: { ...buildEventScope(leagueId), get: ORGANIZERS },
+    byeLists: { ...buildEventScope(leagueId), get: VIEWERS },
+    absences: { ...buildEventScope(leagueId), ...forPlayerAndOrganizers },
     ladders: {
       document: world.ladders.pendingChallenge.seasonId,
       filters: [where('awaitedPlayerIds', 'array-contains', world.users.opponent.id)],
       get: VIEWERS,
       list: ['opponent'],
     },
-    brackets: { ...inEvent(drawnId), get: VIEWERS },
-    checkInLists: { ...inEvent(drawnId), get: VIEWERS },
+    brackets: { ...buildEventScope(drawnId), get: VIEWERS },
+    checkInLists: { ...buildEventScope(drawnId), get: VIEWERS },
 
     matches: {
       document: world.league.matchIds.live,
@@ -97,15 +100,15 @@ export function buildCollectionTable(world: World): Record<string, CollectionRow
       ...forViewers,
     },
     'matches/sequences': { ...forViewers, create: [...PLAYERS, ...ORGANIZERS], update: ['player'] },
-    standings: { ...inEvent(leagueId), ...forViewers },
+    standings: { ...buildEventScope(leagueId), ...forViewers },
 
     cancellationJobs: SERVER_ONLY,
     commandReceipts: SERVER_ONLY,
     deletionJobs: SERVER_ONLY,
     inviteCodes: SERVER_ONLY,
     inviteGuessLogs: { document: playerId },
-    memberships: inEvent(leagueId, { userId: playerId }),
-    resultRecords: inEvent(leagueId),
+    memberships: buildEventScope(leagueId, { userId: playerId }),
+    resultRecords: buildEventScope(leagueId),
     scheduleBatches: SERVER_ONLY,
     scheduleLocks: SERVER_ONLY,
     usernames: SERVER_ONLY,

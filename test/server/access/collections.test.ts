@@ -63,7 +63,11 @@ function findDocument(collectionName: string): [path: string, data: object] {
 }
 
 /** Returns "allowed", "denied", or a description of any other outcome. */
-function performAs(role: Role, operation: Operation, collectionName: string): Promise<string> {
+function performOperationAs(
+  role: Role,
+  operation: Operation,
+  collectionName: string,
+): Promise<string> {
   const userId = getUserId(world, role);
   const client = getClient(userId);
   const [path, data] = findDocument(collectionName);
@@ -105,7 +109,10 @@ describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
     '%s succeeds for its roles and is denied to the rest',
     async (operation) => {
       const outcomes = await Promise.all(
-        ROLES.map(async (role) => [role, await performAs(role, operation, collectionName)]),
+        ROLES.map(async (role) => [
+          role,
+          await performOperationAs(role, operation, collectionName),
+        ]),
       );
 
       const allowedRoles = table[collectionName][operation] ?? [];

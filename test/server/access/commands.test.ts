@@ -26,7 +26,7 @@ beforeAll(async () => {
 });
 
 /** Returns "allowed", "denied", or a description of any other outcome. */
-async function runAs(role: Role, command: Command, input: object): Promise<string> {
+async function runCommandAs(role: Role, command: Command, input: object): Promise<string> {
   const { server, world } = sandbox;
   const callerId = getUserId(world, role);
   const { error, writtenPaths } = await sandbox.runAndRollBack(async () => {
@@ -56,7 +56,8 @@ test.each(COMMAND_NAMES)('%s succeeds for its roles and is denied to the rest', 
   const [allowedRoles, input] = table[name];
 
   const outcomes = {};
-  for (const role of ROLES) outcomes[role] = await runAs(role, COMMANDS_BY_NAME[name], input);
+  for (const role of ROLES)
+    outcomes[role] = await runCommandAs(role, COMMANDS_BY_NAME[name], input);
 
   expect(outcomes).toEqual(buildExpectedOutcomes(allowedRoles));
 });
