@@ -115,14 +115,12 @@ test('the organizer confirms the submitted scores, then corrects one', async ({
 
 test('the Matches tab loads pages and refreshes earlier ones', async ({ server, openDevice }) => {
   const league = await createPublishedMatch(server, DOUBLES);
-  const laterMatches = await Promise.all(
-    Array.from({ length: 69 }, (_, index) =>
-      publishMatch(server, league, league.teams.A, league.teams.B, {
-        round: index + 2,
-        scheduledAt: league.match.scheduledAt + (index + 1) * HOUR_MS,
-      }),
-    ),
-  );
+  const laterMatches = [];
+  // Concurrent commits can exceed the emulator's deadline on a loaded machine.
+  for (let round = 2; round <= 70; round += 1) {
+    const plan = { round, scheduledAt: league.match.scheduledAt + (round - 1) * HOUR_MS };
+    laterMatches.push(await publishMatch(server, league, league.teams.A, league.teams.B, plan));
+  }
   const page = await openDevice(league.organizer, getCompetitionPath(league.event.id, 'matches'));
   await page.getByRole('button', { name: /Round 1$/ }).hover();
 
