@@ -2,7 +2,13 @@ import sortBy from 'lodash/sortBy';
 
 import type { Match } from '@/domain/matches/match';
 
-import { createMatchQueue, hasUnsentItems, matchQueueSchema, type MatchQueue } from './matchQueue';
+import {
+  createMatchQueue,
+  hasUnsentItems,
+  mergeQueues,
+  parseQueue,
+  type MatchQueue,
+} from './matchQueue';
 
 /** Part of each key, so that an app version never reads or overwrites a format it does not know. */
 const FORMAT_VERSION = 1;
@@ -29,7 +35,10 @@ interface OutboxOptions {
 export class Outbox {
   private readonly queuesByMatchId = new Map<string, MatchQueue>();
   private readonly listeners = new Set<(matchId: string) => void>();
+  private readonly restoredKeysByMatchId = new Map<string, string>();
   private readonly keyPrefix: string;
+  /** Set after a failed read, so that a new queue never overwrites one that was not restored. */
+  private newKeySuffix = '';
   private lastSave = Promise.resolve();
 
   private constructor(private readonly options: OutboxOptions) {
@@ -39,7 +48,7 @@ export class Outbox {
   /** Restores the saved queues. An unreadable one is reported and does not affect the others. */
   static async open(options: OutboxOptions): Promise<Outbox> {
     const outbox = new Outbox(options);
-    await outbox.loadQueues().catch(options.onLoadError);
+    await outbox.loadQueues().catch((error: unknown) => outbox.handleLoadError(error));
     return outbox;
   }
 
@@ -73,7 +82,7 @@ export class Outbox {
 
   removeQueue(matchId: string): void {
     this.queuesByMatchId.delete(matchId);
-    this.publishChange(matchId, this.options.storage.removeItem(this.keyPrefix + matchId));
+    this.publishChange(matchId, this.options.storage.removeItem(this.getKey(matchId)));
   }
 
   /** Resolves once every change so far has been saved, or reported to `onSaveError`. */
@@ -84,11 +93,15 @@ export class Outbox {
   /** Writes the match's queue again. Unlike `waitForSave`, it rejects if the write fails. */
   async flushQueue(matchId: string): Promise<void> {
     const queue = this.getQueue(matchId);
-    if (queue) await this.options.storage.setItem(this.keyPrefix + matchId, JSON.stringify(queue));
+    if (queue) await this.options.storage.setItem(this.getKey(matchId), JSON.stringify(queue));
+  }
+
+  private getKey(matchId: string): string {
+    return this.restoredKeysByMatchId.get(matchId) ?? this.keyPrefix + matchId + this.newKeySuffix;
   }
 
   private saveQueue(queue: MatchQueue): void {
-    const key = this.keyPrefix + queue.matchId;
+    const key = this.getKey(queue.matchId);
     this.queuesByMatchId.set(queue.matchId, queue);
     this.publishChange(queue.matchId, this.options.storage.setItem(key, JSON.stringify(queue)));
   }
@@ -99,9 +112,12 @@ export class Outbox {
   }
 
   private async loadQueues(): Promise<void> {
-    const { storage, onLoadError } = this.options;
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.keyPrefix));
-    await Promise.all(keys.map((key) => this.loadQueue(key).catch(onLoadError)));
+    const allKeys = await this.options.storage.getAllKeys();
+    // Sorting puts the keys of one match in the order of their creation.
+    const keys = allKeys.filter((key) => key.startsWith(this.keyPrefix)).sort();
+    for (const key of keys) {
+      await this.loadQueue(key).catch((error: unknown) => this.handleLoadError(error));
+    }
 
     const sentQueues = this.listQueues().filter((queue) => !hasUnsentItems(queue));
     const expiredQueues = sortBy(sentQueues, 'ordinal').slice(0, -MAX_SENT_QUEUE_COUNT);
@@ -109,9 +125,35 @@ export class Outbox {
   }
 
   private async loadQueue(key: string): Promise<void> {
-    const json = await this.options.storage.getItem(key);
+    const { storage, onLoadError } = this.options;
+    const json = await storage.getItem(key);
     if (json === null) return;
-    const queue = matchQueueSchema.parse(JSON.parse(json));
-    this.queuesByMatchId.set(queue.matchId, queue);
+
+    const queue = parseQueue(json);
+    if (queue instanceof Error) {
+      // Moved out of the outbox's prefix, so that it is kept but reported only once.
+      await storage.setItem(`damaged/${key}`, json);
+      await storage.removeItem(key);
+      onLoadError(queue);
+      return;
+    }
+    await this.restoreQueue(key, queue);
+  }
+
+  private async restoreQueue(key: string, queue: MatchQueue): Promise<void> {
+    const { matchId } = queue;
+    const earlierQueue = this.getQueue(matchId);
+    const earlierKey = this.getKey(matchId);
+    this.restoredKeysByMatchId.set(matchId, key);
+    this.queuesByMatchId.set(matchId, earlierQueue ? mergeQueues(earlierQueue, queue) : queue);
+    if (!earlierQueue) return;
+
+    await this.flushQueue(matchId);
+    await this.options.storage.removeItem(earlierKey);
+  }
+
+  private handleLoadError(error: unknown): void {
+    this.newKeySuffix = `/${Date.now()}`;
+    this.options.onLoadError(error);
   }
 }

@@ -9,6 +9,8 @@ import type { MatchQueue } from './matchQueue';
 import { Outbox } from './Outbox';
 import { SyncWorker, type SyncWorkerOptions } from './SyncWorker';
 
+const LOAD_ERROR_TOAST_DELAY_MS = 3000;
+
 export interface ScoreSyncSession {
   userId: string;
   outbox: Outbox;
@@ -44,7 +46,7 @@ export class ScoreSync {
     const outbox = await Outbox.open({
       userId,
       storage: AsyncStorage,
-      onLoadError: (error) => logError('Restoring the outbox', error),
+      onLoadError: reportLoadError,
       onSaveError: reportSaveError,
     });
     const publishQueues = () => options.onQueuesChange(outbox.listQueues());
@@ -66,6 +68,15 @@ export class ScoreSync {
 function startTimer(callback: () => void, delayMs: number): () => void {
   const timer = setTimeout(callback, delayMs);
   return () => clearTimeout(timer);
+}
+
+function reportLoadError(error: unknown): void {
+  logError('Restoring the outbox', error);
+  // The outbox is restored at launch, before the toast host is mounted.
+  startTimer(
+    () => showErrorToast('This phone couldn’t read a saved score. Check your latest match.'),
+    LOAD_ERROR_TOAST_DELAY_MS,
+  );
 }
 
 function reportSaveError(error: unknown): void {

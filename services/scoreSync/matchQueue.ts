@@ -1,5 +1,8 @@
+import attempt from 'lodash/attempt';
+import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import sumBy from 'lodash/sumBy';
+import union from 'lodash/union';
 import { z } from 'zod';
 
 import { commandRequestSchema, type Command } from '@/domain/core/commands';
@@ -48,6 +51,22 @@ export function createMatchQueue(match: Match, ordinal: number): MatchQueue {
     commands: [],
     recentTapIds: [],
     refusal: null,
+  };
+}
+
+export function parseQueue(json: string): MatchQueue | Error {
+  return attempt(() => matchQueueSchema.parse(JSON.parse(json)));
+}
+
+/** Combines two queues of one match. Where both hold an item, the version in `later` is kept. */
+export function mergeQueues(earlier: MatchQueue, later: MatchQueue): MatchQueue {
+  const earlierSequences = differenceBy(earlier.sequences, later.sequences, 'sequence.id');
+  const earlierCommands = differenceBy(earlier.commands, later.commands, 'commandId');
+  return {
+    ...later,
+    sequences: [...earlierSequences, ...later.sequences],
+    commands: [...earlierCommands, ...later.commands],
+    recentTapIds: union(earlier.recentTapIds, later.recentTapIds),
   };
 }
 

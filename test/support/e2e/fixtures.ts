@@ -25,6 +25,7 @@ function collectErrors(page: Page, errorMessages: string[]) {
 }
 
 export const test = baseTest.extend<{ server: LocalServer; openDevice: OpenDevice }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   async server({}, provide) {
     const server = createStackServer();
     await provide(server);

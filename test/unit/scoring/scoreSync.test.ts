@@ -156,6 +156,32 @@ describe('the outbox', () => {
     expect(countUnsentItems(restartedApp.getQueue())).toBe(1);
   });
 
+  it('keeps a damaged queue under another key', async () => {
+    disk.set('outbox/v1/a1/match-2', '{"matchId":');
+
+    await launchApp();
+
+    expect([...disk]).toEqual([['damaged/outbox/v1/a1/match-2', '{"matchId":']]);
+  });
+
+  it.each(['getItem', 'getAllKeys'])(
+    'loses no point when %s fails at one launch',
+    async (method) => {
+      const app = await launchApp({ hasSignal: false });
+      app.tapEntries('AAA');
+      await app.killApp();
+      vi.spyOn(MemoryStorage.prototype, method).mockRejectedValueOnce(new Error('Read failure'));
+      const degradedApp = await launchApp({ hasSignal: false });
+      degradedApp.tapEntries('B');
+      await degradedApp.killApp();
+
+      const { sequences } = (await launchApp({ hasSignal: false })).getQueue();
+
+      expect(sequences.map(({ sequence }) => sequence.entries)).toEqual(['AAA', 'B']);
+      expect(disk.size).toBe(1);
+    },
+  );
+
   it('evicts the oldest sent queues and never an unsent one', async () => {
     const app = await launchApp();
     app.refusedMatchIds.add(MATCH.id);
