@@ -11,24 +11,26 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { DENSE_MAX_FONT_SCALE, fontFamilies } from '@/constants/typography';
 import type { Match } from '@/domain/matches/match';
-import type { ResultFormValues } from '@/domain/results/resultForm';
+import { getRejectedGameIndex, type ResultFormValues } from '@/domain/results/resultForm';
 import { SIDES, type Side } from '@/domain/scoring/scoringRules';
 
 interface GameScoresFieldProps extends FieldProps<ResultFormValues['games']> {
-  lineups: Match['lineups'];
+  match: Match;
 }
 
 /** A column per side and a row per game. */
 export function GameScoresField({
-  lineups,
+  match,
   value: games,
   onChange,
   label,
   hint,
   error,
 }: GameScoresFieldProps) {
+  const { lineups } = match;
+  const rejectedGameIndex = error ? getRejectedGameIndex(games, match) : null;
+
   function renderInput(gameIndex: number, side: Side) {
-    const isUnplayed = gameIndex > 0 && !games[gameIndex]?.A && !games[gameIndex]?.B;
     const setText = (text: string) =>
       onChange(
         games.map((game, index) => (index === gameIndex ? { ...game, [side]: text } : game)),
@@ -37,7 +39,7 @@ export function GameScoresField({
       <PointsInput
         label={`Game ${gameIndex + 1}, ${lineups[side].name}`}
         value={games[gameIndex]?.[side] ?? ''}
-        error={isUnplayed ? null : error}
+        error={gameIndex === rejectedGameIndex ? error : null}
         onChange={setText}
       />
     );

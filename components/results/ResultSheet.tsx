@@ -109,7 +109,7 @@ function ResultForm<Result>({
           control={control}
           name="games"
           label="Score"
-          lineups={match.lineups}
+          match={match}
           hint={
             ending === 'retirement'
               ? 'Enter the score when play stopped. The other side is given the win.'

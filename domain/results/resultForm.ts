@@ -1,8 +1,8 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import { z } from 'zod';
 
-import type { ResultRules } from '@/domain/scoring/checkResult';
-import { sideSchema } from '@/domain/scoring/scoringRules';
+import { checkResult, findGameError, type ResultRules } from '@/domain/scoring/checkResult';
+import { sideSchema, type Game } from '@/domain/scoring/scoringRules';
 
 import { resultNoteSchema } from './commands';
 import { resolveResult, type Concession, type MatchResult } from './matchResult';
@@ -15,6 +15,8 @@ const resultFormFieldsSchema = z.object({
   note: resultNoteSchema,
 });
 export type ResultFormValues = z.infer<typeof resultFormFieldsSchema>;
+
+type TypedGame = ResultFormValues['games'][number];
 
 export interface ResultFormOutput<Result = MatchResult> {
   result: Result;
@@ -33,7 +35,7 @@ export function createResultFormSchema(rules: ResultRules): ResultFormSchema<Mat
 /** A dispute may leave the score blank. */
 export function createDisputeFormSchema(rules: ResultRules): ResultFormSchema<MatchResult | null> {
   return resultFormFieldsSchema.transform((values, context) => {
-    const isBlank = values.ending === 'played' && getTypedGames(values).length === 0;
+    const isBlank = values.ending === 'played' && getTypedGames(values.games).length === 0;
     return { result: isBlank ? null : parseResult(values, rules, context), note: values.note };
   });
 }
@@ -54,6 +56,20 @@ export function getResultFormValues(
   };
 }
 
+/** The index of the game that the form's `games` error refers to: blank, invalid or missing. */
+export function getRejectedGameIndex(formGames: TypedGame[], rules: ResultRules): number {
+  const typedGames = getTypedGames(formGames);
+  const blankIndex = typedGames.findIndex(hasBlankScore);
+  if (blankIndex >= 0) return blankIndex;
+
+  const games = typedGames.map(parseGame);
+  const invalidIndex = games.findIndex((game, index) => {
+    const isAlreadyWon = checkResult(games.slice(0, index), rules).ok;
+    return isAlreadyWon || findGameError(game, rules) !== null;
+  });
+  return invalidIndex >= 0 ? invalidIndex : Math.min(games.length, rules.bestOf - 1);
+}
+
 function parseResult(
   values: ResultFormValues,
   rules: ResultRules,
@@ -68,12 +84,12 @@ function parseResult(
   if (values.ending !== 'played' && !concession) {
     return rejectField('concedingSide', 'Choose a side.');
   }
-  const typedGames = values.ending === 'forfeit' ? [] : getTypedGames(values);
-  if (typedGames.some(({ A, B }) => A === '' || B === '')) {
+  const typedGames = values.ending === 'forfeit' ? [] : getTypedGames(values.games);
+  if (typedGames.some(hasBlankScore)) {
     return rejectField('games', 'Enter both scores for each game played.');
   }
 
-  const games = typedGames.map(({ A, B }) => ({ pointsA: Number(A), pointsB: Number(B) }));
+  const games = typedGames.map(parseGame);
   const resolution = resolveResult({ games, concession }, rules);
   return resolution.ok ? resolution.result : rejectField('games', resolution.reason);
 }
@@ -84,6 +100,14 @@ function parseConcession({ ending, concedingSide }: ResultFormValues): Concessio
   return ending === 'forfeit' ? { kind: 'double_forfeit' } : null;
 }
 
-function getTypedGames({ games }: ResultFormValues): ResultFormValues['games'] {
+function parseGame({ A, B }: TypedGame): Game {
+  return { pointsA: Number(A), pointsB: Number(B) };
+}
+
+function hasBlankScore({ A, B }: TypedGame): boolean {
+  return A === '' || B === '';
+}
+
+function getTypedGames(games: TypedGame[]): TypedGame[] {
   return dropRightWhile(games, ({ A, B }) => A === '' && B === '');
 }

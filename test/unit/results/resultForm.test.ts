@@ -4,6 +4,7 @@ import type { MatchResult } from '@/domain/results/matchResult';
 import {
   createDisputeFormSchema,
   createResultFormSchema,
+  getRejectedGameIndex,
   getResultFormValues,
   type ResultFormValues,
 } from '@/domain/results/resultForm';
@@ -30,6 +31,17 @@ test.each<[string, string, Partial<ResultFormValues>]>([
   expect(schema.safeParse({ ...blankValues, ...values }).error?.issues).toMatchObject([
     { path: [field], message },
   ]);
+});
+
+test.each([
+  ['an unfinished game', ['11-5', '10-11', '11-3'], 1],
+  ['a game with one score', ['11-10', '5-11', '11-'], 2],
+  ['a game after the deciding one', ['11-5', '11-5', '11-5'], 2],
+  ['a missing game', ['11-5', '-', '-'], 1],
+  ['the first game of a blank form', ['-', '-', '-'], 0],
+])('the error refers to %s', (_, scores, expectedIndex) => {
+  const games = scores.map((score) => score.split('-')).map(([A, B]) => ({ A, B }));
+  expect(getRejectedGameIndex(games, RULES)).toBe(expectedIndex);
 });
 
 test('a dispute may leave the score blank', () => {
