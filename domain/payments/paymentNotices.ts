@@ -91,6 +91,18 @@ export function createPayoutNotice(event: NoticeEvent, payout: Payout): PaymentN
     : createOwnerNotice(event, `${amount} paid out`, `Entry fees from ${event.name} were sent.`);
 }
 
+export function createCashReturnNotice(
+  event: NoticeEvent,
+  { currency }: Balance,
+  amountCents: number,
+): PaymentNotice {
+  return createOwnerNotice(
+    event,
+    `Return ${formatMoney(amountCents, currency)} in cash`,
+    `Someone who paid cash is out of ${event.name}. Hand it back, then undo it in Payouts.`,
+  );
+}
+
 function listTeamNotices(event: NoticeEvent, before: Balance, after: Balance): PaymentNotice[] {
   if (after.closedAt !== null) {
     if (before.closedAt !== null || !hasCardMoney(after)) return [];

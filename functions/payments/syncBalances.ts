@@ -1,14 +1,18 @@
 import { balanceCollection, type Balance } from '@/domain/payments/balance';
+import { createCashReturnNotice } from '@/domain/payments/paymentNotices';
 import {
   applyTeamChange,
   createBalance,
   createPaidStatusChange,
+  getReturnableCashCents,
 } from '@/domain/payments/teamBalance';
 import type { RosterCause, RosterChange, RosterUpdate } from '@/domain/roster/rosterUpdate';
 import { holdsSpot, type Team } from '@/domain/roster/team';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
+import { loadCompetition } from '@/functions/events/loadEvent';
 
 import { saveBalance } from './saveBalance';
+import { sendPaymentNotices } from './sendPaymentNotices';
 
 /** Roster observer. Returns a follow-up change for teams whose status contradicts their balance. */
 export async function syncBalances(
@@ -39,5 +43,19 @@ async function syncBalance(
 
   const balance = await unit.get(balanceCollection.getKey(team.id));
   if (!balance && (team.feeCents === 0 || !holdsSpot(team))) return null;
+  if (balance) await requestCashReturn(unit, balance, team, cause);
   return saveBalance(unit, applyTeamChange(balance ?? createBalance(team), team, cause, unit.now));
+}
+
+/** Cash never reaches the provider, so only the organizer can refund it. */
+async function requestCashReturn(
+  unit: UnitOfWork,
+  balance: Balance,
+  team: Team,
+  cause: RosterCause,
+): Promise<void> {
+  const amountCents = getReturnableCashCents(balance, team, cause, unit.now);
+  if (amountCents === 0) return;
+  const { event } = await loadCompetition(unit, balance.competitionId);
+  await sendPaymentNotices(unit, [createCashReturnNotice(event, balance, amountCents)]);
 }

@@ -22,6 +22,7 @@ import {
   openCheckout,
   payInFull,
   payShare,
+  settleWithCredit,
   submitCard,
 } from '@/test/fixtures/payments';
 import { enterDoubles, enterTeam } from '@/test/fixtures/roster';
@@ -150,6 +151,14 @@ describe('departures', () => {
 
     expect(getRefundedCents(server)).toBe(0);
     expect(await listPaymentNoticeTitles(server, organizer.id)).toEqual(['Late withdrawal']);
+  });
+
+  test('leaving in time after paying cash tells the organizer to return it', async () => {
+    const { server, team, dana, organizer, competitionId } = await setUpEntry();
+    await settleWithCredit(server, organizer.id, team, 'cash');
+    await server.run(dana.id, rosterCommands.leave, { competitionId });
+
+    expect(await listPaymentNoticeTitles(server, organizer.id)).toEqual(['Return $20 in cash']);
   });
 
   test('removal refunds even after the refund date', async () => {

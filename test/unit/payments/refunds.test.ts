@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { grantRefund } from '@/domain/payments/adjustments';
+import { addCredit, grantRefund } from '@/domain/payments/adjustments';
 import { getOwedCents, getPaymentStatus, listRefunds } from '@/domain/payments/balance';
 import { addPayoutShare, cancelPayoutShare } from '@/domain/payments/payout';
 import { reconcileBalance } from '@/domain/payments/reconcileBalance';
-import { applyTeamChange } from '@/domain/payments/teamBalance';
+import { applyTeamChange, getReturnableCashCents } from '@/domain/payments/teamBalance';
 import { applyTransferStatus, getIdempotencyKey } from '@/domain/payments/transfers';
 import {
   buildBalance,
@@ -127,5 +127,23 @@ describe('idempotency keys', () => {
     const rejectTransfer = (current) =>
       applyTransferStatus(current, getKey(balance), 'failed', NOW);
     expect(getKey(rejectTransfer(rejectTransfer(balance)))).toBe(`${getKey(balance)}-retry-1`);
+  });
+});
+
+describe('cash to return', () => {
+  const credit = { id: 'credit-1', amountCents: 4000, recordedBy: 'organizer', createdAt: NOW };
+  const cashBalance = addCredit(buildBalance(), 'cash', null, credit);
+  const waivedBalance = addCredit(buildBalance(), 'waiver', null, credit);
+  const withdrawnTeam = { ...buildPaidTeam(), status: 'withdrawn' };
+
+  test.each([
+    ['a team that leaves in time', 4000, cashBalance, withdrawnTeam, NOW],
+    ['one partner who leaves in time', 2000, cashBalance, buildPaidTeam(4000, ['bob']), NOW],
+    ['a team that leaves late', 0, cashBalance, withdrawnTeam, refundUntil],
+    ['a team that had already left', 0, { ...cashBalance, closedAt: NOW }, withdrawnTeam, NOW],
+    ['an unchanged team', 0, cashBalance, buildPaidTeam(), NOW],
+    ['a waived fee', 0, waivedBalance, withdrawnTeam, NOW],
+  ])('for %s is %i cents', (_, expectedCents, balance, team, now) => {
+    expect(getReturnableCashCents(balance, team, 'left', now)).toBe(expectedCents);
   });
 });
