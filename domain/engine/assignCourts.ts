@@ -16,6 +16,12 @@ export type { Booking, CourtRequest };
 /** Slots count from 0 and courts from 1. */
 export type CourtAssignment = { slot: number; court: number };
 
+interface AssignmentOptions {
+  bookings?: readonly Booking[];
+  /** A timetable of at most this many slots is returned without optimizing the players' rest. */
+  sufficientSlotCount?: number;
+}
+
 const SEARCH_SEED = 1;
 
 /**
@@ -26,7 +32,7 @@ const SEARCH_SEED = 1;
 export function assignCourts<M extends CourtRequest>(
   matches: readonly M[],
   courtCount: number,
-  { bookings = [] }: { bookings?: readonly Booking[] } = {},
+  { bookings = [], sufficientSlotCount = 0 }: AssignmentOptions = {},
 ): (M & CourtAssignment)[] {
   assertIntegerAtLeast('courtCount', courtCount, 1);
   assertUniqueIds(
@@ -47,7 +53,9 @@ export function assignCourts<M extends CourtRequest>(
     (draft) => draft.countSlots(),
     getRestCost,
   );
-  const timetable = improveRest(getItem(drafts, 0), random);
+  const bestDraft = getItem(drafts, 0);
+  const timetable =
+    bestDraft.countSlots() <= sufficientSlotCount ? bestDraft : improveRest(bestDraft, random);
   removeIdleTime(timetable);
 
   const lastCourtsBySlot = new Map<number, number>();

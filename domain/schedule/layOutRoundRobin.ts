@@ -57,7 +57,8 @@ function fillSessions(request: LayoutRequest, pairings: QueuedPairing[]): TimedP
   const queue = [...pairings];
   for (const [sessionIndex, { slotTimes, bookings }] of request.sessions.entries()) {
     const sessionPairings = queue.splice(0, getSessionQuota(request, sessionIndex, queue));
-    for (const pairing of assignCourts(sessionPairings, request.courtCount, { bookings })) {
+    const options = { bookings, sufficientSlotCount: request.isCountOnly ? slotTimes.length : 0 };
+    for (const pairing of assignCourts(sessionPairings, request.courtCount, options)) {
       const scheduledAt = slotTimes[pairing.slot];
       if (scheduledAt === undefined) queue.unshift({ ...pairing, isEndOfRound: false });
       else timedPairings.push({ ...pairing, scheduledAt });

@@ -9,7 +9,7 @@ import type { Layout, LayoutRequest, SeasonPlan, Shortfall } from './seasonPlan'
 import { listSessions, type Session } from './sessions';
 import { findTeamCountError } from './teamCount';
 
-export interface PlanRequest extends Omit<LayoutRequest, 'sessions'> {
+export interface PlanRequest extends Omit<LayoutRequest, 'sessions' | 'isCountOnly'> {
   season: Season;
   timeZone: string;
   now: number;
@@ -39,7 +39,7 @@ export function planSeason({ season, timeZone, now, ...options }: PlanRequest): 
   if (counts.overflowCount === 0) return { plan: buildPlan(), shortfall: null };
 
   const possibleSessions = listSessionsUntil(getLatestEndDate(season.startDate));
-  const remedies = findRemedies(layOut, request, possibleSessions);
+  const remedies = findRemedies(layOut, { ...request, isCountOnly: true }, possibleSessions);
   return { plan: null, shortfall: { ...counts, remedies } };
 }
 

@@ -55,6 +55,8 @@ export interface LayoutRequest {
   length: ScheduleLength;
   /** Fills each session before the next, instead of spreading the matches over all of them. */
   isCompact: boolean;
+  /** Skips the optimizations that cannot change the counts of the `Layout`. */
+  isCountOnly?: boolean;
 }
 
 /** How the matches of a request fit its sessions. */
