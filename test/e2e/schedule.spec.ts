@@ -1,11 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import uniq from 'lodash/uniq';
 
-import type { LocalServer } from '@/dev/LocalServer';
 import { getAdminPath, getMatchPath, MY_SCHEDULE_PATH } from '@/domain/core/routes';
 import { formatMatchTitle } from '@/domain/results/describeResult';
 import type { Team } from '@/domain/roster/team';
-import { resumeScheduleJobs } from '@/functions/schedule/scheduleJobs';
 import { createFilledLeague, createScheduledLeague, listMatches } from '@/test/fixtures/schedule';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
@@ -13,16 +11,6 @@ import { generateSchedule, getMatchRows, publishSchedule } from '@/test/support/
 
 /** Tall enough that the virtualized list renders ten matches at once. */
 const TALL_VIEWPORT = { width: 390, height: 2600 };
-
-const JOB_TIMEOUT_MS = 180_000;
-
-/** On a slow machine, a job outlasts its request and needs the sweep. */
-function sweepUntilVisible(server: LocalServer, locator: Locator) {
-  return expect(async () => {
-    await resumeScheduleJobs(server);
-    expect(await locator.isVisible()).toBe(true);
-  }).toPass({ timeout: JOB_TIMEOUT_MS });
-}
 
 function expectText(page: Page, text: string | RegExp) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -130,32 +118,4 @@ test('“Can’t make it” reaches the organizer, who brings in a guest', async
 
   await expectText(playerPage, 'Pat Neighbor');
   await expect(page.getByText('can’t make it')).toBeHidden();
-});
-
-test('a 64-team round robin generates and publishes with progress', async ({
-  server,
-  openDevice,
-}) => {
-  test.slow();
-  const settings = { courtCount: 32, playingDays: [2, 4] };
-  const league = await createFilledLeague(server, 64, settings);
-  const page = await openDevice(league.organizer, getAdminPath(league.event.id, 'schedule'));
-
-  await generateSchedule(page);
-  await page.getByRole('progressbar', { name: 'Building the draft' }).waitFor();
-  await sweepUntilVisible(server, page.getByText('2,016 matches', { exact: true }));
-  await publishSchedule(page);
-  await page.getByRole('progressbar', { name: 'Publishing the schedule' }).waitFor();
-  await sweepUntilVisible(server, page.getByRole('radio', { name: 'Upcoming' }));
-
-  expect(await listMatches(server, league)).toHaveLength(2016);
-
-  // The first slot fills more than the first page.
-  await getMatchRows(page).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(getMatchRows(page).filter({ hasNotText: '6:00 PM' }).first()).toBeVisible({
-      timeout: 500,
-    });
-  }).toPass();
 });

@@ -1,6 +1,9 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import type { LocalServer } from '@/dev/LocalServer';
+import { getRunningStack } from '@/dev/stack/stackEnvironment';
+import { getServiceUrl } from '@/dev/stackAddress';
+import { recordIndexUsage } from '@/test/support/indexUsage';
 
 import { createDevice, signIn } from './device';
 import { createStackServer } from './stackServer';
@@ -24,15 +27,26 @@ function collectErrors(page: Page, errorMessages: string[]) {
   });
 }
 
+/** Isolates the tests, and keeps the emulator's collection scans short. */
+async function deleteAllDocuments() {
+  const stack = getRunningStack();
+  const databasePath = `projects/${stack.projectId}/databases/(default)`;
+  const url = `${getServiceUrl(stack, 'firestore')}/emulator/v1/${databasePath}/documents`;
+  expect((await fetch(url, { method: 'DELETE' })).status).toBe(200);
+}
+
 export const test = baseTest.extend<{ server: LocalServer; openDevice: OpenDevice }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   async server({}, provide) {
     const server = createStackServer();
     await provide(server);
     await server.close();
+    await recordIndexUsage(server.projectId);
+    await deleteAllDocuments();
   },
 
-  async openDevice({ browser }, provide) {
+  // Depends on `server`, so that the pages close before their documents are deleted.
+  async openDevice({ browser, server: _server }, provide) {
     const pages: Page[] = [];
     const errorMessages: string[] = [];
     await provide(async (user, path = '/', { initScript, ...contextOptions } = {}) => {
