@@ -72,7 +72,8 @@ describe('the roster', () => {
     const league = await createScheduledLeague(server, 2, { teamFormat: 'doubles' });
     await playMatch(server, league.matches[0]);
     await enterDoubles(server, league.competition.id, await server.createUsers(2), ['Lob City']);
-    const { tables } = await loadStandings(server, await startNewSeason(server, league));
+    const next = await startNewSeason(server, league);
+    const { tables } = await loadStandings(server, next.competition.id);
 
     const previousTeams = await loadTeams(server, league);
     expect(tables[0].rows).toMatchObject(
