@@ -4,8 +4,6 @@ import { LOCAL_PASSWORD } from '@/dev/LocalServer';
 import { getRunningStack } from '@/dev/stack/stackEnvironment';
 import { getServiceUrl } from '@/dev/stackAddress';
 
-import { terminateChannelsOnClose } from './channelSessions';
-
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 /** Opens a blank phone-sized page with its own storage and network state. */
@@ -20,7 +18,6 @@ export async function createDevice(browser: Browser, options: BrowserContextOpti
     timezoneId: 'America/Chicago',
     ...options,
   });
-  terminateChannelsOnClose(context);
   await context.addInitScript(`globalThis.dinkwellTestStack = ${JSON.stringify(stack)};`);
   return context.newPage();
 }

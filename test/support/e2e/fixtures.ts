@@ -1,11 +1,10 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import type { LocalServer } from '@/dev/LocalServer';
-import { getRunningStack } from '@/dev/stack/stackEnvironment';
-import { getServiceUrl } from '@/dev/stackAddress';
 import { recordIndexUsage } from '@/test/support/indexUsage';
 
 import { createDevice, signIn } from './device';
+import { deleteAllDocuments, removeStaleListeners } from './resetFirestore';
 import { createStackServer } from './stackServer';
 
 /** Opens `path` on a new device, signed in as `user`, or signed out if it is null. */
@@ -27,17 +26,14 @@ function collectErrors(page: Page, errorMessages: string[]) {
   });
 }
 
-/** Isolates the tests, and keeps the emulator's collection scans short. */
-async function deleteAllDocuments() {
-  const stack = getRunningStack();
-  const databasePath = `projects/${stack.projectId}/databases/(default)`;
-  const url = `${getServiceUrl(stack, 'firestore')}/emulator/v1/${databasePath}/documents`;
-  expect((await fetch(url, { method: 'DELETE' })).status).toBe(200);
-}
+let previousTestFile: string | undefined;
 
 export const test = baseTest.extend<{ server: LocalServer; openDevice: OpenDevice }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  async server({}, provide) {
+  async server({}, provide, { file }) {
+    if (file !== previousTestFile) await removeStaleListeners();
+    previousTestFile = file;
+
     const server = createStackServer();
     await provide(server);
     await server.close();

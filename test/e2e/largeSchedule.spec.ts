@@ -7,8 +7,6 @@ import { createFilledLeague, listMatches } from '@/test/fixtures/schedule';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { generateSchedule, getMatchRows, publishSchedule } from '@/test/support/e2e/scheduleTab';
 
-// The file name sorts first, because the emulator's writes slow down with each page it has served.
-
 const JOB_TIMEOUT_MS = 180_000;
 
 /** On a slow machine, a job outlasts its request and needs the sweep. */
