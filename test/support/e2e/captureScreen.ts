@@ -19,8 +19,8 @@ async function takeScreenshot(page: Page, colorScheme, viewport) {
   return page.screenshot();
 }
 
-async function checkAccessibility(page: Page, name: string) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+async function checkAccessibility(axe: AxeBuilder, name: string) {
+  const { violations } = await axe.setLegacyMode().analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0].html.slice(0, 200)}`);
@@ -46,8 +46,10 @@ export async function captureScreen(page: Page, name: string) {
   const viewport = page.viewportSize();
   const smallImage = await takeScreenshot(page, 'light', SMALL_VIEWPORT);
   const darkImage = await takeScreenshot(page, 'dark', viewport);
+  // Contrast is the only rule whose result depends on the color scheme.
+  await checkAccessibility(new AxeBuilder({ page }).withRules('color-contrast'), `${name} (dark)`);
   const lightImage = await takeScreenshot(page, 'light', viewport);
-  await checkAccessibility(page, name);
+  await checkAccessibility(new AxeBuilder({ page }), name);
   const restoreFontScale = await emulateFontScale(page, LARGE_FONT_SCALE);
   const largeTextImage = await takeScreenshot(page, 'light', viewport);
   await restoreFontScale();
