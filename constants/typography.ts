@@ -30,6 +30,9 @@ export type TextVariant = keyof typeof textStyles;
 /** Text follows the system's text size up to this factor. */
 export const MAX_FONT_SCALE = 2;
 
+/** The limit for what cannot scroll or wrap: docked bars, toasts and segmented controls. */
+export const COMPACT_MAX_FONT_SCALE = 1.5;
+
 /** The limit where larger text would crowd out the content: headers, tables and the scoreboard. */
 export const DENSE_MAX_FONT_SCALE = 1.3;
 

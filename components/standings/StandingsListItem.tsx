@@ -1,31 +1,31 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 import type { ColorName } from '@/constants/theme';
 import { DENSE_MAX_FONT_SCALE, type TextVariant } from '@/constants/typography';
-import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
-import { formatCount, formatOrdinal, formatSigned } from '@/domain/format/text';
+import { formatCount, formatOrdinal, formatSigned, joinDetails } from '@/domain/format/text';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { StandingsItem, StandingsRowItem } from '@/utils/listStandingsItems';
 
 import { RANK_BADGE_SIZE, RankBadge } from './RankBadge';
 
-const COLUMN_WIDTHS = { record: 44, games: 54, pointDiff: 44 };
-const NARROW_COLUMN_WIDTHS = { record: 36, games: 46, pointDiff: 38 };
-const NARROW_WINDOW_WIDTH = 360;
+const COLUMN_WIDTHS = { record: 48, games: 54, pointDiff: 40 };
+const NARROW_COLUMN_WIDTHS = { record: 40, games: 46, pointDiff: 34 };
 
 /** One slice of a standings table. Consecutive items join up into a card. */
 export function StandingsListItem({ item }: { item: StandingsItem }) {
   return (
-    <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+    <FontScaleLimit max={DENSE_MAX_FONT_SCALE}>
       {item.type === 'header' && <TableHeader label={item.label} />}
       {item.type === 'cutLine' && <CutLine advanceCount={item.advanceCount} />}
       {item.type === 'row' && <TableRow item={item} />}
-    </MaxFontScaleContext>
+    </FontScaleLimit>
   );
 }
 
@@ -50,6 +50,7 @@ function TableRow({ item }: { item: StandingsRowItem }) {
   const { colors, tones } = useAppTheme();
   const { wins, losses, gamesWon, pointDiff } = item.placing;
   const backgroundColor = item.isMine ? tones.info.background : colors.card;
+  const caption = joinDetails(item.isMine && 'You', item.caption);
   return (
     <View style={item.isLast && styles.tableEnd}>
       <Row
@@ -68,7 +69,7 @@ function TableRow({ item }: { item: StandingsRowItem }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {item.name}
           </Text>
-          {item.caption !== null && <Text variant="caption">{item.caption}</Text>}
+          {caption !== '' && <Text variant="caption">{caption}</Text>}
         </Column>
         <Cell column="record" text={`${wins}–${losses}`} />
         <Cell column="games" text={String(gamesWon)} variant="body" />
@@ -100,14 +101,12 @@ interface CellProps {
 
 function Cell({ column, text, variant = 'bodyStrong', color }: CellProps) {
   const fontScale = useFontScale();
-  const isNarrow = useWindowDimensions().width / fontScale < NARROW_WINDOW_WIDTH;
-  const columnWidths = isNarrow ? NARROW_COLUMN_WIDTHS : COLUMN_WIDTHS;
+  const columnWidths = useIsNarrow() ? NARROW_COLUMN_WIDTHS : COLUMN_WIDTHS;
   return (
     <Text
       variant={variant}
       color={color}
-      align="right"
-
+      align={column === 'pointDiff' ? 'right' : 'center'}
       style={{ minWidth: columnWidths[column] * fontScale }}
     >
       {text}

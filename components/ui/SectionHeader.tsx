@@ -4,33 +4,59 @@ import { spacing } from '@/constants/layout';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Button, type ButtonAction } from './Button';
-import { Row } from './Flex';
+import { Column, Row } from './Flex';
 import { Text } from './Text';
 
-export function SectionHeader({ title, action }: { title: string; action?: ButtonAction }) {
+interface SectionHeaderProps {
+  title: string;
+  /** A line of guidance below the title. */
+  hint?: string;
+  action?: ButtonAction;
+}
+
+export function SectionHeader({ title, hint, action }: SectionHeaderProps) {
   const isLargeText = useIsLargeText();
+  const hasInlineAction = action !== undefined && !isLargeText;
   return (
-    <Row isWrapping={isLargeText} style={action && !isLargeText ? styles.withAction : styles.plain}>
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="heading"
-        style={isLargeText ? styles.wrappingTitle : styles.title}
-      >
-        {title}
-      </Text>
-      {action && (
-        <Button {...action} variant="text" size="small" style={!isLargeText && styles.action} />
-      )}
-    </Row>
+    <Column
+      gap="none"
+      style={[
+        styles.header,
+        hasInlineAction && styles.withInlineAction,
+        hasInlineAction && !hint && styles.withoutHint,
+      ]}
+    >
+      <Row isWrapping={isLargeText} style={styles.titleRow}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          style={isLargeText ? styles.wrappingTitle : styles.title}
+        >
+          {title}
+        </Text>
+        {action && (
+          <Button
+            {...action}
+            variant="text"
+            size="small"
+            style={[styles.action, hasInlineAction && styles.inlineAction]}
+          />
+        )}
+      </Row>
+      {hint ? <Text variant="secondary">{hint}</Text> : null}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  plain: { marginTop: spacing.xs },
-  // Cancels the button's touch padding, so that both forms occupy the same height.
-  withAction: { marginTop: -6, marginBottom: -10, marginRight: -spacing.sm },
+  header: { marginTop: spacing.xs },
+  // These margins cancel the button's touch padding, so that an action adds no height or indent.
+  withInlineAction: { marginTop: -6 },
+  withoutHint: { marginBottom: -10 },
+  action: { marginHorizontal: -spacing.sm },
+  titleRow: { columnGap: spacing.lg, rowGap: 0 },
   title: { flex: 1 },
   wrappingTitle: { flexGrow: 1, flexShrink: 1 },
-  action: { maxWidth: '50%' },
+  inlineAction: { maxWidth: '50%' },
 });

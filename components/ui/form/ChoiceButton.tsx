@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 interface ChoiceButtonProps {
@@ -25,7 +26,12 @@ export function ChoiceButton({ text, isChecked, style, ...touchableProps }: Choi
       aria-checked={isChecked}
       style={[styles.button, { backgroundColor }, style]}
     >
-      <Text variant="label" align="center" color={isChecked ? 'onPrimary' : 'text'}>
+      <Text
+        variant="label"
+        align="center"
+        color={isChecked ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {text}
       </Text>
     </Touchable>

@@ -4,10 +4,12 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { NotificationToast } from '@/components/notifications/NotificationToast';
 import { Row } from '@/components/ui/Flex';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { centeredColumn, radii, spacing } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 // The library keeps a hidden toast mounted off screen, where screen readers would still find it.
@@ -19,7 +21,11 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={top + spacing.sm} />;
+  return (
+    <FontScaleLimit max={COMPACT_MAX_FONT_SCALE}>
+      <Toast config={toastConfig} topOffset={top + spacing.sm} />
+    </FontScaleLimit>
+  );
 }
 
 function ToastCard({ tone, message }: { tone: 'success' | 'danger'; message?: string }) {

@@ -2,7 +2,9 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Flex';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { spacing } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { useBottomInset, usePagePadding } from './screenLayout';
@@ -22,7 +24,7 @@ export function ActionBar({ children }: PropsWithChildren) {
         { paddingBottom, backgroundColor: colors.card, borderColor: colors.line },
       ]}
     >
-      {children}
+      <FontScaleLimit max={COMPACT_MAX_FONT_SCALE}>{children}</FontScaleLimit>{' '}
     </Column>
   );
 }

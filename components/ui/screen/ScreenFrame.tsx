@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Flex';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { spacing } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { ActionBar } from './ActionBar';
@@ -68,7 +70,7 @@ function HeaderArea({ children }: PropsWithChildren) {
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   return (
     <Column gap="sm" style={[styles.header, pagePadding, { paddingTop }]}>
-      {children}
+      <FontScaleLimit max={COMPACT_MAX_FONT_SCALE}>{children}</FontScaleLimit>
     </Column>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { DENSE_MAX_FONT_SCALE } from '@/constants/typography';
-import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { goBack } from '@/lib/navigation';
 
 export interface StackHeaderProps {
@@ -18,7 +18,7 @@ export interface StackHeaderProps {
 
 export function StackHeader({ title, subtitle, right, onBack = goBack }: StackHeaderProps) {
   return (
-    <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+    <FontScaleLimit max={DENSE_MAX_FONT_SCALE}>
       <Row gap="none" style={styles.header}>
         <IconButton icon="chevron-left" label="Back" onPress={onBack} />
         <Column gap="none" isFlexible>
@@ -39,7 +39,7 @@ export function StackHeader({ title, subtitle, right, onBack = goBack }: StackHe
           </Row>
         ) : null}
       </Row>
-    </MaxFontScaleContext>
+    </FontScaleLimit>
   );
 }
 

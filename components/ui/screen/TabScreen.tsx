@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Text } from '@/components/ui/Text';
 import { CONTROL_HEIGHT } from '@/constants/layout';
+import { DENSE_MAX_FONT_SCALE } from '@/constants/typography';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { BottomBarContext } from './screenLayout';
@@ -24,7 +26,11 @@ export function TabScreen({ title, eyebrow, right, ...frameProps }: TabScreenPro
           {title}
         </Text>
       </Column>
-      {right ? <Row style={styles.right}>{right}</Row> : null}
+      {right ? (
+        <Row style={styles.right}>
+          <FontScaleLimit max={DENSE_MAX_FONT_SCALE}>{right}</FontScaleLimit>
+        </Row>
+      ) : null}
     </Row>
   );
 
