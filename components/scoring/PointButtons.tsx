@@ -2,7 +2,7 @@ import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { InstantTouchable } from '@/components/ui/InstantTouchable';
 import { DISABLED_OPACITY, radii } from '@/constants/layout';
 import { OnHeroContext } from '@/context/ThemeContext';
 import type { Match } from '@/domain/matches/match';
@@ -25,7 +25,7 @@ export const AddPointButton = memo(function AddPointButton({
   const isOnHero = useContext(OnHeroContext);
   const recordEntry = useRecordEntry(match);
   return (
-    <Touchable
+    <InstantTouchable
       label={`Point for ${match.lineups[side].name}`}
       onPress={() => recordEntry(ENTRY[`addPoint${side}`])}
       style={[
@@ -35,7 +35,7 @@ export const AddPointButton = memo(function AddPointButton({
       ]}
     >
       <Icon name="plus" size={52} color={isOnHero ? 'onBall' : 'onPrimary'} />
-    </Touchable>
+    </InstantTouchable>
   );
 });
 
@@ -48,7 +48,7 @@ export const RemovePointButton = memo(function RemovePointButton({
   const isOnHero = useContext(OnHeroContext);
   const recordEntry = useRecordEntry(match);
   return (
-    <Touchable
+    <InstantTouchable
       label={`Take a point off ${match.lineups[side].name}`}
       isDisabled={isDisabled}
       onPress={() => recordEntry(ENTRY[`removePoint${side}`])}
@@ -62,7 +62,7 @@ export const RemovePointButton = memo(function RemovePointButton({
       ]}
     >
       <Icon name="minus" size={28} />
-    </Touchable>
+    </InstantTouchable>
   );
 });
 

@@ -55,6 +55,7 @@ const RallyButtons = memo(function RallyButtons(props: RallyButtonsProps) {
         variant="outline"
         isFlexible={isRallyScoring}
         isDisabled={!canUndo}
+        isInstant
         onPress={() => recordEntry(ENTRY.undo)}
         style={styles.undo}
       />
@@ -64,6 +65,7 @@ const RallyButtons = memo(function RallyButtons(props: RallyButtonsProps) {
           icon={isCompact ? undefined : 'swap-horizontal'}
           variant="warning"
           isFlexible
+          isInstant
           onPress={() => recordEntry(ENTRY.loseServe)}
           style={styles.loseServe}
         />

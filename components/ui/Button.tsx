@@ -6,6 +6,7 @@ import type { AppTheme, ColorName } from '@/constants/theme';
 import { useAppTheme, useContentColor } from '@/hooks/useAppTheme';
 
 import { Icon, type IconName } from './Icon';
+import { InstantTouchable } from './InstantTouchable';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,6 +36,8 @@ interface ButtonProps extends ButtonAction {
   isDisabled?: boolean;
   /** Shares the width of a row with its siblings. */
   isFlexible?: boolean;
+  /** Uses `InstantTouchable`, for controls that are tapped between rallies. */
+  isInstant?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -48,15 +51,17 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   isFlexible = false,
+  isInstant = false,
   accessibilityLabel,
   style,
 }: ButtonProps) {
   const theme = useAppTheme();
   const colorName = CONTENT_COLORS[variant];
   const spinnerColor = useContentColor(colorName);
+  const Surface = isInstant ? InstantTouchable : Touchable;
 
   return (
-    <Touchable
+    <Surface
       label={accessibilityLabel}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
@@ -80,7 +85,7 @@ export function Button({
       >
         {label}
       </Text>
-    </Touchable>
+    </Surface>
   );
 }
 

@@ -10,7 +10,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-interface TouchableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout' | 'testID'> {
+export interface TouchableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout' | 'testID'> {
   onPress(): void;
   /** The accessible name. Defaults to the text of `children`. */
   label?: string;
