@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ViewSwitch } from '@/components/competition/ViewSwitch';
@@ -7,6 +8,7 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useAdminScope } from '@/context/AdminScopeContext';
+import { getAdminPath } from '@/domain/core/routes';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
 import type { LadderContext } from '@/domain/ladder/ladder';
 import { useFormSheet, type OpenSheet } from '@/hooks/useFormSheet';
@@ -48,7 +50,7 @@ interface AdminLadderContentProps {
 }
 
 function AdminLadderContent({ context, openSheet }: AdminLadderContentProps) {
-  const { competition, roster, ladder } = context;
+  const { event, competition, roster, ladder } = context;
   const [view, setView] = useState<AdminLadderView>('rungs');
   const isEditable = !isCompetitionReadOnly(competition) && ladder.rungs.teamIds.length > 1;
   const viewSwitch = (
@@ -92,5 +94,14 @@ function AdminLadderContent({ context, openSheet }: AdminLadderContentProps) {
     </>
   );
   const notes = isEditable && <LadderRules />;
-  return <RungList context={context} header={header} notes={notes} renderAction={renderAction} />;
+  const openOverview = () => router.replace(getAdminPath(event.id, 'overview'));
+  return (
+    <RungList
+      context={context}
+      header={header}
+      notes={notes}
+      emptyAction={{ label: 'Invite players', onPress: openOverview }}
+      renderAction={renderAction}
+    />
+  );
 }

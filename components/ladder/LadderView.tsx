@@ -1,9 +1,13 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
 import { LiveMatchCard } from '@/components/match/LiveMatchCard';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useCompetitionScope } from '@/context/CompetitionScopeContext';
+import { getEventPath } from '@/domain/core/routes';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
 import { findChallengeRefusal, findSeasonRefusal } from '@/domain/ladder/eligibility';
 import type { LadderContext } from '@/domain/ladder/ladder';
@@ -18,25 +22,25 @@ import { OwnRungHero } from './OwnRungHero';
 import { RungList } from './RungList';
 import { useSendChallenge } from './useSendChallenge';
 
-/** The Standings tab of a ladder season. */
-export function LadderView() {
+/** The rungs on the Standings tab of a ladder season. */
+export function LadderView({ viewSwitch }: { viewSwitch: ReactNode }) {
   return (
     <QueryBoundary
       query={useLadderContext(useCompetitionScope())}
       skeleton={<SkeletonList count={6} rowHeight={56} heroHeight={180} />}
     >
-      {(context) => <PlayerLadder context={context} />}
+      {(context) => <PlayerLadder context={context} viewSwitch={viewSwitch} />}
     </QueryBoundary>
   );
 }
 
-function PlayerLadder({ context }: { context: LadderContext }) {
+function PlayerLadder({ context, viewSwitch }: { context: LadderContext; viewSwitch: ReactNode }) {
   const { event, competition, roster, ladder } = context;
   const liveMatches = useLiveMatches({ eventId: event.id, competitionId: competition.id }).data;
   const challengeSender = useSendChallenge(competition.id);
   const ownTeam = findTeamOfPlayer(roster, useUserId());
 
-  function renderHeader() {
+  function renderStatus() {
     if (ownTeam && ladder.rungs.teamIds.includes(ownTeam.id)) {
       return <OwnRungHero context={context} team={ownTeam} challengeSender={challengeSender} />;
     }
@@ -66,7 +70,21 @@ function PlayerLadder({ context }: { context: LadderContext }) {
       <LadderRules />
     </>
   );
+  const status = renderStatus();
+  const header = (viewSwitch || status) && (
+    <>
+      {viewSwitch}
+      {status}
+    </>
+  );
+  const openEvent = () => router.dismissTo(getEventPath(event.id));
   return (
-    <RungList context={context} header={renderHeader()} notes={notes} renderAction={renderAction} />
+    <RungList
+      context={context}
+      header={header}
+      notes={notes}
+      emptyAction={{ label: 'See how to join', onPress: openEvent }}
+      renderAction={renderAction}
+    />
   );
 }

@@ -1,108 +1,39 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
-import { LadderView } from '@/components/ladder/LadderView';
-import { LiveMatchCard } from '@/components/match/LiveMatchCard';
-import { StandingsListItem } from '@/components/standings/StandingsListItem';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ViewSwitch } from '@/components/competition/ViewSwitch';
-import { IconRow } from '@/components/ui/IconRow';
+import { LadderView } from '@/components/ladder/LadderView';
+import { NoStandings, StandingsList } from '@/components/standings/StandingsList';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { ScreenList } from '@/components/ui/screen/ScreenList';
 import { SkeletonList } from '@/components/ui/Skeleton';
-import { spacing } from '@/constants/layout';
 import { useCompetitionScope } from '@/context/CompetitionScopeContext';
-import { isLadderSeason } from '@/domain/ladder/ladder';
-import type { Standings } from '@/domain/standings/standings';
-import { useUserId } from '@/hooks/useSession';
-import { useLiveMatches } from '@/slices/matchesApi';
+import type { Competition } from '@/domain/events/competition';
 import { useStandings } from '@/slices/standingsApi';
-import { listPlayerItems, listTeamItems } from '@/utils/listStandingsItems';
-
-const RANKING_OPTIONS = [
-  { value: 'team', label: 'By team' },
-  { value: 'player', label: 'By player' },
-] as const;
+import { getStandingsViews, type StandingsView } from '@/utils/getStandingsViews';
 
 export function StandingsScreen() {
-  return isLadderSeason(useCompetitionScope().competition) ? <LadderView /> : <StandingsTables />;
+  const { competition } = useCompetitionScope();
+  return <StandingsViews key={competition.id} competition={competition} />;
 }
 
-function StandingsTables() {
-  const { competition } = useCompetitionScope();
+function StandingsViews({ competition }: { competition: Competition }) {
+  const query = useStandings(competition.id);
+  const [chosenView, setChosenView] = useState<StandingsView | null>(null);
+  const { options, defaultView } = getStandingsViews(competition, query.data ?? null);
+  const view = options.find(({ value }) => value === chosenView)?.value ?? defaultView;
+  const viewSwitch = options.length > 0 && (
+    <ViewSwitch label="Ranking" options={options} value={view} onChange={setChosenView} />
+  );
+  if (view === 'ladder') return <LadderView viewSwitch={viewSwitch} />;
+
   return (
     <QueryBoundary
-      query={useStandings(competition.id)}
+      query={query}
       skeleton={<SkeletonList count={8} rowHeight={44} />}
       missing={<NoStandings />}
     >
-      {(standings) => <StandingsList key={standings.id} standings={standings} />}
+      {(standings) => (
+        <StandingsList standings={standings} ranking={view} viewSwitch={viewSwitch} />
+      )}
     </QueryBoundary>
   );
 }
-
-function StandingsList({ standings }: { standings: Standings }) {
-  const { event, competition } = useCompetitionScope();
-  const userId = useUserId();
-  const liveMatches = useLiveMatches({ eventId: event.id, competitionId: competition.id }).data;
-  const [chosenRanking, setChosenRanking] = useState<Standings['rankedBy'] | null>(null);
-  const ranking = chosenRanking ?? standings.rankedBy;
-  const isDoubles = competition.teamFormat === 'doubles';
-  const items = useMemo(
-    () =>
-      ranking === 'player'
-        ? listPlayerItems(standings, userId)
-        : listTeamItems(standings, userId, isDoubles ? 'Team' : 'Player'),
-    [standings, ranking, userId, isDoubles],
-  );
-  const hasItems = items.length > 0;
-
-  const rankingSwitch = (
-    <View style={styles.rankingSwitch}>
-      <ViewSwitch
-        label="Ranking"
-        options={RANKING_OPTIONS}
-        value={ranking}
-        onChange={setChosenRanking}
-      />
-    </View>
-  );
-  const listFooter = (
-    <>
-      {liveMatches?.map((match) => (
-        <LiveMatchCard key={match.id} match={match} />
-      ))}
-      <IconRow
-        icon="information-outline"
-        text="Ranked by wins, then head-to-head when two are level, then point difference, then points scored. Only final scores count."
-      />
-    </>
-  );
-
-  return (
-    <ScreenList
-      gap="none"
-      data={items}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={({ item }) => <StandingsListItem item={item} />}
-      ListHeaderComponent={hasItems && isDoubles ? rankingSwitch : null}
-      ListFooterComponent={hasItems ? listFooter : null}
-      ListEmptyComponent={NoStandings}
-    />
-  );
-}
-
-function NoStandings() {
-  return (
-    <EmptyState
-      icon="podium"
-      title="No standings yet"
-      message="Everyone with a confirmed spot appears here, and moves as results come in."
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  rankingSwitch: { paddingBottom: spacing.md },
-});

@@ -28,6 +28,8 @@ test('a running ladder', async ({ server, openDevice }) => {
   await captureWithText(page, 'ladder/home', 'challenged you');
   await pressButton(page, /^Answer/);
   await captureWithText(page, 'ladder/challenged', 'Accept challenge');
+  await page.getByRole('radio', { name: 'Leaderboard' }).click();
+  await captureWithText(page, 'ladder/leaderboard', 'Diff');
 
   const adminPage = await openDevice(olivia, getAdminPath(event.id, 'schedule'));
   await captureWithText(adminPage, 'ladder/admin', 'Open challenges');
