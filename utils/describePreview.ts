@@ -27,8 +27,10 @@ export function describePreview(preview: Preview, season: Season): PreviewLine[]
   const frequency = `${formatRange(matchesPerDate)} a ${getSessionNoun(season)}`;
   const lines: PreviewLine[] = [
     { topic: 'matches', text: `${subject} plays ${total}, ${frequency}.` },
-    { topic: 'wait', text: describeWait(preview.longestWaitMs) },
   ];
+  if (matchesPerDate.max > 1) {
+    lines.push({ topic: 'wait', text: describeWait(preview.longestWaitMs) });
+  }
   if (!rotation) {
     const byes = formatCountRange(byesPerEntrant, 'bye');
     const text = byesPerEntrant.max === 0 ? 'There are no byes.' : `${subject} has ${byes}.`;

@@ -26,6 +26,12 @@ export function formatVenueTimeRange(
   return formatTimeRange(startTime, endTime) + getZoneSuffix(now, timeZone);
 }
 
+/** The label of a field that takes the venue's wall clock: "Start time (CST)". */
+export function formatVenueTimeLabel(label: string, timestamp: number, timeZone: string): string {
+  const zoneName = getZoneSuffix(timestamp, timeZone).trim();
+  return zoneName ? `${label} (${zoneName})` : label;
+}
+
 function getZoneSuffix(timestamp: number, timeZone: string): string {
   const deviceTime = DateTime.fromMillis(timestamp, { locale: 'en-US' });
   const venueTime = deviceTime.setZone(timeZone);

@@ -28,12 +28,13 @@ interface ProposeTimeSheetProps extends SheetState {
 }
 
 export function ProposeTimeSheet({
-  event: { timeZone, courtCount, venueName },
+  event,
   turn: { seasonId, challenge },
   opponentName,
   initialSlot,
   ...sheetProps
 }: ProposeTimeSheetProps) {
+  const { timeZone, venueName } = event;
   const now = useNow();
   const { run, isRunning } = useCommand(ladderCommands.proposeTime);
   const initialInstant = initialSlot?.scheduledAt ?? Math.min(now + DAY_MS, challenge.deadline);
@@ -60,7 +61,7 @@ export function ProposeTimeSheet({
       footer={<Button label="Send suggestion" isLoading={isRunning} onPress={submit} />}
     >
       <FormProvider {...form}>
-        <SlotFields courtCount={courtCount} />
+        <SlotFields event={event} />
       </FormProvider>
       <IconRow
         icon="timer-outline"

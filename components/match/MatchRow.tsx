@@ -3,6 +3,7 @@ import { memo } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { getMatchPath } from '@/domain/core/routes';
@@ -20,15 +21,15 @@ interface MatchRowProps {
   hasDate?: boolean;
   /** For a list that spans events. */
   hasEventName?: boolean;
-  /** Defaults to opening the match. */
-  onPress?(match: Match): void;
+  /** If set, a press calls this instead of opening the match. */
+  onOpenMenu?(match: Match): void;
 }
 
 export const MatchRow = memo(function MatchRow({
   match,
   hasDate = false,
   hasEventName = false,
-  onPress = ({ id }) => router.push(getMatchPath(id)),
+  onOpenMenu,
 }: MatchRowProps) {
   const badge = getStatusBadge(match);
   const details = joinDetails(
@@ -37,13 +38,14 @@ export const MatchRow = memo(function MatchRow({
     formatCourt(match),
     match.roundLabel,
   );
+  const hasBadge = badge.tone !== 'info';
   const eventName = hasEventName && match.eventName;
 
   return (
     <Card
       railTone={badge.tone}
       accessibilityLabel={joinDetails(describeMatchScore(match), badge.label, details, eventName)}
-      onPress={() => onPress(match)}
+      onPress={() => (onOpenMenu ? onOpenMenu(match) : router.push(getMatchPath(match.id)))}
     >
       {hasEventName && (
         <Text variant="chip" color="muted" numberOfLines={1}>
@@ -53,7 +55,8 @@ export const MatchRow = memo(function MatchRow({
       <ScoreLines match={match} />
       <Row justify="space-between" isWrapping>
         <Text variant="caption">{details}</Text>
-        {badge.tone !== 'info' && <Pill {...badge} />}
+        {hasBadge && <Pill {...badge} />}
+        {!hasBadge && onOpenMenu && <Icon name="pencil-outline" size={18} color="primary" />}
       </Row>
     </Card>
   );

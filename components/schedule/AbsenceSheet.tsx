@@ -16,7 +16,7 @@ import { scheduleCommands } from '@/domain/schedule/commands';
 import { getEndTime } from '@/domain/schedule/matchTimes';
 import { useCommand } from '@/hooks/useCommand';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
-import { formatVenueTime } from '@/utils/formatVenueTime';
+import { formatVenueTime, formatVenueTimeLabel } from '@/utils/formatVenueTime';
 
 import { listPlayerOptions } from './listPlayerOptions';
 import type { MatchSheetProps } from './matchSheetProps';
@@ -73,7 +73,11 @@ export function AbsenceSheet({ match, playerId, ...sheetProps }: AbsenceSheetPro
         options={listExtentOptions(match)}
       />
       {isLate && (
-        <FormTimeField control={control} name="extent.arrivalTime" label="Ready to play at" />
+        <FormTimeField
+          control={control}
+          name="extent.arrivalTime"
+          label={formatVenueTimeLabel('Ready to play at', match.scheduledAt, match.timeZone)}
+        />
       )}
       {playerId && (
         <IconRow
@@ -93,6 +97,6 @@ function listExtentOptions({ scheduledAt, timeZone }: Match) {
       label: 'Just this match',
       description: formatVenueTime(scheduledAt, timeZone),
     },
-    { value: 'late', label: 'Running late', description: 'Only the matches before arriving' },
+    { value: 'late', label: 'Running late', description: 'Missing only the early matches' },
   ];
 }

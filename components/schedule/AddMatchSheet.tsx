@@ -97,7 +97,7 @@ export function AddMatchSheet({
         )),
       )}
       <FormProvider {...form}>
-        <SlotFields courtCount={event.courtCount} />
+        <SlotFields event={event} />
       </FormProvider>
       <FormNumberField control={form.control} name="round" label="Round" />
     </Sheet>

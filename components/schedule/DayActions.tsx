@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
+import { spacing } from '@/constants/layout';
 import { useAdminScope } from '@/context/AdminScopeContext';
 import { formatDay } from '@/domain/format/instant';
 import type { Match } from '@/domain/matches/match';
@@ -24,7 +27,7 @@ export function DayActions({ firstMatch, roster, openSheet }: DayActionsProps) {
   const day = formatDay(firstMatch.scheduledAt, firstMatch.timeZone);
 
   return (
-    <Row gap="none">
+    <Row gap="none" style={styles.actions}>
       {canReplanLineups(scope, roster.teams) && (
         <Button
           label="Replan"
@@ -49,3 +52,8 @@ export function DayActions({ firstMatch, roster, openSheet }: DayActionsProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the buttons' padding, so that their labels align with the page's edge.
+  actions: { marginHorizontal: -spacing.sm },
+});

@@ -36,7 +36,7 @@ export function LateJoinersCard({ scope, schedule, openSheet }: LateJoinersCardP
         title={`No matches yet for ${names}`}
         subtitle={
           canFillByes
-            ? 'Filling the byes moves no other match.'
+            ? 'They can play whoever has a bye.'
             : 'They joined after the schedule was made.'
         }
       />

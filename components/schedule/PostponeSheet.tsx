@@ -17,6 +17,7 @@ import type { SheetState } from '@/hooks/useFormSheet';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 import { showSuccessToast } from '@/lib/toast';
 import { formatMatchCount } from '@/utils/describePreview';
+import { formatVenueTimeLabel } from '@/utils/formatVenueTime';
 
 interface PostponeSheetProps extends SheetState {
   competition: Competition;
@@ -64,7 +65,11 @@ export function PostponeSheet({ competition, firstMatch, ...sheetProps }: Postpo
       <FormTimeField
         control={form.control}
         name="fromTime"
-        label="Move the matches from"
+        label={formatVenueTimeLabel(
+          'Starting with the matches at',
+          firstMatch.scheduledAt,
+          firstMatch.timeZone,
+        )}
         hint="Earlier and finished matches stay."
       />
       <IconRow icon="bell-outline" text="Each player gets one notice." />

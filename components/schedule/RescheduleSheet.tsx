@@ -40,9 +40,9 @@ export function RescheduleSheet({
       footer={<Button label="Save" isLoading={isRunning} onPress={save} />}
     >
       <FormProvider {...form}>
-        <SlotFields courtCount={event.courtCount} />
+        <SlotFields event={event} />
       </FormProvider>
-      {match.published && <IconRow icon="bell-outline" text="We’ll tell its players." />}
+      {match.published && <IconRow icon="bell-outline" text="We’ll tell the players." />}
     </Sheet>
   );
 }

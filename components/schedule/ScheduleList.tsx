@@ -9,7 +9,7 @@ import { useAdminScope } from '@/context/AdminScopeContext';
 import { getAdminPath, getMatchPath } from '@/domain/core/routes';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
 import { isLadder, type SportEvent } from '@/domain/events/event';
-import { formatDateTime } from '@/domain/format/instant';
+import { formatDay } from '@/domain/format/instant';
 import { joinDetails } from '@/domain/format/text';
 import type { Match } from '@/domain/matches/match';
 import { formatMatchTitle } from '@/domain/results/describeResult';
@@ -19,6 +19,7 @@ import { isScheduledSeason } from '@/domain/schedule/schedule';
 import type { OpenSheet } from '@/hooks/useFormSheet';
 import type { MatchListQuery } from '@/slices/matchPagesApi';
 import { formatCourt } from '@/utils/describeMatch';
+import { formatVenueTime } from '@/utils/formatVenueTime';
 
 import { DayActions } from './DayActions';
 import { listMatchEdits } from './listMatchEdits';
@@ -70,7 +71,7 @@ export function ScheduleList({ view, roster, header, footer, openSheet }: Schedu
         renderEntry={(match) => (
           <MatchRow
             match={match}
-            onPress={isEditable && isMovable(match) ? setSelectedMatch : undefined}
+            onOpenMenu={isEditable && isMovable(match) ? setSelectedMatch : undefined}
           />
         )}
         renderDateAction={(firstMatch) =>
@@ -92,7 +93,12 @@ export function ScheduleList({ view, roster, header, footer, openSheet }: Schedu
 }
 
 function describeSlot(match: Match): string {
-  return joinDetails(formatDateTime(match.scheduledAt, match.timeZone), formatCourt(match));
+  const { scheduledAt, timeZone } = match;
+  return joinDetails(
+    formatDay(scheduledAt, timeZone),
+    formatVenueTime(scheduledAt, timeZone),
+    formatCourt(match),
+  );
 }
 
 function NoMatches({ view }: { view: ScheduleView }) {

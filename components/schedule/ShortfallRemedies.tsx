@@ -46,7 +46,7 @@ export function ShortfallRemedies({
         <ListRow
           icon="calendar-plus"
           title={`Add ${formatCount(extension.addedDateCount, getSessionNoun(competition))}`}
-          subtitle={`The season ends ${formatLocalDay(extension.endDate)}`}
+          subtitle={`The season would end ${formatLocalDay(extension.endDate)}`}
           onPress={() => onSelect({ endDate: extension.endDate })}
         />
       )}

@@ -39,6 +39,8 @@ test('building a schedule', async ({ server, openDevice }) => {
   await captureWithText(page, 'schedule/shortfall', 'don’t fit');
   await pressButton(page, /^Use 2 courts/);
   await captureWithText(page, 'schedule/draft', 'Hidden from players');
+  await pressButton(page, 'More schedule actions');
+  await captureSheet(page, 'draft-menu', 'Discard the draft');
 
   const job = { type: 'publish', batchCount: 11, appliedBatchCount: 7 } as const;
   await runAtomically(server, (unit) => updateSchedule(unit, competition, { job }));

@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/core/durations';
 import { formatDateRange, formatPlayingDays, formatTimeRange } from '@/domain/format/calendar';
 import { formatTimeAgo, formatTimeLeft } from '@/domain/format/duration';
 import { formatRelativeDateTime } from '@/domain/format/instant';
-import { formatVenueTime } from '@/utils/formatVenueTime';
+import { formatVenueTime, formatVenueTimeLabel } from '@/utils/formatVenueTime';
 
 const CHICAGO = 'America/Chicago';
 
@@ -60,6 +60,15 @@ describe('formatVenueTime', () => {
   ])('on a device in %s gives %s', (deviceZone, expected) => {
     Settings.defaultZone = deviceZone;
     expect(formatVenueTime(Date.parse('2027-03-09T18:30-06:00'), CHICAGO)).toBe(expected);
+  });
+
+  test.each([
+    [CHICAGO, 'Start time'],
+    ['America/New_York', 'Start time (CST)'],
+  ])('on a device in %s labels a field %s', (deviceZone, expected) => {
+    Settings.defaultZone = deviceZone;
+    const timestamp = Date.parse('2027-03-09T18:30-06:00');
+    expect(formatVenueTimeLabel('Start time', timestamp, CHICAGO)).toBe(expected);
   });
 
   test('gives the whole offset of a zone that has no abbreviation', () => {

@@ -130,6 +130,13 @@ describe('the preview', () => {
     ]);
   });
 
+  test('omits the wait when nobody plays twice in a night', () => {
+    expect(describePlan(buildSeasonScope(4))).toEqual([
+      'Each player plays 3 matches, 1 a night.',
+      'There are no byes.',
+    ]);
+  });
+
   test('words a shuffle', () => {
     const scope = buildSeasonScope(5, { teamFormat: 'shuffle' });
     expect(describePlan(scope, { isCompact: true })).toEqual([
