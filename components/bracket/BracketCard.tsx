@@ -16,6 +16,8 @@ import { formatVenueTime } from '@/utils/formatVenueTime';
 
 import { BRACKET_METRICS } from './bracketMetrics';
 
+const SEED_DIGIT_WIDTH = 9;
+
 interface BracketCardProps {
   match: Match;
   position: CardPosition;
@@ -35,6 +37,7 @@ export const BracketCard = memo(function BracketCard({
   const ownSide = findPlayerSide(match, userId);
   const status = describeStatus(match);
   const borderColor = ownSide ? tones.info.accent : colors.line;
+  const seedWidth = String(seedsByTeamId.size).length * SEED_DIGIT_WIDTH;
 
   return (
     <Touchable
@@ -56,6 +59,7 @@ export const BracketCard = memo(function BracketCard({
           match={match}
           side={side}
           seed={seedsByTeamId.get(getSideTeamId(match, side))}
+          seedWidth={seedWidth}
           isMine={side === ownSide}
         />
       ))}
@@ -77,10 +81,12 @@ interface SideLineProps {
   side: Side;
   /** Undefined for a side without a team. */
   seed: number | undefined;
+  /** The same for every line of the bracket, so that the names align. */
+  seedWidth: number;
   isMine: boolean;
 }
 
-function SideLine({ match, side, seed, isMine }: SideLineProps) {
+function SideLine({ match, side, seed, seedWidth, isMine }: SideLineProps) {
   const { colors, tones } = useAppTheme();
   const isWinner = match.winnerSide === side;
   const ownTone = isMine ? 'info' : undefined;
@@ -94,7 +100,7 @@ function SideLine({ match, side, seed, isMine }: SideLineProps) {
       ]}
     >
       {seed !== undefined && (
-        <CardText variant="caption" color={tone}>
+        <CardText variant="caption" color={tone} align="right" style={{ minWidth: seedWidth }}>
           {seed}
         </CardText>
       )}

@@ -29,13 +29,15 @@ interface BracketChartProps {
 
 export function BracketChart(props: BracketChartProps) {
   const [size, setSize] = useState<Size | null>(null);
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       style={[styles.clipped, { marginBottom: useBottomInset() }]}
       // A screen that another one covers has no width in a browser.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
-      {size && <MeasuredChart {...props} width={size.width} height={size.height} />}
+      {/* The text size sets the initial zoom, so a change of it remounts the chart. */}
+      {size && <MeasuredChart key={fontScale} {...props} width={size.width} height={size.height} />}
     </View>
   );
 }

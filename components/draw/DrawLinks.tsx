@@ -19,6 +19,7 @@ export function DrawLinks({ division }: { division: Division }) {
       <ListRow
         icon="format-list-numbered"
         title="Pool tables"
+        subtitle="Wins and points in each pool"
         onPress={() => openTab('standings')}
       />
     </Card>

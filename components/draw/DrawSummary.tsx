@@ -4,7 +4,7 @@ import { IconRow } from '@/components/ui/IconRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { formatDay, formatTime } from '@/domain/format/instant';
-import { formatCount, joinDetails } from '@/domain/format/text';
+import { formatCount } from '@/domain/format/text';
 import { getTeamOrRefuse, type Roster } from '@/domain/roster/roster';
 import type { DrawPreview } from '@/domain/tournaments/drawPreview';
 import { createPools } from '@/domain/tournaments/pools';
@@ -62,7 +62,7 @@ export function PoolLists({ roster, poolSize }: { roster: Roster; poolSize: numb
         <ListRow
           key={label}
           title={`Pool ${label}`}
-          subtitle={joinDetails(...teamIds.map((teamId) => getTeamOrRefuse(roster, teamId).name))}
+          subtitle={teamIds.map((teamId) => getTeamOrRefuse(roster, teamId).name).join('\n')}
         />
       ))}
     </Card>

@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { getCompetitionPath } from '@/domain/core/routes';
 import { getEntrantNoun } from '@/domain/events/labels';
 import type { Match } from '@/domain/matches/match';
@@ -79,8 +78,7 @@ function BracketSeeds({
         />
       )}
       <DrawLinks division={division} />
-      <SectionHeader title="Bracket seeds" />
-      <Text variant="secondary">Tap a {noun} to swap seeds.</Text>
+      <SectionHeader title="Bracket seeds" hint={`Tap a ${noun} to swap seeds.`} />
     </>
   );
   const bracketPath = getCompetitionPath(event.id, 'bracket', division.id);

@@ -4,6 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { useAdminScope } from '@/context/AdminScopeContext';
+import type { Competition } from '@/domain/events/competition';
+import { formatList } from '@/domain/format/text';
 import { getConfirmedTeams } from '@/domain/roster/roster';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import type { DrawPreview } from '@/domain/tournaments/drawPreview';
@@ -16,7 +18,9 @@ import type { DivisionProps } from './divisionProps';
 import { DrawSummary, PoolLists } from './DrawSummary';
 
 export function PreviewPoolsButton({ event, division, roster }: DivisionProps) {
-  const readyIds = useReadyDivisionIds();
+  const readyDivisions = useReadyDivisions();
+  const readyIds = readyDivisions.map(({ id }) => id);
+  const readyNames = formatList(readyDivisions.map(({ name }) => name));
   const previewPools = useCommand(tournamentCommands.previewPools);
   const drawPools = useCommand(tournamentCommands.drawPools);
   const [isOpen, setIsOpen] = useState(false);
@@ -60,7 +64,7 @@ export function PreviewPoolsButton({ event, division, roster }: DivisionProps) {
           {readyIds.length > 1 && (
             <SwitchField
               label={`Draw ${readyIds.length} divisions together`}
-              hint="This makes the best use of the courts."
+              hint={`Planning ${readyNames} at once makes the best use of the courts.`}
               value={isCombined}
               isDisabled={previewPools.isRunning}
               onChange={(isOn) => showPreview(isOn ? readyIds : [division.id])}
@@ -75,11 +79,12 @@ export function PreviewPoolsButton({ event, division, roster }: DivisionProps) {
 }
 
 /** The undrawn divisions that have enough teams. */
-function useReadyDivisionIds(): string[] {
+function useReadyDivisions(): Competition[] {
   const { competitions } = useAdminScope();
   const openIds = competitions.filter(({ status }) => status === 'open').map(({ id }) => id);
   const { data: rosters = [] } = useRosters(openIds);
-  return rosters
+  const readyIds = rosters
     .filter((roster) => getConfirmedTeams(roster).length >= MIN_DRAW_SIZE)
     .map(({ id }) => id);
+  return competitions.filter(({ id }) => readyIds.includes(id));
 }

@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenBody } from '@/components/ui/screen/ScreenBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
 import { getAdminPath, getEventSettingsPath } from '@/domain/core/routes';
 import { getEntrantNoun } from '@/domain/events/labels';
 import { MIN_POOL_SIZE } from '@/domain/events/tournamentSettings';
@@ -99,9 +98,9 @@ export function SeedingStage({ event, division, roster }: DivisionProps) {
       )}
       <SectionHeader
         title={isSeededByHand ? 'Seeded by hand' : 'Seeded by rating'}
+        hint={`Tap a ${noun} to change the seed.`}
         action={isSeededByHand ? { label: 'Use ratings', onPress: seedByRating } : undefined}
       />
-      <Text variant="secondary">Tap a {noun} to change the seed.</Text>
     </>
   );
   return (

@@ -9,6 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/form/SearchField';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { ScreenList } from '@/components/ui/screen/ScreenList';
@@ -20,6 +22,8 @@ import { tournamentCommands } from '@/domain/tournaments/commands';
 import { useAttendees, type Attendee } from '@/hooks/useAttendees';
 import { useCommand } from '@/hooks/useCommand';
 import { useEventRoute } from '@/hooks/useEventRoute';
+
+const BADGE_SIZE = 36;
 
 const FILTER_OPTIONS = [
   { value: 'all', label: 'Everyone' },
@@ -85,21 +89,37 @@ function CheckInList({ event }: { event: SportEvent }) {
 
 function AttendeeRow({ eventId, attendee }: { eventId: string; attendee: Attendee }) {
   const { run, isRunning } = useCommand(tournamentCommands.setCheckIn);
-  const { id: playerId, displayName, isCheckedIn } = attendee;
-  const label = isCheckedIn ? 'Here' : 'Check in';
+  const { id: playerId, displayName, divisionNames, isCheckedIn } = attendee;
+  const toggleCheckIn = () => run({ eventId, playerId, isCheckedIn: !isCheckedIn });
+  if (isCheckedIn) {
+    return (
+      <ListRow
+        left={<IconTile icon="check-bold" tone="success" size={BADGE_SIZE} />}
+        title={displayName}
+        subtitle={joinDetails('Here', ...divisionNames)}
+        action={
+          <IconButton
+            icon="undo"
+            label={`Undo check-in: ${displayName}`}
+            isDisabled={isRunning}
+            onPress={toggleCheckIn}
+          />
+        }
+      />
+    );
+  }
   return (
     <ListRow
-      left={<Avatar name={displayName} />}
+      left={<Avatar name={displayName} size={BADGE_SIZE} />}
       title={displayName}
+      subtitle={joinDetails(...divisionNames)}
       action={
         <Button
-          label={label}
-          accessibilityLabel={joinDetails(`${label}: ${displayName}`, isCheckedIn && 'Undo')}
-          variant={isCheckedIn ? 'text' : 'primary'}
-          icon={isCheckedIn ? 'check-circle' : undefined}
+          label="Check in"
+          accessibilityLabel={`Check in: ${displayName}`}
           size="small"
           isLoading={isRunning}
-          onPress={() => run({ eventId, playerId, isCheckedIn: !isCheckedIn })}
+          onPress={toggleCheckIn}
         />
       }
     />

@@ -14,6 +14,7 @@ import { expect, test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
 
 const LONG_TEAM_NAME = 'The Greater Lake Travis Sunrise Dinking and Breakfast League';
+const WIDE_VIEWPORT = { width: 1024, height: 844 };
 
 test('a tournament in play', async ({ server, openDevice }) => {
   const organizer = await server.createUser();
@@ -32,6 +33,11 @@ test('a tournament in play', async ({ server, openDevice }) => {
   await captureWithText(page, 'tournaments/bracket-list', 'Quarterfinals');
   await page.goto(getCompetitionPath(event.id, 'bracket', finished.id));
   await captureWithText(page, 'tournaments/podium', 'Gold');
+  const phoneViewport = page.viewportSize();
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await page.getByRole('radio', { name: 'Chart' }).click();
+  await captureWithText(page, 'tournaments/bracket-wide', 'Semifinals');
+  await page.setViewportSize(phoneViewport);
   await page.goto(getCompetitionPath(event.id, 'bracket', inPools.id));
   await captureWithText(page, 'tournaments/bracket-empty', 'Pools come first');
   await page.getByRole('tab', { name: 'Courts' }).click();
@@ -39,15 +45,19 @@ test('a tournament in play', async ({ server, openDevice }) => {
 
   const adminPage = await openDevice(organizer, getAdminPath(event.id, 'bracket', inPools.id));
   await captureWithText(adminPage, 'tournaments/admin-pools', '4 of 12 played');
+  await adminPage.getByRole('tab', { name: 'Schedule' }).click();
+  await captureWithText(adminPage, 'tournaments/admin-schedule', 'Postpone');
   await adminPage.goto(getAdminPath(event.id, 'bracket', inElimination.id));
   await captureWithText(adminPage, 'tournaments/admin-elimination', 'Bracket seeds');
   await pressButton(adminPage, /^Seed 1/);
   await captureWithText(adminPage, 'tournaments/admin-swap', 'Swap with');
   await adminPage.goto(getCheckInPath(event.id));
   await captureWithText(adminPage, 'tournaments/check-in', '35 of 38 here');
+  await adminPage.getByRole('radio', { name: 'Not here yet' }).click();
+  await captureScreen(adminPage, 'tournaments/check-in-missing');
   await adminPage.goto(getCompetitionPath(event.id, 'courts'));
   await captureWithText(adminPage, 'tournaments/courts-organizer', '35 of 38 here');
-  await adminPage.setViewportSize({ width: 1024, height: 844 });
+  await adminPage.setViewportSize(WIDE_VIEWPORT);
   await captureScreen(adminPage, 'tournaments/courts-wide');
 });
 
@@ -94,7 +104,6 @@ test('a bracket of 256 opens on the viewer’s match and pans', async ({ server,
   await page.mouse.move(100, 10, { steps: 12 });
   await page.mouse.up();
   await expect(ownCard).not.toBeInViewport();
-  await captureScreen(page, 'tournaments/bracket-256-panned');
   await pressButton(page, 'Show my match');
   await expect(ownCard).toBeInViewport({ ratio: 0.9 });
   await ownCard.click();
