@@ -51,7 +51,7 @@ export function listArchiveEffects(state: SeasonState): ArchiveEffect[] {
     submittedMatches.length > 0 && {
       kind: 'submitted',
       title: `${formatCount(submittedMatches.length, 'unconfirmed score becomes', 'unconfirmed scores become')} final`,
-      subtitle: 'Each counts as it was submitted.',
+      subtitle: 'The result stands as it was submitted.',
     },
     disputedMatches.length > 0 && {
       kind: 'disputed',

@@ -4,9 +4,11 @@ import { Column } from '@/components/ui/Flex';
 import { Hero } from '@/components/ui/Hero';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useGetFeeAvailabilityQuery } from '@/slices/paymentsApi';
 
 /** The Organize tab of a user who has no event yet. */
 export function OrganizerIntroduction({ onCreate }: { onCreate(): void }) {
+  const canChargeFees = useGetFeeAvailabilityQuery().data?.isAvailable;
   return (
     <>
       <Hero>
@@ -25,7 +27,7 @@ export function OrganizerIntroduction({ onCreate }: { onCreate(): void }) {
           <ListRow
             icon="account-multiple-plus-outline"
             title="Players sign themselves up"
-            subtitle="Partners, waitlist and approvals included"
+            subtitle="With partners, waitlist and approvals"
           />
           <ListRow
             icon="calendar-check-outline"
@@ -42,6 +44,13 @@ export function OrganizerIntroduction({ onCreate }: { onCreate(): void }) {
             title="No more group texts"
             subtitle="One announcement reaches everyone"
           />
+          {canChargeFees && (
+            <ListRow
+              icon="bank-outline"
+              title="Entry fees paid out to you"
+              subtitle="Dinkwell takes no cut"
+            />
+          )}
         </Column>
       </Card>
     </>

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import compact from 'lodash/compact';
 
 import { FactGrid, type Fact } from '@/components/ui/FactGrid';
 import { useAdminScope } from '@/context/AdminScopeContext';
 import { getAdminPath, getCompetitionPath } from '@/domain/core/routes';
+import { isCompetitionReadOnly } from '@/domain/events/competition';
 import { getRosterTotals, type EventOverview } from '@/domain/events/eventOverview';
 import { formatExactMoney } from '@/domain/format/money';
 import { summarizeBalances } from '@/domain/payments/summarizeBalances';
@@ -15,25 +17,26 @@ export function OverviewFacts({ overview }: { overview: EventOverview }) {
   const liveCount = useLiveMatches({ eventId: event.id }).data?.length;
   const { playerCount, waitlistCount } = getRosterTotals(overview);
   const { playedMatchCount, totalMatchCount } = overview;
+  const isOngoing = !isCompetitionReadOnly(competition);
   const openRoster = () => router.replace(getAdminPath(event.id, 'roster', competition.id));
   const openMatches = () => router.push(getCompetitionPath(event.id, 'matches', competition.id));
 
-  const facts: Fact[] = [
+  const facts = compact<Fact>([
     { label: 'Players', value: String(playerCount), onPress: openRoster },
-    { label: 'On the waitlist', value: String(waitlistCount), onPress: openRoster },
+    isOngoing && { label: 'On the waitlist', value: String(waitlistCount), onPress: openRoster },
     {
       label: 'Matches played',
       value: totalMatchCount ? `${playedMatchCount} of ${totalMatchCount}` : `${playedMatchCount}`,
       onPress: openMatches,
     },
-    {
+    isOngoing && {
       label: 'Live now',
       value: String(liveCount ?? '–'),
       tone: liveCount ? 'warning' : 'neutral',
       onPress: openMatches,
     },
     ...feeFacts,
-  ];
+  ]);
   return <FactGrid facts={facts} />;
 }
 

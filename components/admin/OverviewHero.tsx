@@ -21,7 +21,7 @@ export function OverviewHero({ overview }: { overview: EventOverview }) {
     <Hero hue={getEventHue(event)}>
       <Row isWrapping>
         <Pill
-          label={isArchived ? 'Archived' : describePhase(overview, now)}
+          label={isArchived ? PHASE_LABELS.finished : describePhase(overview, now)}
           tone={!isArchived && event.summary.phase === 'cancelled' ? 'danger' : 'neutral'}
         />
         {getFormatLabels(event).map((label) => (

@@ -5,6 +5,7 @@ import type { FieldOption } from '@/components/ui/form/fieldTypes';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 interface ViewSwitchProps<Value> {
@@ -34,7 +35,12 @@ export function ViewSwitch<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.option, { borderColor: isChecked ? colors.primary : colors.line }]}
           >
-            <Text variant="label" color={isChecked ? 'primary' : 'muted'} align="center">
+            <Text
+              variant="label"
+              color={isChecked ? 'primary' : 'muted'}
+              align="center"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -17,7 +17,7 @@ export function DeadlineFields({ initialDate, defaultClosingHint, hasFee }: Dead
     <>
       <OptionalDateField
         name="closingDate"
-        switchLabel="Set a closing date"
+        switchLabel="Set a sign-up deadline"
         dateLabel="Last day to sign up"
         defaultHint={defaultClosingHint}
         initialDate={initialDate}

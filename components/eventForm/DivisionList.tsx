@@ -3,7 +3,6 @@ import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
@@ -66,12 +65,9 @@ export function DivisionList<Item extends ListedDivision>({
       {divisions.map((division) => (
         <Card key={division.name}>
           <ListRow
-            icon={
-              division.teamFormat === 'doubles' ? 'account-multiple-outline' : 'account-outline'
-            }
+            icon="pencil-outline"
             title={division.name}
             subtitle={describeDivision(division)}
-            right={<Icon name="pencil-outline" size={24} />}
             onPress={() => openEditor(division)}
             action={
               divisions.length > 1 && (

@@ -44,7 +44,7 @@ export function FeeFields({ ownerId }: { ownerId: string }) {
           hint={teamFormat === 'doubles' ? 'Partners can split it.' : null}
         />
       )}
-      {needsPayoutAccount && <PayoutAccountCard />}
+      {needsPayoutAccount && <PayoutAccountCard isSecondary />}
     </>
   );
 }

@@ -52,7 +52,19 @@ export function InviteAccountSheet({ guest, team, isOpen, onClose }: SheetState 
       onClose={onClose}
       title="Hand over to an account"
       subtitle={guest.displayName}
-      footer={<Button label="Send invite" isLoading={invite.isRunning} onPress={sendInvite} />}
+      footer={
+        <>
+          <Button label="Send invite" isLoading={invite.isRunning} onPress={sendInvite} />
+          {/* Always offered, because an organizer cannot see an invite that went to an e-mail address. */}
+          <Button
+            label={isInvited ? 'Withdraw the invite' : 'Withdraw any earlier invite'}
+            variant="text"
+            size="small"
+            isLoading={withdraw.isRunning}
+            onPress={withdrawInvite}
+          />
+        </>
+      }
     >
       <Text color="muted">
         Once they accept, this spot is theirs, with its results, its fee and its matches to come.
@@ -64,14 +76,6 @@ export function InviteAccountSheet({ guest, team, isOpen, onClose }: SheetState 
         label="Username or e-mail"
         {...CONTACT_FIELD_PROPS}
         onSubmitEditing={sendInvite}
-      />
-      {/* Always offered, because an organizer cannot see an invite that went to an e-mail address. */}
-      <Button
-        label={isInvited ? 'Withdraw the invite' : 'Withdraw any earlier invite'}
-        variant="text"
-        size="small"
-        isLoading={withdraw.isRunning}
-        onPress={withdrawInvite}
       />
     </Sheet>
   );

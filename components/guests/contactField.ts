@@ -3,5 +3,5 @@ export const CONTACT_FIELD_PROPS = {
   kind: 'username',
   inputMode: 'email',
   icon: 'at',
-  hint: 'They get an invite in the app. An e-mail works if it’s verified on their account, and we don’t keep it.',
+  hint: 'They’re invited in the app. An e-mail address must be verified on their account. We don’t keep it.',
 } as const;

@@ -25,7 +25,7 @@ export function MoveRungSheet({ context, item, ...sheetProps }: MoveRungSheetPro
   });
   const options = listRungItems(context).map((target) => ({
     value: target.rung,
-    label: `${target.rung}: ${describeTarget(item, target)}`,
+    label: `Rung ${target.rung} (${describeTarget(item, target)})`,
   }));
 
   const submit = form.handleSubmit(async (input) => {
@@ -49,6 +49,6 @@ export function MoveRungSheet({ context, item, ...sheetProps }: MoveRungSheetPro
 }
 
 function describeTarget(moved: RungItem, target: RungItem): string {
-  if (target.rung === moved.rung) return 'where they are now';
+  if (target.rung === moved.rung) return 'current';
   return `${target.rung < moved.rung ? 'above' : 'below'} ${target.team.name}`;
 }

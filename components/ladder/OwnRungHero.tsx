@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Flex';
 import { Hero } from '@/components/ui/Hero';
 import { ActionSheet } from '@/components/ui/overlay/ActionSheet';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { HUE_BY_FORMAT } from '@/constants/theme';
 import { formatTimeLeft } from '@/domain/format/duration';
-import { joinDetails } from '@/domain/format/text';
 import { findChallengeTurn } from '@/domain/ladder/challengeTurn';
 import {
   findChallengeRefusal,
@@ -37,12 +37,10 @@ export function OwnRungHero(props: OwnRungHeroProps) {
 
   return (
     <Hero hue={HUE_BY_FORMAT.ladder}>
-      <Pill
-        label={joinDetails(
-          turn ? 'Open challenge' : 'Your place',
-          deadline > now && formatTimeLeft(deadline, now),
-        )}
-      />
+      <Row isWrapping>
+        <Pill label={turn ? 'Open challenge' : 'Your place'} />
+        {deadline > now && <Pill label={formatTimeLeft(deadline, now)} icon="clock-outline" />}
+      </Row>
       <Text variant="score">
         Rung {getRung(ladder.rungs, team.id)} of {ladder.rungs.teamIds.length}
       </Text>

@@ -52,9 +52,7 @@ export function RungRow({ item, record = EMPTY_RECORD, isMine, action }: RungRow
       >
         <RankBadge rank={rung} />
         <Column gap="none" isFlexible>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {team.name}
-          </Text>
+          <Text variant="bodyStrong">{team.name}</Text>
           <Text variant="caption">{joinDetails(`${record.wins}–${record.losses}`, status)}</Text>
         </Column>
       </Row>

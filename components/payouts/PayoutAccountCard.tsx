@@ -51,8 +51,13 @@ const CONTENT_BY_STATUS: Record<
   },
 };
 
+interface PayoutAccountCardProps {
+  /** Outlines the button, for a screen that has another main action. */
+  isSecondary?: boolean;
+}
+
 /** Shows the viewer's payout account, and connects or repairs it. */
-export function PayoutAccountCard() {
+export function PayoutAccountCard(props: PayoutAccountCardProps) {
   const accountQuery = useMyAccount();
   // While availability is unknown the card is shown, since its command gives the same reason.
   if (useGetFeeAvailabilityQuery().data?.isAvailable === false) {
@@ -67,12 +72,15 @@ export function PayoutAccountCard() {
   }
   return (
     <QueryBoundary query={accountQuery} skeleton={<Skeleton height={144} />}>
-      {(account) => <AccountStatusCard status={account.payoutAccountStatus} />}
+      {(account) => <AccountStatusCard {...props} status={account.payoutAccountStatus} />}
     </QueryBoundary>
   );
 }
 
-function AccountStatusCard({ status }: { status: AccountStatus }) {
+function AccountStatusCard({
+  status,
+  isSecondary = false,
+}: PayoutAccountCardProps & { status: AccountStatus }) {
   const user = useSelector(selectSessionUser);
   const onboarding = usePayoutOnboarding(status);
   const { buttonLabel, ...rowProps } = CONTENT_BY_STATUS[status];
@@ -85,7 +93,7 @@ function AccountStatusCard({ status }: { status: AccountStatus }) {
       ) : (
         <Button
           label={buttonLabel}
-          variant={status === 'active' ? 'outline' : 'primary'}
+          variant={isSecondary || status === 'active' ? 'outline' : 'primary'}
           size="small"
           isLoading={onboarding.isBusy}
           onPress={onboarding.openOnboarding}

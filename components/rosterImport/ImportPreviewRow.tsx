@@ -1,7 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Avatar } from '@/components/ui/Avatar';
 import { IconRow } from '@/components/ui/IconRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
+import { spacing } from '@/constants/layout';
 import { joinDetails } from '@/domain/format/text';
 import type { ImportRow } from '@/domain/rosterImport/importRow';
 import { getGeneratedName, type PlannedTeam } from '@/domain/rosterImport/planImport';
@@ -9,6 +12,8 @@ import type { TeamStatus } from '@/domain/roster/team';
 import { describeNewGuest } from '@/utils/roster/describeGuests';
 
 export type PreviewRow = PlannedTeam | ImportRow;
+
+const AVATAR_SIZE = 36;
 
 const LABELS_BY_STATUS: Partial<Record<TeamStatus, string>> = {
   waitlist: 'Waitlist',
@@ -29,14 +34,20 @@ export function ImportPreviewRow({ row }: { row: PreviewRow }) {
   return (
     <>
       <ListRow
-        left={<Avatar name={name} />}
+        left={<Avatar name={name} size={AVATAR_SIZE} />}
         title={name}
         subtitle={guestLines.join('\n')}
         right={statusLabel && <Pill label={statusLabel} tone="warning" />}
       />
       {message !== '' && (
-        <IconRow icon="alert-outline" color="warning" text={`Row ${row.rowNumber}: ${message}`} />
+        <View style={styles.warning}>
+          <IconRow icon="alert-outline" color="warning" text={`Row ${row.rowNumber}: ${message}`} />
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: { marginLeft: AVATAR_SIZE + spacing.md, marginBottom: spacing.sm },
+});

@@ -50,7 +50,7 @@ export function ImportSummary({
       {guests.some(({ contact }) => isEmailContact(contact)) && (
         <IconRow
           icon="shield-lock-outline"
-          text="Only addresses with an account are invited. You’ll see who once they accept."
+          text="We only invite e-mail addresses that have an account. You’ll know which when they accept."
         />
       )}
     </>

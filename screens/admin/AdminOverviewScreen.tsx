@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Fragment } from 'react';
 
 import { AttentionList } from '@/components/admin/AttentionList';
 import { OverviewFacts } from '@/components/admin/OverviewFacts';
@@ -17,54 +18,68 @@ import { SkeletonList } from '@/components/ui/Skeleton';
 import { useAdminScope } from '@/context/AdminScopeContext';
 import { getCompetitionPath, getEventPath } from '@/domain/core/routes';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
-import { listAttentionItems } from '@/domain/events/eventOverview';
+import {
+  getRosterTotals,
+  listAttentionItems,
+  type EventOverview,
+} from '@/domain/events/eventOverview';
 import { useEventOverview } from '@/hooks/useEventOverview';
 
 export function AdminOverviewScreen() {
   const { event, competition } = useAdminScope();
   const overviewQuery = useEventOverview();
-  const isReadOnly = isCompetitionReadOnly(competition);
-  const canStartSeason = event.type === 'league' && !isReadOnly;
-
   return (
     <ScreenBody footer={competition.status !== 'archived' && <AnnounceButton event={event} />}>
       <QueryBoundary query={overviewQuery} skeleton={<SkeletonList count={3} heroHeight={140} />}>
-        {(overview) => (
-          <>
-            <OverviewHero overview={overview} />
-            {canStartSeason && event.summary.phase === 'finished' && (
-              <SeasonEndedNotice eventId={event.id} seasonName={competition.name} />
-            )}
-            {competition.status === 'cancelled' && (
-              <Notice
-                tone="neutral"
-                message="This event is cancelled, and its players have been told. Any refunds are listed under Payouts."
-              />
-            )}
-            {!isReadOnly && (
-              <AttentionList eventId={event.id} items={listAttentionItems(overview)} />
-            )}
-            {!isReadOnly && event.type === 'tournament' && <MatchDayLinks eventId={event.id} />}
-            <OverviewFacts overview={overview} />
-            {!isReadOnly && (
-              <>
-                <SectionHeader title="Invite players" />
-                <InviteShareCard event={event} />
-              </>
-            )}
-            <PlayerPageLinks />
-            {canStartSeason && (
-              <>
-                <SectionHeader title="What’s next" />
-                <Card>
-                  <NewSeasonRow eventId={event.id} />
-                </Card>
-              </>
-            )}
-          </>
-        )}
+        {(overview) => <OverviewSections overview={overview} />}
       </QueryBoundary>
     </ScreenBody>
+  );
+}
+
+function OverviewSections({ overview }: { overview: EventOverview }) {
+  const { event, competition } = useAdminScope();
+  const isReadOnly = isCompetitionReadOnly(competition);
+  const canStartSeason = event.type === 'league' && !isReadOnly;
+  const hasPlayers = getRosterTotals(overview).playerCount > 0;
+  const inviteSection = !isReadOnly && (
+    <Fragment key="invite">
+      <SectionHeader title="Invite players" />
+      <InviteShareCard event={event} />
+    </Fragment>
+  );
+  const statusSection = (
+    <Fragment key="status">
+      {!isReadOnly && <AttentionList eventId={event.id} items={listAttentionItems(overview)} />}
+      {!isReadOnly && event.type === 'tournament' && <MatchDayLinks eventId={event.id} />}
+      <OverviewFacts overview={overview} />
+    </Fragment>
+  );
+
+  return (
+    <>
+      <OverviewHero overview={overview} />
+      {canStartSeason && event.summary.phase === 'finished' && (
+        <SeasonEndedNotice eventId={event.id} seasonName={competition.name} />
+      )}
+      {competition.status === 'cancelled' && (
+        <Notice
+          tone="neutral"
+          message="This event is cancelled, and its players have been told. Any refunds are listed under Payouts."
+        />
+      )}
+      {/* The keys keep the QR card open when the first sign-up reorders the sections. */}
+      {hasPlayers ? [statusSection, inviteSection] : [inviteSection, statusSection]}
+      <PlayerPageLinks />
+      {canStartSeason && (
+        <>
+          <SectionHeader title="What’s next" />
+          <Card>
+            <NewSeasonRow eventId={event.id} />
+          </Card>
+        </>
+      )}
+    </>
   );
 }
 

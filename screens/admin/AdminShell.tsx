@@ -30,10 +30,11 @@ function AdminFrame({ scope, tab }: { scope: AdminScope; tab: string }) {
   const inviteCode = useInviteCode(event.id).data;
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForRole = width / fontScale >= MIN_WIDTH_FOR_ROLE;
+  const codeLabel = hasRoomForRole ? joinDetails('Organizer', 'code') : 'Code';
   return (
     <StackScreen
       title={event.name}
-      subtitle={joinDetails(hasRoomForRole && 'Organizer', inviteCode && `code ${inviteCode}`)}
+      subtitle={inviteCode ? `${codeLabel} ${inviteCode}` : 'Organizer'}
       right={
         <>
           <ExportButton scope={scope} />

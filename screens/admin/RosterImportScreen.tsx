@@ -69,6 +69,7 @@ function ImportSteps({ scope, roster }: { scope: AdminScope; roster: Roster }) {
       <Button
         label="Edit list"
         variant="outline"
+        isFlexible
         isDisabled={isRunning}
         onPress={rosterImport.closePreview}
       />

@@ -84,6 +84,7 @@ test('a league’s admin screens', async ({ server, openDevice }) => {
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Event settings');
+  await captureWithText(page, 'organizing/settings-league', 'Cancel league');
   await pressButton(page, /^Edit league/);
   await captureWithText(page, 'organizing/edit', 'Event name');
   await pressButton(page, 'Back');
@@ -112,6 +113,13 @@ test('a tournament’s admin screens', async ({ server, openDevice }) => {
   await captureWithText(page, 'organizing/overview-tournament', '2 unpaid entry fees');
   await pressButton(page, 'Event settings');
   await captureWithText(page, 'organizing/settings', coOrganizer.displayName);
+  await pressButton(page, /^Edit tournament/);
+  await page.getByRole('tab', { name: 'Match day' }).click();
+  await captureWithText(page, 'organizing/edit-tournament', 'Set a refund date');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Doubles 3.5/);
+  await captureWithText(page, 'organizing/edit-paid-division', 'Fee per team');
+  await page.keyboard.press('Escape');
   await pressButton(page, 'Add a co-organizer');
   await page.getByLabel('Username').fill('nobody');
   await pressButton(page, 'Add co-organizer');
