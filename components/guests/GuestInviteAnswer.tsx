@@ -1,5 +1,4 @@
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { AnswerButtons } from '@/components/roster/AnswerButtons';
 import { Column } from '@/components/ui/Flex';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -8,7 +7,6 @@ import type { GuestInvite } from '@/domain/guests/guestInvite';
 import { findGuestEntry } from '@/domain/guests/replaceGuest';
 import { combineQueries } from '@/hooks/combineQueries';
 import { useCommand } from '@/hooks/useCommand';
-import { useConfirm } from '@/hooks/useConfirm';
 import { showSuccessToast } from '@/lib/toast';
 import { useCompetition } from '@/slices/eventsApi';
 import { useRoster } from '@/slices/rosterApi';
@@ -26,7 +24,6 @@ export function GuestInviteAnswer({ invite, onDeclined }: GuestInviteAnswerProps
     competition: useCompetition(competitionId),
     roster: useRoster(competitionId),
   });
-  const confirm = useConfirm();
   const accept = useCommand(guestCommands.acceptGuestInvite);
   const decline = useCommand(guestCommands.declineGuestInvite);
 
@@ -35,13 +32,7 @@ export function GuestInviteAnswer({ invite, onDeclined }: GuestInviteAnswerProps
   }
 
   async function declineInvite() {
-    const isConfirmed = await confirm({
-      title: 'Decline this spot?',
-      message: 'We’ll tell the organizer that the invite was declined.',
-      confirmLabel: 'Decline',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await decline.run({ competitionId, guestId })).ok) onDeclined?.();
+    if ((await decline.run({ competitionId, guestId })).ok) onDeclined?.();
   }
 
   const entry = query.data && findGuestEntry(query.data.roster, guestId);
@@ -55,24 +46,17 @@ export function GuestInviteAnswer({ invite, onDeclined }: GuestInviteAnswerProps
       ) : (
         <Skeleton height={40} />
       )}
-      <ButtonRow>
-        <Button
-          label="Decline"
-          accessibilityLabel="Decline the spot"
-          variant="outline"
-          isFlexible
-          isLoading={decline.isRunning}
-          onPress={declineInvite}
-        />
-        <Button
-          label="Accept"
-          accessibilityLabel="Accept the spot"
-          icon="check"
-          isFlexible
-          isLoading={accept.isRunning}
-          onPress={acceptInvite}
-        />
-      </ButtonRow>
+      <AnswerButtons
+        subject="the spot"
+        declineConfirmation={{
+          title: 'Decline this spot?',
+          message: 'We’ll tell the organizer that the invite was declined.',
+        }}
+        isAccepting={accept.isRunning}
+        isDeclining={decline.isRunning}
+        onAccept={acceptInvite}
+        onDecline={declineInvite}
+      />
     </Column>
   );
 }

@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Column } from '@/components/ui/Flex';
 import { IconRow } from '@/components/ui/IconRow';
 import { spacing } from '@/constants/layout';
@@ -12,13 +10,13 @@ import { rosterCommands } from '@/domain/roster/commands';
 import { isOutsideSkillRange } from '@/domain/roster/eligibility';
 import { getPlayersAwaitingApproval, isPlaced, type Team } from '@/domain/roster/team';
 import { useCommand } from '@/hooks/useCommand';
-import { useConfirm } from '@/hooks/useConfirm';
 import { showSuccessToast } from '@/lib/toast';
 import { formatFirstNames, formatNameWithRating } from '@/utils/roster/describeTeam';
 
+import { AnswerButtons } from './AnswerButtons';
+
 /** Says why a team waits for approval, and lets an organizer decide. */
 export function ApprovalActions({ competition, team }: { competition: Competition; team: Team }) {
-  const confirm = useConfirm();
   const approve = useCommand(rosterCommands.approveTeam);
   const decline = useCommand(rosterCommands.declineTeam);
   const input = { competitionId: competition.id, teamId: team.id };
@@ -29,16 +27,6 @@ export function ApprovalActions({ competition, team }: { competition: Competitio
 
   async function approveTeam() {
     if ((await approve.run(input)).ok) showSuccessToast(`Approved ${names}.`);
-  }
-
-  async function declineTeam() {
-    const isConfirmed = await confirm({
-      title: `Decline ${names}?`,
-      message: 'We’ll tell them that the entry wasn’t approved.',
-      confirmLabel: 'Decline',
-      isDestructive: true,
-    });
-    if (isConfirmed) await decline.run(input);
   }
 
   return (
@@ -56,25 +44,19 @@ export function ApprovalActions({ competition, team }: { competition: Competitio
           text={`Rated outside ${range}: ${formatFirstNames(outOfRangePlayers)}`}
         />
       )}
-      <ButtonRow>
-        <Button
-          label="Decline"
-          accessibilityLabel={`Decline ${team.name}`}
-          variant="outline"
-          size="small"
-          isFlexible
-          isLoading={decline.isRunning}
-          onPress={declineTeam}
-        />
-        <Button
-          label="Approve"
-          accessibilityLabel={`Approve ${team.name}`}
-          size="small"
-          isFlexible
-          isLoading={approve.isRunning}
-          onPress={approveTeam}
-        />
-      </ButtonRow>
+      <AnswerButtons
+        subject={team.name}
+        acceptLabel="Approve"
+        size="small"
+        declineConfirmation={{
+          title: `Decline ${names}?`,
+          message: 'We’ll tell them that the entry wasn’t approved.',
+        }}
+        isAccepting={approve.isRunning}
+        isDeclining={decline.isRunning}
+        onAccept={approveTeam}
+        onDecline={() => decline.run(input)}
+      />
     </Column>
   );
 }

@@ -1,5 +1,4 @@
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { AnswerButtons } from '@/components/roster/AnswerButtons';
 import { Row } from '@/components/ui/Flex';
 import { Hero } from '@/components/ui/Hero';
 import { IconRow } from '@/components/ui/IconRow';
@@ -11,7 +10,6 @@ import { rosterCommands } from '@/domain/roster/commands';
 import type { Participation } from '@/domain/roster/participation';
 import type { Team } from '@/domain/roster/team';
 import { useCommand } from '@/hooks/useCommand';
-import { useConfirm } from '@/hooks/useConfirm';
 import { useExitPrivateEvent } from '@/hooks/useExitPrivateEvent';
 import { describeEventSchedule } from '@/utils/describeEventSchedule';
 import { getEventHue } from '@/utils/getEventHue';
@@ -29,20 +27,13 @@ interface ReceivedInviteCardProps {
 export function ReceivedInviteCard({ participation, invitingTeam }: ReceivedInviteCardProps) {
   const { event, now } = participation;
   const { id: teamId, competitionId, members, feeCents, currency } = invitingTeam;
-  const confirm = useConfirm();
   const accept = useCommand(rosterCommands.acceptInvite);
   const decline = useCommand(rosterCommands.declineInvite);
   const exitPrivateEvent = useExitPrivateEvent(event, teamId);
   const inviterNames = formatFirstNames(members);
 
   async function declineInvite() {
-    const isConfirmed = await confirm({
-      title: 'Decline this invite?',
-      message: `We’ll tell ${inviterNames}, who can then ask someone else.`,
-      confirmLabel: 'Decline',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await decline.run({ competitionId, teamId })).ok) exitPrivateEvent();
+    if ((await decline.run({ competitionId, teamId })).ok) exitPrivateEvent();
   }
 
   return (
@@ -58,25 +49,17 @@ export function ReceivedInviteCard({ participation, invitingTeam }: ReceivedInvi
       <IconRow icon="account-outline" text={joinDetails(...members.map(formatNameWithRating))} />
       <IconRow icon="calendar-blank-outline" text={describeEventSchedule(event, now)} />
       <IconRow icon="map-marker-outline" text={event.venueName} />
-      <ButtonRow>
-        <Button
-          label="Accept"
-          accessibilityLabel={`Accept the invite from ${inviterNames}`}
-          icon="check"
-          variant="ball"
-          isFlexible
-          isLoading={accept.isRunning}
-          onPress={() => accept.run({ competitionId, teamId })}
-        />
-        <Button
-          label="Decline"
-          accessibilityLabel={`Decline the invite from ${inviterNames}`}
-          variant="onHero"
-          isFlexible
-          isLoading={decline.isRunning}
-          onPress={declineInvite}
-        />
-      </ButtonRow>
+      <AnswerButtons
+        subject={`the invite from ${inviterNames}`}
+        declineConfirmation={{
+          title: 'Decline this invite?',
+          message: `We’ll tell ${inviterNames}, who can then ask someone else.`,
+        }}
+        isAccepting={accept.isRunning}
+        isDeclining={decline.isRunning}
+        onAccept={() => accept.run({ competitionId, teamId })}
+        onDecline={declineInvite}
+      />
     </Hero>
   );
 }
