@@ -7,7 +7,6 @@ import { balanceCollection } from '@/domain/payments/balance';
 import { paymentCommands } from '@/domain/payments/commands';
 import { paymentCollection } from '@/domain/payments/payment';
 import { payoutCollection } from '@/domain/payments/payout';
-import { registrationCollection } from '@/domain/roster/registration';
 import { teamCollection } from '@/domain/roster/team';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { callCommand } from '@/lib/firebase/callCommand';
@@ -29,16 +28,6 @@ function getScopeFilters({ eventId, competitionId }: MoneyScope) {
   const eventFilter = where('eventId', '==', eventId);
   return competitionId ? [eventFilter, where('competitionId', '==', competitionId)] : [eventFilter];
 }
-
-export const useRegistration = defineLiveQuery(
-  'getRegistration',
-  ({ firestore }, registrationId: string) =>
-    observeDocument(firestore, registrationCollection.getKey(registrationId)),
-);
-
-export const useTeam = defineLiveQuery('getTeam', ({ firestore }, teamId: string) =>
-  observeDocument(firestore, teamCollection.getKey(teamId)),
-);
 
 /** `data` is null for a team that has never held a paid spot. */
 export const useBalance = defineLiveQuery('getBalance', ({ firestore }, teamId: string) =>

@@ -20,6 +20,17 @@ export const useRosters = defineLiveQuery('getRosters', ({ firestore }, competit
   observeDocuments(firestore, rosterCollection, competitionIds),
 );
 
+/** Unlike a roster, it finds a withdrawn team. */
+export const useTeam = defineLiveQuery('getTeam', ({ firestore }, teamId: string) =>
+  observeDocument(firestore, teamCollection.getKey(teamId)),
+);
+
+export const useRegistration = defineLiveQuery(
+  'getRegistration',
+  ({ firestore }, registrationId: string) =>
+    observeDocument(firestore, registrationCollection.getKey(registrationId)),
+);
+
 export const useMyRegistrations = defineLiveQuery(
   'getMyRegistrations',
   ({ firestore, userId }) =>

@@ -2,7 +2,6 @@ import { orderBy, where, type QueryConstraint } from 'firebase/firestore';
 
 import type { Competition } from '@/domain/events/competition';
 import { matchCollection, type Match } from '@/domain/matches/match';
-import { teamCollection } from '@/domain/roster/team';
 import { absenceCollection, isAffectedByAbsence, type Absence } from '@/domain/schedule/absence';
 import { byeListCollection } from '@/domain/schedule/byes';
 import { createEmptySchedule, scheduleCollection } from '@/domain/schedule/schedule';
@@ -34,11 +33,6 @@ export const useSchedule = defineLiveQuery(
 
 export const useByeLists = defineLiveQuery('getByeLists', ({ firestore }, seasonIds: string[]) =>
   observeDocuments(firestore, byeListCollection, seasonIds),
-);
-
-/** Unlike a roster, it finds a withdrawn team. */
-export const useTeam = defineLiveQuery('getTeam', ({ firestore }, teamId: string) =>
-  observeDocument(firestore, teamCollection.getKey(teamId)),
 );
 
 /** The absences of the user and their partners that have not ended, across events. */

@@ -8,9 +8,8 @@ import type { Participation } from '@/domain/roster/participation';
 import type { RosterContext } from '@/domain/roster/rosterUpdate';
 import type { ScoringRules } from '@/domain/scoring/scoringRules';
 
+import { getSessionNoun } from './describePreview';
 import { formatVenueTimeRange } from './formatVenueTime';
-
-const EVENING_START_TIME = '17:00';
 
 interface RowText {
   title: string;
@@ -26,7 +25,7 @@ export function describeCalendar({ event, competition, now }: RosterContext): Ro
 
   const dates = formatDateRange(startDate, endDate);
   if (playingDays.length === 0) return { title: 'Play any time', subtitle: dates };
-  const sessionNoun = startTime >= EVENING_START_TIME ? 'night' : 'day';
+  const sessionNoun = getSessionNoun(competition);
   return {
     title: `${formatPlayingDays(playingDays)}, ${hours}`,
     subtitle: joinDetails(dates, formatCount(listPlayingDates(competition).length, sessionNoun)),

@@ -7,7 +7,7 @@ import { formatTimeLeft } from '@/domain/format/duration';
 import { joinDetails } from '@/domain/format/text';
 import type { ChallengeTurn } from '@/domain/ladder/challengeTurn';
 import { useNow } from '@/hooks/useNow';
-import { useTeam } from '@/slices/scheduleApi';
+import { useTeam } from '@/slices/rosterApi';
 import { getChallengeHeadline } from '@/utils/ladder/describeChallenge';
 import { preventLineBreaks } from '@/utils/preventLineBreaks';
 

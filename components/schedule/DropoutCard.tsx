@@ -6,7 +6,7 @@ import { scheduleCommands } from '@/domain/schedule/commands';
 import type { Dropout } from '@/domain/schedule/schedule';
 import { useCommand } from '@/hooks/useCommand';
 import { showSuccessToast } from '@/lib/toast';
-import { useTeam } from '@/slices/scheduleApi';
+import { useTeam } from '@/slices/rosterApi';
 
 export function DropoutCard({ seasonId, dropout }: { seasonId: string; dropout: Dropout }) {
   const { teamId } = dropout;

@@ -13,7 +13,8 @@ import { holdsSpot } from '@/domain/roster/team';
 import { combineQueries } from '@/hooks/combineQueries';
 import { useIsOnline, useUserId } from '@/hooks/useSession';
 import { useCompetition, useEvent } from '@/slices/eventsApi';
-import { useBalance, useRegistration, useTeam } from '@/slices/paymentsApi';
+import { useBalance } from '@/slices/paymentsApi';
+import { useRegistration, useTeam } from '@/slices/rosterApi';
 
 const TITLE = 'Entry fee';
 
