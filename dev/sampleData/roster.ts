@@ -1,5 +1,5 @@
 import type { LeagueSettings } from '@/domain/events/leagueSettings';
-import { addDays, getVenueDate, getWeekday } from '@/domain/events/venueTime';
+import { addDays, getNextWeekdayDate, getVenueDate } from '@/domain/events/venueTime';
 import { inviteCommands } from '@/domain/invites/commands';
 import { rosterCommands } from '@/domain/roster/commands';
 import { createLeague } from '@/test/fixtures/events';
@@ -113,7 +113,7 @@ function createOpenLeague(
     getVenueDate(server.getNow(), settings.timeZone),
     MIN_DAYS_UNTIL_START,
   );
-  const startDate = addDays(earliestDate, (weekday - getWeekday(earliestDate) + 7) % 7);
+  const startDate = getNextWeekdayDate(earliestDate, weekday);
   return createLeague(server, olivia.id, {
     capacity: 12,
     skillMin: 3,

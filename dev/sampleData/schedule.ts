@@ -6,6 +6,7 @@ import { suggestSeasonName } from '@/domain/events/defaultSettings';
 import type { LeagueSettings } from '@/domain/events/leagueSettings';
 import {
   addDays,
+  getNextWeekdayDate,
   getVenueDate,
   getVenueInstant,
   getVenueTime,
@@ -191,5 +192,5 @@ async function playMatchesBefore({ server }: SampleTown, matches: Match[], insta
 
 /** Returns the last date on `weekday` that is not after `date`. */
 function getLatestDate(weekday: number, date: string): string {
-  return addDays(date, -((getWeekday(date) - weekday + 7) % 7));
+  return getNextWeekdayDate(addDays(date, -6), weekday);
 }

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 
-import { addDays, getVenueDate, getWeekday } from '@/domain/events/venueTime';
+import { addDays, getNextWeekdayDate, getVenueDate } from '@/domain/events/venueTime';
 import { createTournament } from '@/test/fixtures/events';
 import { connectPayoutAccount, payInFull } from '@/test/fixtures/payments';
 import { createTournamentInPlay, TOURNAMENT_PLAYER_COUNT } from '@/test/fixtures/tournamentInPlay';
@@ -30,7 +30,7 @@ async function seedInviteOnlyTournament({ server, olivia, players }: SampleTown)
     name: 'Cedar Club Championship',
     description: 'For members and their guests. The fee covers balls, lunch and medals.',
     visibility: 'invite',
-    date: addDays(today, 14 + SATURDAY - getWeekday(today)),
+    date: getNextWeekdayDate(addDays(today, 13), SATURDAY),
     divisions: [
       { name: 'Club Doubles', teamFormat: 'doubles', feeCents: 4000, hasBronzeMatch: true },
       { name: 'Club Singles', capacity: 8, feeCents: 2500 },

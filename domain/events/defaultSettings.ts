@@ -9,7 +9,7 @@ import {
   type DivisionSettings,
   type NewTournament,
 } from './tournamentSettings';
-import { addDays, getVenueDate, getWeekday } from './venueTime';
+import { addDays, getNextWeekdayDate, getVenueDate } from './venueTime';
 
 const TUESDAY = 2;
 const SATURDAY = 6;
@@ -105,5 +105,5 @@ function getDefaultDetails(timeZone: string): EventDetails & DeadlineSettings {
 /** Returns the first `weekday` that is at least `SIGN_UP_DAYS` after `now`. */
 export function getDefaultStartDate(now: number, timeZone: string, weekday: number): string {
   const earliestDate = addDays(getVenueDate(now, timeZone), SIGN_UP_DAYS);
-  return addDays(earliestDate, (weekday - getWeekday(earliestDate) + 7) % 7);
+  return getNextWeekdayDate(earliestDate, weekday);
 }

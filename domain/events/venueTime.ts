@@ -35,6 +35,11 @@ export function getWeekday(date: string): number {
   return DateTime.fromISO(date, { zone: 'utc' }).weekday;
 }
 
+/** Returns the first date on the ISO `weekday` that is not before `earliestDate`. */
+export function getNextWeekdayDate(earliestDate: string, weekday: number): string {
+  return addDays(earliestDate, (weekday - getWeekday(earliestDate) + 7) % 7);
+}
+
 export function getMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
