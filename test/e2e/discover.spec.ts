@@ -5,7 +5,6 @@ import { createLeague } from '@/test/fixtures/events';
 import { loadTeamOfPlayer } from '@/test/fixtures/roster';
 import { expect, test } from '@/test/support/e2e/fixtures';
 
-// The tests share one database, so each searches around a town of its own.
 const BOISE = { name: 'Boise, ID', lat: 43.61, lng: -116.2 };
 const DULUTH = { name: 'Duluth, MN', lat: 46.78, lng: -92.11 };
 const FARGO = { name: 'Fargo, ND', lat: 46.88, lng: -96.79 };

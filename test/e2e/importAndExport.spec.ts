@@ -15,9 +15,10 @@ import { rosterCollection } from '@/domain/roster/roster';
 import { scheduleCommands } from '@/domain/schedule/commands';
 import { getMatchDate } from '@/domain/schedule/matchTimes';
 import { createLeague } from '@/test/fixtures/events';
+import { VENUE_TIME_ZONE } from '@/test/fixtures/eventSettings';
 import { importList } from '@/test/fixtures/guests';
-import { buildGames } from '@/test/fixtures/matchDocuments';
 import { buildIrregularRoster } from '@/test/fixtures/irregularRoster';
+import { buildGames } from '@/test/fixtures/matchDocuments';
 import { createPaidOrganizer } from '@/test/fixtures/payments';
 import { createScheduledLeague, listMatches } from '@/test/fixtures/schedule';
 import { createFilledTournament, drawPools } from '@/test/fixtures/tournaments';
@@ -32,7 +33,7 @@ test('an irregular 40-row roster becomes a shuffle night with standings', async 
 }) => {
   test.slow();
   const [organizer, dana, sam] = await server.createUsers(3);
-  const date = addDays(getVenueDate(server.getNow(), 'America/Chicago'), 1);
+  const date = addDays(getVenueDate(server.getNow(), VENUE_TIME_ZONE), 1);
   const league = await createLeague(server, organizer.id, {
     teamFormat: 'shuffle',
     visibility: 'invite',

@@ -10,7 +10,6 @@ const LEAGUE_NAME = 'High Desert Singles';
 const SCORER_NAME = 'Wren Calloway';
 const OPPONENT_NAME = 'Ivo Petrakis';
 
-// No other test creates an event near this town.
 const TOWN = 'Bend, OR';
 const DEVICE_IN_TOWN = {
   permissions: ['geolocation'],

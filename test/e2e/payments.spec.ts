@@ -9,7 +9,7 @@ import { getAdminPath, getEventPath, RECEIPTS_PATH } from '@/domain/core/routes'
 import { paymentCollection } from '@/domain/payments/payment';
 import { rosterCommands } from '@/domain/roster/commands';
 import { createLeague, createTournament } from '@/test/fixtures/events';
-import { createPaidEntry, loadRegistration } from '@/test/fixtures/paidEntry';
+import { createPaidEntry } from '@/test/fixtures/paidEntry';
 import {
   createPaidOrganizer,
   openCheckout,
@@ -18,7 +18,7 @@ import {
   submitCard,
   updatePayoutAccount,
 } from '@/test/fixtures/payments';
-import { enterTeam } from '@/test/fixtures/roster';
+import { enterTeam, loadRegistration } from '@/test/fixtures/roster';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import {
   getHostedPage,
@@ -47,7 +47,7 @@ for (const [eventKind, createEvent] of Object.entries(EVENT_FACTORIES)) {
     await firstPage.getByRole('radio', { name: 'Split 50/50' }).click();
     await payOnHostedPage(firstPage, '$20.00');
     await expect(firstPage.getByText('Partial · $20 of $40 paid')).toBeVisible();
-    expect(await loadRegistration(server, team, first.id)).toMatchObject({
+    expect(await loadRegistration(server, team.competitionId, first.id)).toMatchObject({
       status: 'pending',
       paymentStatus: 'partial',
     });
@@ -59,7 +59,7 @@ for (const [eventKind, createEvent] of Object.entries(EVENT_FACTORIES)) {
     for (const page of [secondPage, firstPage]) {
       await expect(page.getByText('Your spot is confirmed.')).toBeVisible();
     }
-    expect(await loadRegistration(server, team, first.id)).toMatchObject({
+    expect(await loadRegistration(server, team.competitionId, first.id)).toMatchObject({
       status: 'confirmed',
       paymentStatus: 'paid',
     });
@@ -229,5 +229,7 @@ test('the webhook function answers 400 to a forged signature', async ({ server }
   });
 
   expect(response.status).toBe(400);
-  expect((await loadRegistration(server, team, dana.id)).paymentStatus).toBe('unpaid');
+  expect((await loadRegistration(server, team.competitionId, dana.id)).paymentStatus).toBe(
+    'unpaid',
+  );
 });

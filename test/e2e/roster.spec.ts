@@ -12,18 +12,18 @@ function pressDialogButton(page: Page, dialogName: string, name: string) {
 }
 
 test('acceptance 7: a full league waitlists, then promotes', async ({ server, openDevice }) => {
-  const [organizer, leaver, stayer, newcomer] = await server.createUsers(4);
+  const [organizer, leavingPlayer, remainingPlayer, newcomer] = await server.createUsers(4);
   const { event, competition } = await createLeague(server, organizer.id, { capacity: 2 });
-  await enterSingles(server, competition.id, [leaver, stayer]);
+  await enterSingles(server, competition.id, [leavingPlayer, remainingPlayer]);
 
   const newcomerPage = await openDevice(newcomer, getEventPath(event.id));
   await pressButton(newcomerPage, 'Join waitlist');
   await expect(newcomerPage.getByText('Number 1 on the waitlist')).toBeVisible();
 
-  const leaverPage = await openDevice(leaver, getEventPath(event.id));
-  await pressButton(leaverPage, 'Leave');
-  await expect(leaverPage.getByText('The spot goes to the first on the waitlist.')).toBeVisible();
-  await pressDialogButton(leaverPage, 'Leave', 'Leave');
+  const leavingPage = await openDevice(leavingPlayer, getEventPath(event.id));
+  await pressButton(leavingPage, 'Leave');
+  await expect(leavingPage.getByText('The spot goes to the first on the waitlist.')).toBeVisible();
+  await pressDialogButton(leavingPage, 'Leave', 'Leave');
 
   await expect(newcomerPage.getByText('You’re in', { exact: true })).toBeVisible();
   expect((await loadRegistration(server, competition.id, newcomer.id)).status).toBe('confirmed');

@@ -3,6 +3,7 @@ import { getAdminPath, getCompetitionPath, getEventPath } from '@/domain/core/ro
 import { getItem } from '@/domain/engine/getItem';
 import { getVenueDate } from '@/domain/events/venueTime';
 import { createTournament } from '@/test/fixtures/events';
+import { VENUE_TIME_ZONE } from '@/test/fixtures/eventSettings';
 import { submitScore } from '@/test/fixtures/matches';
 import {
   createFilledTournament,
@@ -64,7 +65,7 @@ test('the organizer calls a late match and enters its score on the court board',
   openDevice,
 }) => {
   const drawnAt = Date.now() - 40 * MINUTE_MS;
-  const date = getVenueDate(drawnAt, 'America/Chicago');
+  const date = getVenueDate(drawnAt, VENUE_TIME_ZONE);
   // Drawing with an earlier clock makes the match overdue.
   server.setNow(drawnAt);
   const settings = { date, startTime: '00:00', courtCount: 1 };
@@ -94,7 +95,8 @@ test('a player checks in, and the organizer calls the match early and confirms i
   openDevice,
 }) => {
   const now = Date.now();
-  const date = getVenueDate(now, 'America/Chicago');
+  const date = getVenueDate(now, VENUE_TIME_ZONE);
+  server.setNow(now);
   const tournament = await createFilledTournament(
     server,
     2,
@@ -102,7 +104,7 @@ test('a player checks in, and the organizer calls the match early and confirms i
     { date, startTime: '00:00', courtCount: 1 },
   );
   // Drawing with a later clock times the match ahead of the present.
-  server.setNow(now + 20 * MINUTE_MS);
+  server.advanceTime(20 * MINUTE_MS);
   await drawPools(server, tournament);
   server.setNow(null);
   const boardPath = getCompetitionPath(tournament.event.id, 'courts');

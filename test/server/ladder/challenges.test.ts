@@ -186,12 +186,12 @@ describe('wrong callers', () => {
     const { server, teams, players, organizer } = await setUpLadder(3);
     const reference = await createAcceptedChallenge(server, teams[1], teams[0]);
     const acceptance = await proposeTime(server, reference, teams[1]);
-    const [defender, challenger, bystander] = players;
+    const [defender, challenger, otherPlayer] = players;
     const stranger = await server.createUser();
     const teamFields = { defenderId: teams[2].id, teamId: teams[2].id, rung: 1 };
     return {
       server,
-      callers: { defender, challenger, bystander, organizer, stranger },
+      callers: { defender, challenger, otherPlayer, organizer, stranger },
       input: { ...buildSlot(server), ...acceptance, ...teamFields },
     };
   }
@@ -205,14 +205,14 @@ describe('wrong callers', () => {
     ['acceptChallenge', 'challenger'],
     ['acceptChallenge', 'organizer'],
     ['declineChallenge', 'challenger'],
-    ['declineChallenge', 'bystander'],
+    ['declineChallenge', 'otherPlayer'],
     ['cancelChallenge', 'defender'],
     ['cancelChallenge', 'challenger'],
-    ['proposeTime', 'bystander'],
+    ['proposeTime', 'otherPlayer'],
     ['acceptTime', 'challenger'],
-    ['acceptTime', 'bystander'],
-    ['keepAgreedTime', 'bystander'],
-    ['moveToRung', 'bystander'],
+    ['acceptTime', 'otherPlayer'],
+    ['keepAgreedTime', 'otherPlayer'],
+    ['moveToRung', 'otherPlayer'],
   ] as const)('%s refuses the %s', async (name, role) => {
     const call = setup.server.run(setup.callers[role].id, ladderCommands[name], setup.input);
     await expect(call).rejects.toMatchObject({ code: 'permission-denied' });

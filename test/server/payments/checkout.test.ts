@@ -9,7 +9,6 @@ import { getRegistrationId } from '@/domain/roster/registration';
 import {
   createPaidEntry,
   listPaymentNoticeTitles,
-  loadRegistration,
   loadTeamStatus,
 } from '@/test/fixtures/paidEntry';
 import {
@@ -19,7 +18,7 @@ import {
   payShare,
   submitCard,
 } from '@/test/fixtures/payments';
-import { enterTeam } from '@/test/fixtures/roster';
+import { enterTeam, loadRegistration } from '@/test/fixtures/roster';
 import { createTestServer } from '@/test/support/testServer';
 
 async function setUpEntry(overrides = {}) {
@@ -40,7 +39,7 @@ describe('paying', () => {
 
     expect(payment).toMatchObject({ status: 'succeeded', amountCents: 2000 });
     for (const { id } of [dana, sam]) {
-      expect(await loadRegistration(server, team, id)).toMatchObject({
+      expect(await loadRegistration(server, team.competitionId, id)).toMatchObject({
         status: 'pending',
         paymentStatus: 'partial',
       });
@@ -53,7 +52,7 @@ describe('paying', () => {
     await payShare(server, team, sam.id);
 
     for (const { id } of [dana, sam]) {
-      expect(await loadRegistration(server, team, id)).toMatchObject({
+      expect(await loadRegistration(server, team.competitionId, id)).toMatchObject({
         status: 'confirmed',
         paymentStatus: 'paid',
       });
@@ -163,7 +162,9 @@ describe('retries', () => {
     await submitCard(server, await openCheckout(server, team, dana.id));
 
     await expect(createPayment(dana, 2000)).rejects.toMatchObject({ code: 'already-exists' });
-    expect((await loadRegistration(server, team, dana.id)).paymentStatus).toBe('partial');
+    expect((await loadRegistration(server, team.competitionId, dana.id)).paymentStatus).toBe(
+      'partial',
+    );
   });
 
   test('a retry is refused while the earlier card is processing', async () => {

@@ -9,10 +9,10 @@ import { changeRoster } from '@/functions/roster/changeRoster';
 import {
   createPaidEntry,
   listPaymentNoticeTitles,
-  loadRegistration,
   loadTeamStatus,
 } from '@/test/fixtures/paidEntry';
 import { loadTeamBalance, payInFull, payShare, settleWithCredit } from '@/test/fixtures/payments';
+import { loadRegistration } from '@/test/fixtures/roster';
 import { buildPlayer } from '@/test/fixtures/rosterDocuments';
 import { createTestServer } from '@/test/support/testServer';
 
@@ -50,7 +50,7 @@ describe('refundPayment', () => {
     await runCommand('refundPayment', { paymentId, amountCents: 1250 });
 
     expect(records.getTotals().refundedCents).toBe(1250);
-    expect(await loadRegistration(server, team, dana.id)).toMatchObject({
+    expect(await loadRegistration(server, team.competitionId, dana.id)).toMatchObject({
       status: 'confirmed',
       paymentStatus: 'paid',
     });

@@ -12,7 +12,6 @@ import { createTournament } from '@/test/fixtures/events';
 import {
   createPaidEntry,
   listPaymentNoticeTitles,
-  loadRegistration,
   loadTeamStatus,
 } from '@/test/fixtures/paidEntry';
 import {
@@ -25,7 +24,7 @@ import {
   settleWithCredit,
   submitCard,
 } from '@/test/fixtures/payments';
-import { enterDoubles, enterTeam } from '@/test/fixtures/roster';
+import { enterDoubles, enterTeam, loadRegistration } from '@/test/fixtures/roster';
 import { createTestServer } from '@/test/support/testServer';
 
 async function setUpEntry(overrides = {}) {
@@ -70,7 +69,7 @@ describe('the 48 h hold', () => {
     await payShare(server, team, dana.id);
     await runSweepsAfter(server, 48 * HOUR_MS);
 
-    expect(await loadRegistration(server, team, dana.id)).toMatchObject({
+    expect(await loadRegistration(server, team.competitionId, dana.id)).toMatchObject({
       status: 'withdrawn',
       paymentStatus: 'refunded',
     });

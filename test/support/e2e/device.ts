@@ -3,6 +3,7 @@ import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import { LOCAL_PASSWORD } from '@/dev/LocalServer';
 import { getRunningStack } from '@/dev/stack/stackEnvironment';
 import { getServiceUrl } from '@/dev/stackAddress';
+import { VENUE_TIME_ZONE } from '@/test/fixtures/eventSettings';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -15,7 +16,7 @@ export async function createDevice(browser: Browser, options: BrowserContextOpti
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
-    timezoneId: 'America/Chicago',
+    timezoneId: VENUE_TIME_ZONE,
     ...options,
   });
   await context.addInitScript(`globalThis.dinkwellTestStack = ${JSON.stringify(stack)};`);
