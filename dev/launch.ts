@@ -1,4 +1,5 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -8,7 +9,7 @@ import once from 'lodash/once';
 
 import { SECOND_MS } from '@/domain/core/durations';
 import { createFunctionsBundler } from '@/scripts/functionsBundle';
-import { CACHE_DIRECTORY } from '@/scripts/projectPaths';
+import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '@/scripts/projectPaths';
 
 import { LocalServer } from './LocalServer';
 import { seedSampleData } from './sampleData/seedSampleData';
@@ -28,7 +29,10 @@ import {
 
 const DATA_DIRECTORY = path.join(CACHE_DIRECTORY, 'dev-data');
 const EMULATOR_DATA_DIRECTORY = path.join(DATA_DIRECTORY, 'emulators');
-const FUNCTIONS_DIRECTORY = path.join(CACHE_DIRECTORY, 'dev-functions');
+/** Exists while the sample town is incomplete. */
+const SEEDING_MARKER_PATH = path.join(DATA_DIRECTORY, 'seeding');
+// The Functions emulator does not watch a path that has a hidden directory, such as .cache.
+const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist', 'dev-functions');
 const SWEEP_INTERVAL_MS = 20 * SECOND_MS;
 
 const stopFunctions: StopFunction[] = [];
@@ -48,7 +52,9 @@ async function main(): Promise<void> {
   if (problems.length > 0) throw new Error(problems.join('\n'));
 
   setStackEnvironment(stack);
-  if (flags.reset) await rm(DATA_DIRECTORY, { recursive: true, force: true });
+  if (flags.reset || existsSync(SEEDING_MARKER_PATH)) {
+    await rm(DATA_DIRECTORY, { recursive: true, force: true });
+  }
   await startBackend(stack);
   await seedIfEmpty(stack);
   startSweepTimer(stack);
@@ -59,6 +65,7 @@ async function main(): Promise<void> {
 }
 
 function getLanAddress(): string {
+  if (process.env.REACT_NATIVE_PACKAGER_HOSTNAME) return process.env.REACT_NATIVE_PACKAGER_HOSTNAME;
   const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
@@ -92,7 +99,9 @@ async function seedIfEmpty(stack: StackAddress): Promise<void> {
   const { users } = await server.auth.listUsers(1);
   if (users.length === 0) {
     console.log('Creating the sample town (first run only)…');
+    await writeFile(SEEDING_MARKER_PATH, '');
     await seedSampleData(server);
+    await rm(SEEDING_MARKER_PATH);
   }
   await server.close();
 }
@@ -111,8 +120,12 @@ function startSweepTimer(stack: StackAddress): void {
 async function runExpo({ host, ports }: StackAddress): Promise<void> {
   const hostFlag = host === LOOPBACK_HOST ? '--localhost' : '--lan';
   const subprocess = execa('expo', ['start', 'dev', hostFlag, `--port=${ports.app}`], {
-    // Makes "localhost" bind 127.0.0.1, where the emulators listen, instead of ::1.
-    env: { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first` },
+    env: {
+      // Makes "localhost" bind 127.0.0.1, where the emulators listen, instead of ::1.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
+      // The app looks for the emulators on the host that Expo advertises.
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    },
     stdio: 'inherit',
     reject: false,
   });

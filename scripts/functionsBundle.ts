@@ -1,12 +1,25 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { context, type BuildContext } from 'esbuild';
+import { context, type BuildContext, type Plugin } from 'esbuild';
 import pick from 'lodash/pick';
 
 import rootManifest from '@/package.json';
 
 const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'];
+
+/**
+ * Replaces esbuild's own writer, which deletes the output after a failed build. The Functions
+ * emulator reloads a file that changes, but not one that is created again.
+ */
+const writeOutputPlugin: Plugin = {
+  name: 'write-output',
+  setup(build) {
+    build.onEnd(async ({ outputFiles = [] }) => {
+      await Promise.all(outputFiles.map((file) => writeFile(file.path, file.contents)));
+    });
+  },
+};
 
 /** Prepares `outputDirectory` as a Cloud Functions source, and returns its bundler. */
 export async function createFunctionsBundler(
@@ -31,6 +44,8 @@ export async function createFunctionsBundler(
     sourcemap: true,
     external: EXTERNAL_PACKAGES,
     define,
+    write: false,
+    plugins: [writeOutputPlugin],
   });
 }
 
