@@ -15,7 +15,7 @@ import {
 import { findPlayerSide, type Match } from '@/domain/matches/match';
 import { resultCommands } from '@/domain/results/commands';
 import { scheduleCommands } from '@/domain/schedule/commands';
-import { getEndTime, getMatchDate, getSlotInput } from '@/domain/schedule/matchTimes';
+import { getEndTime, getMatchDate, getSlotInput, moveToDate } from '@/domain/schedule/matchTimes';
 import { createLeague } from '@/test/fixtures/events';
 import { buildGames } from '@/test/fixtures/matchDocuments';
 import { getFirstPlayerId, playMatch, submitScore } from '@/test/fixtures/matches';
@@ -76,10 +76,10 @@ async function seedTuesdayDoubles(town: SampleTown, now: number): Promise<void> 
   );
 
   const drafts = await generateDraft(server, league, { length: 'twice' });
-  const currentSlot = Math.floor(now / QUARTER_HOUR_MS) * QUARTER_HOUR_MS - QUARTER_HOUR_MS;
+  const currentSlot = getCurrentSlot(now);
   for (const draft of drafts.filter((match) => getMatchDate(match) === movedDate)) {
     const isFirstSlot = getVenueTime(draft.scheduledAt, TIME_ZONE) === league.competition.startTime;
-    await moveMatch(town, draft, isFirstSlot ? currentSlot : currentSlot + 5 * QUARTER_HOUR_MS);
+    await moveMatch(town, draft, isFirstSlot ? currentSlot : currentSlot + 90 * MINUTE_MS);
   }
   const matches = await publishDraft(server, league);
 
@@ -97,6 +97,13 @@ async function seedTuesdayDoubles(town: SampleTown, now: number): Promise<void> 
     playerId: sam.id,
     extent: { type: 'day' },
   });
+}
+
+/** Returns the start of the previous quarter hour. */
+function getCurrentSlot(now: number): number {
+  const instant = (Math.floor(now / QUARTER_HOUR_MS) - 1) * QUARTER_HOUR_MS;
+  // A command takes a wall-clock time, which is ambiguous when daylight saving ends.
+  return moveToDate(instant, getVenueDate(instant, TIME_ZONE), TIME_ZONE);
 }
 
 /** Of the four matches, Dana's awaits her confirmation, one is disputed and two are live. */
