@@ -8,7 +8,7 @@ import { useUserId } from './useSession';
 
 /**
  * Returns a function to call once the viewer has left or declined `spotId`, a team or guest id. If
- * that was their last tie to an invite-only event, which they may no longer read, it goes Home.
+ * that was their last access grant for an invite-only event, the function navigates to Home.
  */
 export function useExitPrivateEvent(event: SportEvent, spotId: string | null): () => void {
   const userId = useUserId();

@@ -78,7 +78,7 @@ export const usePayouts = defineLiveQuery('getPayouts', ({ firestore }, eventId:
   ),
 );
 
-/** Omits deleted accounts. It is never saved, so their names do not linger on the device. */
+/** Omits deleted accounts. It is never saved, so the device retains none of their names. */
 export const usePayerProfiles = defineLiveQuery(
   'getPayerProfiles',
   ({ firestore }, userIds: string[]) =>

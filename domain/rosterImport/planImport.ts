@@ -27,7 +27,7 @@ export interface ImportPlan extends Omit<ParsedRoster, 'rows'> {
   skippedRows: ImportRow[];
 }
 
-/** Works out what importing `text` would do. Throws a `CommandError` if it cannot be imported. */
+/** Computes what importing `text` would do. Throws a `CommandError` if it cannot be imported. */
 export function planImport(text: string, roster: Roster, context: RosterContext): ImportPlan {
   const { rows, ...ignoredText } = parseRoster(text, context.competition.teamFormat);
   const [skippedRows, teamRows] = partition(groupTeams(rows, listMembers(roster)), isSkipped);

@@ -28,7 +28,7 @@ export async function saveDivisionMatches(
   changes: MatchChange[],
   informedIds: string[] = [],
 ): Promise<void> {
-  // Nobody is told to turn up for a match that is already forfeited.
+  // A match that is already forfeited gets no schedule notice.
   const [forfeits, otherChanges] = partition(changes, ({ after }) => after && isSettled(after));
   await stageMatchChanges(unit, scope, forfeits);
   await saveMatchChanges(unit, scope, otherChanges, { actorId: null, informedIds });

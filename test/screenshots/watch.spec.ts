@@ -8,7 +8,7 @@ import { expect, test } from '@/test/support/e2e/fixtures';
 import { getButton } from '@/test/support/e2e/scoreboard';
 import { createWatchPairing, setOutOfReach, tapRallies } from '@/test/support/e2e/watch';
 
-/** The face has one size and one colour scheme. `text` identifies the state to wait for. */
+/** The face has one size and one color scheme. `text` identifies the state to wait for. */
 async function captureFace(watch: Page, name: string, text: string | RegExp) {
   await watch.getByText(text).scrollIntoViewIfNeeded();
   await watch.getByRole('main').screenshot({ path: `screenshots/watch/${name}.png` });
