@@ -15,7 +15,7 @@ export function useOrganizerResults(match: Match) {
 
   async function saveFinal({ games, concession }: MatchResult, note = ''): Promise<boolean> {
     const wasSaved = await setFinalResult.run({ matchId: match.id, games, concession, note });
-    if (wasSaved) showSuccessToast(isSettled(match) ? 'Score corrected' : 'Final score saved');
+    if (wasSaved) showSuccessToast(isSettled(match) ? 'Score corrected.' : 'Final score saved.');
     return wasSaved;
   }
 
@@ -36,7 +36,7 @@ export function useOrganizerResults(match: Match) {
       isDestructive: true,
     });
     if (isConfirmed && (await voidResult.run({ matchId: match.id }))) {
-      showSuccessToast('Score cleared');
+      showSuccessToast('Score cleared.');
     }
   }
 

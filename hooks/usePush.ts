@@ -60,7 +60,7 @@ export function usePushPermission() {
     try {
       const isGranted = await registrar.register(userId);
       setPermission(toPermission(isGranted));
-      if (isGranted) showSuccessToast('Notifications are on');
+      if (isGranted) showSuccessToast('Notifications are on.');
     } catch (error) {
       showErrorToast(getErrorMessage(error));
     } finally {

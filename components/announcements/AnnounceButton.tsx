@@ -27,7 +27,7 @@ export function AnnounceButton({ event }: { event: SportEvent }) {
   const sendAnnouncement = form.handleSubmit(async (input) => {
     if (!(await run(input, routeFailureToForm(form))).ok) return;
     setIsOpen(false);
-    showSuccessToast('Announcement sent');
+    showSuccessToast('Announcement sent.');
   });
 
   return (

@@ -138,7 +138,7 @@ function SendButton({ match, court, isLate = false }: SendButtonProps) {
 
   async function sendMatch() {
     const outcome = await run({ matchId: match.id, court });
-    if (outcome.ok) showSuccessToast(`Players called to Court ${court}`);
+    if (outcome.ok) showSuccessToast(`Players called to Court ${court}.`);
   }
 
   return (

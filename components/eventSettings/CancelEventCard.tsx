@@ -29,7 +29,7 @@ export function CancelEventCard({ event }: { event: SportEvent }) {
 
   const cancelEvent = form.handleSubmit(async (input) => {
     if (!(await run(input)).ok) return;
-    showSuccessToast(`${event.name} is cancelled`);
+    showSuccessToast(`${event.name} is cancelled.`);
     goBack();
   });
 

@@ -27,7 +27,7 @@ export function DivisionsSection({ event, divisions }: DivisionsSectionProps) {
     const outcome = original
       ? await updateCommand.run({ divisionId: original.id, settings }, handleFailure)
       : await addCommand.run({ eventId: event.id, settings }, handleFailure);
-    if (outcome.ok) showSuccessToast('Division saved');
+    if (outcome.ok) showSuccessToast('Division saved.');
     return outcome.ok;
   }
 

@@ -67,7 +67,7 @@ function InviteActions({ event, inviteCode }: { event: SportEvent; inviteCode: s
           icon="content-copy"
           label="Copy code"
           variant="filled"
-          onPress={() => copyText(inviteCode, 'Code copied')}
+          onPress={() => copyText(inviteCode, 'Code copied.')}
         />
       </Row>
       <Text variant="secondary">

@@ -22,7 +22,7 @@ export function useSendChallenge(seasonId: string): ChallengeSender {
     });
     if (!isConfirmed) return;
     const outcome = await run({ seasonId, defenderId: team.id });
-    if (outcome.ok) showSuccessToast('Challenge sent');
+    if (outcome.ok) showSuccessToast('Challenge sent.');
   }
 
   return { confirmAndSend, isSending: isRunning };

@@ -17,7 +17,7 @@ export function EmailVerificationPrompt({ email }: { email: string | null }) {
   const errorMessage = refreshStatus.errorMessage ?? resendEmail.errorMessage;
 
   async function sendLink() {
-    if (await resendEmail.run()) showSuccessToast('We sent you a new link');
+    if (await resendEmail.run()) showSuccessToast('We sent you a new link.');
   }
 
   async function checkStatus() {

@@ -31,7 +31,7 @@ export function ExtendHoldSheet({
   const now = useNow();
 
   async function extendHold(deadline: number) {
-    if ((await run({ teamId, holdExpiresAt: deadline })).ok) showSuccessToast('Hold extended');
+    if ((await run({ teamId, holdExpiresAt: deadline })).ok) showSuccessToast('Hold extended.');
   }
 
   return (

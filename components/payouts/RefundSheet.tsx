@@ -49,7 +49,7 @@ function RefundForm({ balance, payment, onClose }: RefundFormProps) {
 
   const submitRefund = form.handleSubmit(async (input) => {
     if (!(await run(input, routeFailureToForm(form))).ok) return;
-    showSuccessToast('Refund started');
+    showSuccessToast('Refund started.');
     onClose();
   });
 

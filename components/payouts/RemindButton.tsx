@@ -10,7 +10,7 @@ export function RemindButton({ eventId, playerCount }: { eventId: string; player
   async function sendReminders() {
     const outcome = await run({ eventId });
     if (outcome.ok)
-      showSuccessToast(`Reminded ${formatCount(outcome.output.playerCount, 'player')}`);
+      showSuccessToast(`Reminded ${formatCount(outcome.output.playerCount, 'player')}.`);
   }
 
   return (

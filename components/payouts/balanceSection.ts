@@ -17,12 +17,12 @@ export const CREDIT_TEXTS = {
   cash: {
     title: 'Mark as paid in cash',
     subtitle: 'You keep the cash. It stays out of payouts.',
-    confirmation: 'Cash recorded',
+    confirmation: 'Cash recorded.',
   },
   waiver: {
     title: 'Waive the fee',
     subtitle: 'They keep their spot without paying.',
-    confirmation: 'Fee waived',
+    confirmation: 'Fee waived.',
   },
 };
 

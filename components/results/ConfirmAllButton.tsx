@@ -24,7 +24,7 @@ export function ConfirmAllButton({ eventId, matches }: { eventId: string; matche
     );
     const outcome = await run({ eventId, submissions });
     if (outcome.ok) {
-      showSuccessToast(`${formatCount(outcome.output.confirmedCount, 'score')} confirmed`);
+      showSuccessToast(`${formatCount(outcome.output.confirmedCount, 'score')} confirmed.`);
     }
   }
 

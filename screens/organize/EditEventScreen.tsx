@@ -77,6 +77,6 @@ function TournamentForm({ tournament, division }: { tournament: Tournament; divi
 }
 
 function finishEditing(): void {
-  showSuccessToast('Changes saved');
+  showSuccessToast('Changes saved.');
   goBack();
 }

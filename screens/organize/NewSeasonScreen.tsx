@@ -86,7 +86,7 @@ function NewSeasonForm({ league, currentSeason, usedNames }: NewSeasonFormProps)
   }
 
   function openNewSeason({ seasonId }: { seasonId: string }) {
-    showSuccessToast('Your new season is open');
+    showSuccessToast('Your new season is open.');
     router.dismissTo(getAdminPath(league.id, 'overview', seasonId));
   }
 

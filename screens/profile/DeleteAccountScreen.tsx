@@ -130,7 +130,7 @@ function KeepAccountButton() {
 
   async function cancelDeletion() {
     if (!(await run({})).ok) return;
-    showSuccessToast('Your account is staying');
+    showSuccessToast('Your account is staying.');
     goBack();
   }
 
