@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Modal, StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
+import { Spinner } from '@/components/ui/Spinner';
 import type { HostedPage } from '@/domain/payments/hostedPage';
 
 import { HostedPageView } from './HostedPageView';
@@ -66,7 +66,7 @@ function HostedPageLoader({ page, title }: { page: HostedPage; title: string }) 
         onError={() => setStatus('failed')}
       />
       {status === 'loading' && (
-        <ActivityIndicator aria-label="Loading" size="large" style={StyleSheet.absoluteFill} />
+        <Spinner aria-label="Loading" size="large" style={StyleSheet.absoluteFill} />
       )}
     </Column>
   );

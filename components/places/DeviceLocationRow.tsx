@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { Spinner } from '@/components/ui/Spinner';
 import type { Coordinates } from '@/domain/places/place';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 
@@ -22,7 +22,7 @@ export function DeviceLocationRow({ onLocate, action }: DeviceLocationRowProps) 
         icon="crosshairs-gps"
         title="Use my location"
         subtitle="Only to find what’s nearby. Other players never see it."
-        right={isLocating && <ActivityIndicator aria-label="Finding your location" />}
+        right={isLocating && <Spinner aria-label="Finding your location" />}
         action={action}
         onPress={requestLocation}
       />

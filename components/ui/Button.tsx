@@ -1,12 +1,12 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { CONTROL_HEIGHT, DISABLED_OPACITY, MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
 import type { AppTheme, ColorName } from '@/constants/theme';
-import { useAppTheme, useContentColor } from '@/hooks/useAppTheme';
+import { useAppTheme } from '@/hooks/useAppTheme';
 
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { InstantTouchable } from './InstantTouchable';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -56,8 +56,9 @@ export function Button({
   style,
 }: ButtonProps) {
   const theme = useAppTheme();
-  const colorName = CONTENT_COLORS[variant];
-  const spinnerColor = useContentColor(colorName);
+  // Fading a filled button would leave its label illegible.
+  const isGrayedOut = isDisabled && variant === 'primary';
+  const colorName = isGrayedOut ? 'muted' : CONTENT_COLORS[variant];
   const Surface = isInstant ? InstantTouchable : Touchable;
 
   return (
@@ -71,12 +72,13 @@ export function Button({
         size === 'small' && styles.small,
         getSurfaceStyle(variant, theme),
         isFlexible && styles.flexible,
-        isDisabled && styles.disabled,
+        isGrayedOut && { backgroundColor: theme.tones.neutral.background },
+        isDisabled && !isGrayedOut && styles.faded,
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden size={18} color={spinnerColor} />}
-      {!isLoading && icon && <Icon name={icon} color={colorName} />}
+      {isLoading && <Spinner aria-hidden color={colorName} />}
+      {!isLoading && icon && <InlineIcon name={icon} color={colorName} />}
       <Text
         variant={size === 'small' ? 'label' : 'bodyStrong'}
         color={colorName}
@@ -116,11 +118,11 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: CONTROL_HEIGHT / 2,
   },
   small: { minHeight: MIN_TOUCH_SIZE },
   flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
-  disabled: { opacity: DISABLED_OPACITY },
+  faded: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 });

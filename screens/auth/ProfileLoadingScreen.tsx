@@ -1,8 +1,7 @@
-import { ActivityIndicator } from 'react-native-paper';
-
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { Spinner } from '@/components/ui/Spinner';
 import { useIsOnline } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 import type { LiveQueryResult } from '@/slices/defineLiveQuery';
@@ -25,7 +24,7 @@ function LoadingStatus({ errorMessage, retry }: LiveQueryResult<unknown>) {
       <Notice tone="danger" message={errorMessage} action={{ label: 'Retry', onPress: retry }} />
     );
   }
-  if (isOnline) return <ActivityIndicator aria-label="Loading" size={32} />;
+  if (isOnline) return <Spinner aria-label="Loading" size="large" />;
   return (
     <Notice
       tone="warning"
