@@ -1,5 +1,7 @@
 import { captureScreen } from '@/test/support/e2e/captureScreen';
+import { signIn } from '@/test/support/e2e/device';
 import { expect, test } from '@/test/support/e2e/fixtures';
+import { stallFirestore } from '@/test/support/e2e/network';
 import { signUp } from '@/test/support/e2e/signUp';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Santa Cruz';
@@ -42,6 +44,14 @@ test('first run', async ({ server, openDevice }) => {
   await page.getByRole('button', { name: 'Start playing' }).click();
   await expect(page.getByRole('alert')).toContainText('That username is taken.');
   await captureScreen(page, 'auth/first-run-username-taken');
+});
+
+test('the wait for a profile', async ({ server, openDevice }) => {
+  const page = await openDevice(null);
+  await stallFirestore(page);
+  await signIn(page, await server.createUser());
+  await expect(page.getByText('Opening your account')).toBeVisible();
+  await captureScreen(page, 'auth/profile-loading');
 });
 
 test('tabs of a new account', async ({ server, openDevice }) => {

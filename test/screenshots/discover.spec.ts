@@ -5,6 +5,7 @@ import { createPaidOrganizer } from '@/test/fixtures/payments';
 import { enterDoubles, enterSingles } from '@/test/fixtures/roster';
 import { captureScreen } from '@/test/support/e2e/captureScreen';
 import { expect, test } from '@/test/support/e2e/fixtures';
+import { stallFirestore } from '@/test/support/e2e/network';
 
 const MADISON = { name: 'Madison, WI', lat: 43.07, lng: -89.4 };
 
@@ -82,6 +83,15 @@ test('Discover without a place or events', async ({ server, openDevice }) => {
   await page.getByRole('button', { name: 'Open', exact: true }).click();
   await expect(page.getByText('Code not found')).toBeVisible();
   await captureScreen(page, 'discover/empty-with-wrong-code');
+});
+
+test('Discover while loading', async ({ server, openDevice }) => {
+  const page = await openDevice(await server.createUser({ home: MADISON }), '/profile');
+  await expect(page.getByText(MADISON.name)).toBeVisible();
+  await stallFirestore(page);
+  await page.getByRole('tab', { name: 'Discover' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'discover/loading');
 });
 
 test('invite sharing', async ({ server, openDevice }) => {

@@ -7,10 +7,15 @@ import {
   submitScore,
 } from '@/test/fixtures/matches';
 import { createPaidOrganizer } from '@/test/fixtures/payments';
-import { enterDoubles, enterTeam } from '@/test/fixtures/roster';
+import { enterDoubles, enterSingles, enterTeam } from '@/test/fixtures/roster';
 import { writeSequence } from '@/test/fixtures/scoring';
-import { captureScreen } from '@/test/support/e2e/captureScreen';
+import { captureScreen, captureWithText } from '@/test/support/e2e/captureScreen';
 import { expect, test } from '@/test/support/e2e/fixtures';
+import { stallFirestore } from '@/test/support/e2e/network';
+import { pressButton } from '@/test/support/e2e/pressButton';
+
+const LONG_EVENT_NAME = 'Greater Travis County Tuesday Evening Doubles League for 60+';
+const LONG_TEAM_NAME = 'The Unreasonably Competitive Kitchen Line Appreciation Club';
 
 async function createBusyPlayer(server) {
   const league = await createPublishedMatch(server, {
@@ -50,6 +55,9 @@ test('Home, My Schedule and Scores', async ({ server, openDevice }) => {
   const page = await openDevice(await createBusyPlayer(server));
   await expect(page.getByText('Needs you')).toBeVisible();
   await captureScreen(page, 'home/home');
+  await pressButton(page, 'Not now');
+  await page.getByText('Spring Doubles', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home/home-end');
 
   await page.goto('/schedule');
   await expect(page.getByText('Round 5')).toBeVisible();
@@ -58,4 +66,59 @@ test('Home, My Schedule and Scores', async ({ server, openDevice }) => {
   await page.goto('/scores');
   await expect(page.getByText('Live now')).toBeVisible();
   await captureScreen(page, 'home/scores');
+  await page.getByText('Final', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home/scores-end');
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.context().setOffline(true);
+  await captureWithText(page, 'home/home-offline', 'Offline');
+  await pressButton(page, 'My schedule');
+  await captureWithText(page, 'home/my-schedule-offline', 'New court');
+});
+
+test('Home with long names, on a phone and in a wide window', async ({ server, openDevice }) => {
+  const league = await createPublishedMatch(server, {
+    name: LONG_EVENT_NAME,
+    teamFormat: 'doubles',
+  });
+  const opponent = await enterTeam(server, league.competition.id, await server.createUsers(2), {
+    name: LONG_TEAM_NAME,
+  });
+  for (const offsetMs of [HOUR_MS / 4, DAY_MS]) {
+    await publishMatch(server, league, opponent, league.teams.A, {
+      scheduledAt: server.getNow() + offsetMs,
+      court: 2,
+    });
+  }
+  const page = await openDevice(league.players.A[0]);
+  await pressButton(page, 'Not now');
+  await captureWithText(page, 'home/home-long-names', LONG_TEAM_NAME);
+
+  await page.setViewportSize({ width: 900, height: 700 });
+  await captureScreen(page, 'home/home-wide');
+});
+
+test('Home, My Schedule and Scores before the first match', async ({ server, openDevice }) => {
+  const [organizer, player] = await server.createUsers(2);
+  const { competition } = await createLeague(server, organizer.id);
+  await enterSingles(server, competition.id, [player]);
+
+  const page = await openDevice(player);
+  await captureWithText(page, 'home/home-no-matches', 'You’re in');
+  await page.goto('/schedule');
+  await captureWithText(page, 'home/my-schedule-empty', 'No matches scheduled');
+  await page.goto('/scores');
+  await captureWithText(page, 'home/scores-empty', 'No scores yet');
+});
+
+test('Home while loading, and offline with nothing saved', async ({ server, openDevice }) => {
+  const page = await openDevice(await server.createUser(), '/profile');
+  await expect(page.getByText('0–0')).toBeVisible();
+  await stallFirestore(page);
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'home/home-loading');
+
+  await page.context().setOffline(true);
+  await captureWithText(page, 'home/home-not-saved', 'Not saved on this phone yet');
 });

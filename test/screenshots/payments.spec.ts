@@ -27,6 +27,9 @@ test('payments: paying a split fee', async ({ server, openDevice }) => {
   const { dana, sam, team, competition } = await createPaidEntry(server);
   const page = await openDevice(dana, getPlayerPaymentPath(competition, dana));
   await captureWithText(page, 'payments/pay', 'Split 50/50');
+  await page.context().setOffline(true);
+  await captureWithText(page, 'payments/pay-offline', 'Paying needs a connection');
+  await page.context().setOffline(false);
 
   await page.getByRole('button', { name: 'Pay $20.00' }).click();
   await getHostedPage(page).getByRole('button', { name: 'Declines' }).click();

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { getRunningStack } from '@/dev/stack/stackEnvironment';
+import { getServiceUrl } from '@/dev/stackAddress';
+
 /** An init script that withholds the `online` event, as a phone does, from the Firestore SDK. */
 export const HIDE_ONLINE_EVENT = `addEventListener('online', (event) => event.stopImmediatePropagation(), true);`;
 
@@ -12,6 +15,11 @@ export async function restartOffline(page: Page, path: string) {
     route.fulfill({ response: await route.fetch() }),
   );
   await page.goto(path);
+}
+
+/** Leaves every new Firestore request unanswered, so that queries stay in their loading state. */
+export async function stallFirestore(page: Page) {
+  await page.route(`${getServiceUrl(getRunningStack(), 'firestore')}/**`, () => undefined);
 }
 
 /** Fails every new request to a server while the device still reports a network. */
