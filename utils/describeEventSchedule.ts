@@ -3,14 +3,13 @@ import { formatDateRange, formatPlayingDays } from '@/domain/format/calendar';
 import { joinDetails } from '@/domain/format/text';
 
 import { formatVenueTimeRange } from './formatVenueTime';
-import { preventLineBreaks } from './preventLineBreaks';
 
 /** "Thursdays 6–8 PM · Apr 1 – May 20", or for a tournament "Sat, Apr 3 · 9 AM". */
 export function describeEventSchedule(
   { type, summary, timeZone }: SportEvent,
   now: number,
 ): string {
-  const dates = preventLineBreaks(formatDateRange(summary.startDate, summary.endDate));
+  const dates = formatDateRange(summary.startDate, summary.endDate);
   const hours = formatVenueTimeRange(summary.startTime, summary.endTime, timeZone, now);
   if (type === 'tournament') return joinDetails(dates, hours);
   if (summary.playingDays.length === 0) return joinDetails('Play any time', dates);

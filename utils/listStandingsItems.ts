@@ -21,8 +21,8 @@ export type StandingsItem =
 const TIE_BREAK_LABELS: Record<NonNullable<Placing['tieBreak']>, string> = {
   won_head_to_head: 'Won head-to-head',
   lost_head_to_head: 'Lost head-to-head',
-  point_diff: 'On point diff',
-  points_scored: 'On points scored',
+  point_diff: 'By point diff',
+  points_scored: 'By points scored',
   tied: 'Tied',
 };
 

@@ -9,6 +9,7 @@ import { Hero } from '@/components/ui/Hero';
 import { KeyboardAvoider } from '@/components/ui/screen/KeyboardAvoider';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
+import { DENSE_MAX_FONT_SCALE } from '@/constants/typography';
 
 interface AuthScreenProps {
   title: string;
@@ -33,7 +34,7 @@ export function AuthScreen({ title, subtitle, children, footer }: AuthScreenProp
                   Dinkwell
                 </Text>
               </Row>
-              <Text color="muted" align="center">
+              <Text color="muted" align="center" maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
                 Pickleball leagues and tournaments
               </Text>
             </Column>

@@ -19,17 +19,18 @@ import { matchesFilters } from '@/domain/discover/filters';
 import type { SportEvent } from '@/domain/events/event';
 import { PHASE_LABELS } from '@/domain/events/labels';
 import { formatMiles } from '@/domain/format/distance';
+import { ALL_LEVELS_LABEL } from '@/domain/format/rating';
 import { formatCount, joinDetails } from '@/domain/format/text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNow } from '@/hooks/useNow';
 import { describeEventSchedule } from '@/utils/describeEventSchedule';
 import { getEventHue } from '@/utils/getEventHue';
-import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 interface EventCardProps {
   event: SportEvent;
   onPress(): void;
   distanceMiles?: number;
-  /** Adds "Your level" if the event is for this rating. */
+  /** Adds "Your level" if the event is limited to a range that includes this rating. */
   viewerRating?: number;
   /** The viewer's relation to the event, such as "Joined". It replaces "Your level". */
   statusLabel?: string;
@@ -45,9 +46,13 @@ export function EventCard({
   statusTone = 'info',
 }: EventCardProps) {
   const now = useNow();
+  const isStacked = useIsLargeText();
+  const FooterLayout = isStacked ? Column : Row;
   const { phase } = event.summary;
   const availability = describeAvailability(event, now);
+  const skillRange = describeSkillRange(event);
   const isViewerLevel =
+    skillRange !== ALL_LEVELS_LABEL &&
     viewerRating !== undefined &&
     matchesFilters(event, { format: null, skillRating: viewerRating });
 
@@ -56,7 +61,7 @@ export function EventCard({
       <Hero isBand hue={getEventHue(event)} style={styles.section}>
         <Row isWrapping>
           {distanceMiles !== undefined && <Pill label={formatMiles(distanceMiles)} />}
-          <Pill label={describeSkillRange(event)} />
+          <Pill label={skillRange} />
           {phase !== 'open' && (
             <Pill label={PHASE_LABELS[phase]} tone={phase === 'cancelled' ? 'danger' : 'neutral'} />
           )}
@@ -81,22 +86,20 @@ export function EventCard({
           text={joinDetails(event.venueName, formatCount(event.courtCount, 'court'))}
         />
         <IconRow icon="trophy-outline" text={describeFormat(event)} />
-        <Row gap="lg">
-          <Column gap="xs" isFlexible>
-            <Text variant="secondary">
-              <Text variant="label">{availability.headline}</Text>{' '}
-              {preventLineBreaks(availability.detail)}
-            </Text>
+        <FooterLayout gap="md">
+          <Column gap="xs" isFlexible={!isStacked}>
+            <Row gap="xs" rowGap="none" isWrapping>
+              <Text variant="label">{availability.headline}</Text>
+              <Text variant="secondary">{availability.detail}</Text>
+            </Row>
             <ProgressBar
               label="Spots taken"
               progress={availability.takenFraction}
               tone={availability.hasOpenSpots ? 'info' : 'neutral'}
             />
           </Column>
-          <Text variant="value" align="right" style={styles.fee}>
-            {describeFee(event)}
-          </Text>
-        </Row>
+          <Text variant="value">{describeFee(event)}</Text>
+        </FooterLayout>
       </Column>
     </Card>
   );
@@ -104,5 +107,4 @@ export function EventCard({
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  fee: { maxWidth: '50%' },
 });

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { Division } from '@/domain/events/competition';
 import { getEntrantNoun, TEAM_FORMAT_LABELS } from '@/domain/events/labels';
 import { formatFee } from '@/domain/format/money';
-import { formatRatingRange } from '@/domain/format/rating';
+import { ALL_LEVELS_LABEL, formatRatingRange } from '@/domain/format/rating';
 import { joinDetails } from '@/domain/format/text';
 import { isOutsideSkillRange, requiresApproval } from '@/domain/roster/eligibility';
 import type { Participation } from '@/domain/roster/participation';
@@ -27,6 +27,9 @@ export function DivisionCard({ participation, onFinish }: DivisionCardProps) {
   const { competition, roster, player, team } = participation;
   const { name, teamFormat, feeCents, currency, skillMin, skillMax } = competition;
   const feeUnit = feeCents > 0 ? ` / ${getEntrantNoun(teamFormat)}` : '';
+  const skillRange = formatRatingRange(skillMin, skillMax);
+  const isViewerLevel =
+    skillRange !== ALL_LEVELS_LABEL && !isOutsideSkillRange(player, competition);
 
   return (
     <Card accessibilityLabel={name}>
@@ -36,8 +39,8 @@ export function DivisionCard({ participation, onFinish }: DivisionCardProps) {
       </Row>
       <Row isWrapping>
         <Pill label={TEAM_FORMAT_LABELS[teamFormat]} />
-        <Pill label={formatRatingRange(skillMin, skillMax)} />
-        {!isOutsideSkillRange(player, competition) && <Pill label="Your level" tone="ball" />}
+        <Pill label={skillRange} />
+        {isViewerLevel && <Pill label="Your level" tone="ball" />}
         {!team && requiresApproval(player, participation) && (
           <Pill label="Needs approval" tone="warning" />
         )}

@@ -17,7 +17,7 @@ export function EventFacts({ participations }: Pick<EventParticipations, 'partic
     event.type === 'league'
       ? [
           { label: capitalize(`${getEntrantNoun(competition.teamFormat)}s`), value: occupancy },
-          { label: 'Games', value: `To ${pointsToWin}, win\u00a0by\u00a0${winBy}` },
+          { label: 'Games', value: `To ${pointsToWin}, win by ${winBy}` },
         ]
       : [
           { label: 'Spots taken', value: occupancy },

@@ -53,8 +53,8 @@ export function GettingStarted() {
         <ListRow
           icon="podium"
           tone="success"
-          title="Climb the table"
-          subtitle="It moves as results come in"
+          title="Climb the standings"
+          subtitle="They move as results come in"
         />
       </Card>
     </>

@@ -27,7 +27,6 @@ export function NextMatchHero({ match }: { match: Match }) {
   const userId = useUserId();
   const now = useNow();
   const [isEnteringResult, setIsEnteringResult] = useState(false);
-  const unbrokenCourt = formatCourt(match)?.replace(' ', '\u00a0');
 
   return (
     <>
@@ -36,7 +35,7 @@ export function NextMatchHero({ match }: { match: Match }) {
           <Column gap="xs">
             <Pill label={describeTiming(match, userId, now)} />
             <Text variant="score">
-              {joinDetails(formatVenueTime(match.scheduledAt, match.timeZone), unbrokenCourt)}
+              {joinDetails(formatVenueTime(match.scheduledAt, match.timeZone), formatCourt(match))}
             </Text>
             <Column gap="none">
               <Text variant="value">{formatOpponent(match, userId)}</Text>

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { getMatchPath } from '@/domain/core/routes';
 import { joinDetails } from '@/domain/format/text';
 import type { Match } from '@/domain/matches/match';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNow } from '@/hooks/useNow';
 import { useUserId } from '@/hooks/useSession';
 import { formatCourt, getStatusBadge } from '@/utils/describeMatch';
@@ -18,23 +19,25 @@ export function UpcomingMatchRow({ match }: { match: Match }) {
   const now = useNow();
   const { tone } = getStatusBadge(match);
   const pillLabel = getPillLabel(match);
+  const isStacked = useIsLargeText();
+  const Layout = isStacked ? Column : Row;
 
   return (
     <Card railTone={tone} onPress={() => router.push(getMatchPath(match.id))}>
-      <Row>
-        <Column gap="none" isFlexible>
+      <Layout gap="sm">
+        <Column gap="none" isFlexible={!isStacked}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {formatOpponent(match, userId)}
           </Text>
           <Text variant="secondary">
             {formatVenueDateTime(match.scheduledAt, match.timeZone, now)}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {joinDetails(match.roundLabel, match.eventName)}
           </Text>
         </Column>
         {pillLabel !== null && <Pill label={pillLabel} tone={tone} />}
-      </Row>
+      </Layout>
     </Card>
   );
 }

@@ -15,7 +15,6 @@ import { findTeam } from '@/domain/roster/roster';
 import { useCommand } from '@/hooks/useCommand';
 import { useConfirm } from '@/hooks/useConfirm';
 import { describeChallengeStage } from '@/utils/ladder/describeChallenge';
-import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 /** An organizer's list of the open challenges, earliest deadline first. */
 export function OpenChallenges({ context }: { context: LadderContext }) {
@@ -50,7 +49,7 @@ function ChallengeRow({ context, challenge }: { context: LadderContext; challeng
   const title = [challenge.sideA, challenge.sideB]
     .map((teamId) => findTeam(roster, teamId)?.name)
     .join(' vs ');
-  const timeLeft = preventLineBreaks(formatTimeLeft(challenge.deadline, now));
+  const timeLeft = formatTimeLeft(challenge.deadline, now);
 
   async function confirmAndCancel() {
     const matchWarning = challenge.hasMatch ? ' Their match and any score are removed.' : '';

@@ -9,7 +9,6 @@ import type { ChallengeTurn } from '@/domain/ladder/challengeTurn';
 import { useNow } from '@/hooks/useNow';
 import { useTeam } from '@/slices/rosterApi';
 import { getChallengeHeadline } from '@/utils/ladder/describeChallenge';
-import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 /** One result of `useAwaitedChallenges`, for a list that spans events. */
 export function PendingChallengeRow({ turn }: { turn: ChallengeTurn }) {
@@ -23,7 +22,7 @@ export function PendingChallengeRow({ turn }: { turn: ChallengeTurn }) {
       icon="stairs-up"
       tone="warning"
       title={title}
-      subtitle={joinDetails('Ladder', preventLineBreaks(timeLeft))}
+      subtitle={joinDetails('Ladder', timeLeft)}
       action={
         <Button
           label={label}

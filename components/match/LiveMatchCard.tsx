@@ -34,8 +34,8 @@ export function LiveMatchCard({ match, hasEventName = false }: LiveMatchCardProp
       </Row>
       <Column gap="none">
         {SIDES.map((side) => (
-          <Row key={side}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Row key={side} gap="xs">
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {match.lineups[side].name}
             </Text>
             {games.map((game, index) => (
@@ -63,5 +63,5 @@ export function LiveMatchCard({ match, hasEventName = false }: LiveMatchCardProp
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
-  points: { minWidth: 30 },
+  points: { minWidth: 40 },
 });

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Hero } from '@/components/ui/Hero';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
+import { DENSE_MAX_FONT_SCALE } from '@/constants/typography';
 import { formatRelativeDay } from '@/domain/format/instant';
 import { joinDetails } from '@/domain/format/text';
 import type { Match } from '@/domain/matches/match';
@@ -61,9 +63,11 @@ export function ResultHero({ match, result, isQueued = false }: ResultHeroProps)
     <Hero hasCourtLines={result.games.length < 2}>
       {isQueued ? <Pill label="Not sent yet" /> : <Pill {...getStatusBadge(match)} />}
       <Column accessible role="group" aria-label={describeResult(match, result)} gap="sm">
-        {SIDES.map((side) => (
-          <ResultLine key={side} match={match} result={result} side={side} />
-        ))}
+        <FontScaleLimit max={DENSE_MAX_FONT_SCALE}>
+          {SIDES.map((side) => (
+            <ResultLine key={side} match={match} result={result} side={side} />
+          ))}
+        </FontScaleLimit>{' '}
       </Column>
     </Hero>
   );
@@ -108,10 +112,5 @@ function describeSideOutcome(match: Match, result: MatchResult, side: Side): str
 const styles = StyleSheet.create({
   time: { marginEnd: spacing.lg },
   line: { gap: 6, minHeight: 48 },
-  scoreBox: {
-    minWidth: 44,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.row,
-  },
+  scoreBox: { minWidth: 44, paddingVertical: spacing.sm, borderRadius: radii.row },
 });

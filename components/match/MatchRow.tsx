@@ -54,7 +54,9 @@ export const MatchRow = memo(function MatchRow({
       )}
       <ScoreLines match={match} />
       <Row justify="space-between" isWrapping>
-        <Text variant="caption">{details}</Text>
+        <Text variant="caption" color={match.status === 'scheduled' ? 'text' : 'muted'}>
+          {details}
+        </Text>
         {hasBadge && <Pill {...badge} />}
         {!hasBadge && onOpenMenu && <Icon name="pencil-outline" size={18} color="primary" />}
       </Row>

@@ -8,7 +8,14 @@ import { findPlayerSide, isSettled, type Match } from '@/domain/matches/match';
 import { findGameError, getLeadingSide } from '@/domain/scoring/checkResult';
 import { getPoints, SIDES, type Side } from '@/domain/scoring/scoringRules';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUserId } from '@/hooks/useSession';
+
+const MIN_BOX_WIDTH = 32;
+
+/** Every box has room for two digits at any text size, so that the games line up. */
+const TWO_DIGIT_WIDTH = 24;
 
 /** One line per side, with a box for each game. */
 export function ScoreLines({ match }: { match: Match }) {
@@ -24,17 +31,19 @@ export function ScoreLines({ match }: { match: Match }) {
 
 function ScoreLine({ match, side, isMine }: { match: Match; side: Side; isMine: boolean }) {
   const { colors, tones } = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const minWidth = Math.max(MIN_BOX_WIDTH, TWO_DIGIT_WIDTH * useFontScale());
   const { name, players } = match.lineups[side];
   const isWinner = match.winnerSide === side;
   const isMuted = players.length === 0 || (isSettled(match) && !isWinner);
 
   return (
     <Row gap="xs" style={styles.line}>
-      <Row isFlexible style={styles.names}>
+      <Row rowGap="none" isFlexible isWrapping={isLargeText} style={styles.names}>
         <Text
           variant={isMuted ? 'body' : 'bodyStrong'}
           color={isMuted ? 'muted' : 'text'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.name}
         >
           {name}
@@ -50,7 +59,7 @@ function ScoreLine({ match, side, isMine }: { match: Match; side: Side; isMine: 
         const isWon = findGameError(game, match) === null && getLeadingSide(game) === side;
         const backgroundColor = isWon ? tones.success.background : colors.field;
         return (
-          <View key={index} style={[styles.scoreBox, { backgroundColor }]}>
+          <View key={index} style={[styles.scoreBox, { minWidth, backgroundColor }]}>
             <Text variant="bodyStrong" color={isWon ? 'success' : 'text'} align="center">
               {getPoints(game, side)}
             </Text>
@@ -63,7 +72,7 @@ function ScoreLine({ match, side, isMine }: { match: Match; side: Side; isMine: 
 
 const styles = StyleSheet.create({
   line: { minHeight: 26 },
-  names: { gap: 6, marginRight: spacing.xs },
+  names: { marginRight: spacing.xs },
   name: { flexShrink: 1 },
-  scoreBox: { minWidth: 32, paddingHorizontal: spacing.xs, paddingVertical: 3, borderRadius: 7 },
+  scoreBox: { paddingVertical: 3, borderRadius: 7 },
 });

@@ -31,6 +31,9 @@ export function PayoutOverview({ event, summary, currency }: PayoutOverviewProps
   const { nextPayoutAt, owedByOrganizerCents } = summary;
   const nextPayoutDate = nextPayoutAt && formatDate(Math.max(nextPayoutAt, now), event.timeZone);
   const isAllPaidOut = summary.upcomingPayoutCents === 0 && summary.paidOutCents > 0;
+  const isPaused = isOwner && accountStatus === 'needs_attention';
+  const pendingLabel = isPaused ? 'Waiting to be sent' : 'On its way';
+  const nextPayoutLabel = nextPayoutDate ? `Next payout ${nextPayoutDate}` : 'No payout due';
   const retryAction = {
     label: retryPayout.isRunning ? 'Retrying…' : 'Retry now',
     onPress: () => retryPayout.run({ eventId: event.id }),
@@ -40,7 +43,7 @@ export function PayoutOverview({ event, summary, currency }: PayoutOverviewProps
     <>
       <Hero>
         <Text variant="secondary">
-          {isAllPaidOut ? 'Paid out' : 'On its way'} to {isOwner ? 'you' : event.organizerName}
+          {isAllPaidOut ? 'Paid out' : pendingLabel} to {isOwner ? 'you' : event.organizerName}
         </Text>
         <Text variant="money">
           {formatAmount(isAllPaidOut ? summary.paidOutCents : summary.upcomingPayoutCents)}
@@ -49,7 +52,11 @@ export function PayoutOverview({ event, summary, currency }: PayoutOverviewProps
           {isOwner && accountStatus === 'active' && (
             <Pill icon="bank-outline" label="Account connected" />
           )}
-          <Pill label={nextPayoutDate ? `Next payout ${nextPayoutDate}` : 'No payout due'} />
+          {isPaused ? (
+            <Pill tone="warning" icon="pause" label="Payouts paused" />
+          ) : (
+            <Pill label={nextPayoutLabel} />
+          )}
         </Row>
       </Hero>
       {isOwner && accountStatus && accountStatus !== 'active' && <PayoutAccountCard />}

@@ -37,7 +37,7 @@ export function OwnedEventOutcomes({ events }: { events: SportEvent[] }) {
             />
           ),
         )}
-        <IconRow icon="information-outline" text="An event that finishes first stays as it is." />
+        <IconRow icon="information-outline" text="An event that is over by then isn’t affected." />
       </Card>
     </>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { formatSigned } from '@/domain/format/text';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useMyRecord } from '@/slices/accountApi';
@@ -28,7 +29,9 @@ export function RecordSummary() {
       {statistics.map(({ label, value }) => (
         <Column key={label} accessible gap="none" align="center" style={styles.statistic}>
           <Text variant="scoreSmall">{value ?? NO_VALUE}</Text>
-          <Text variant="chip">{label}</Text>
+          <Text variant="chip" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {label}
+          </Text>
         </Column>
       ))}
     </Row>

@@ -4,7 +4,7 @@ import { MIN_TOUCH_SIZE, radii } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { CountBadge } from './CountBadge';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -46,15 +46,17 @@ export function Chip({
         role === 'tab' && styles.tab,
         isSelected
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
-          : { backgroundColor: colors.card, borderColor: colors.line },
+          : { backgroundColor: colors.card, borderColor: colors.buttonBorder },
       ]}
     >
-      {icon && <Icon name={icon} size={18} tint={isSelected ? contentColor : colors.primary} />}
+      {icon && (
+        <InlineIcon name={icon} size={18} tint={isSelected ? contentColor : colors.primary} />
+      )}
       <Text variant="label" numberOfLines={1} style={[styles.label, { color: contentColor }]}>
         {label}
       </Text>
       <CountBadge count={count} />
-      {hasMenu && <Icon name="chevron-down" size={18} tint={contentColor} />}
+      {hasMenu && <InlineIcon name="chevron-down" size={18} tint={contentColor} />}
     </Touchable>
   );
 }

@@ -4,6 +4,8 @@ import { spacing, type Spacing } from '@/constants/layout';
 
 interface FlexProps extends ViewProps {
   gap?: Spacing;
+  /** The space between wrapped lines. In a browser, `gap` would override one set in `style`. */
+  rowGap?: Spacing;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   isWrapping?: boolean;
@@ -13,6 +15,7 @@ interface FlexProps extends ViewProps {
 
 export function Column({
   gap = 'md',
+  rowGap,
   align,
   justify,
   isWrapping,
@@ -25,6 +28,7 @@ export function Column({
       {...viewProps}
       style={[
         { gap: spacing[gap], alignItems: align, justifyContent: justify },
+        rowGap && { rowGap: spacing[rowGap] },
         isWrapping && styles.wrapping,
         isFlexible && styles.flexible,
         style,

@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   disabled: { opacity: DISABLED_OPACITY },
-  badge: { position: 'absolute', top: -6, right: -6, pointerEvents: 'none' },
+  // Anchored at its inner corner, so that a larger badge grows away from the icon.
+  badge: { position: 'absolute', bottom: 28, left: 24, pointerEvents: 'none' },
 });

@@ -1,13 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { useFontScale } from '@/hooks/useFontScale';
 
 import { Row } from './Flex';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Text } from './Text';
-
-const ICON_SIZE = 18;
 
 interface IconRowProps {
   icon: IconName;
@@ -16,10 +13,9 @@ interface IconRowProps {
 }
 
 export function IconRow({ icon, text, color = 'muted' }: IconRowProps) {
-  const iconSize = ICON_SIZE * useFontScale();
   return (
     <Row align="flex-start">
-      <Icon name={icon} size={iconSize} color={color} />
+      <InlineIcon name={icon} size={18} color={color} />
       <Text variant="secondary" color={color} style={styles.text}>
         {text}
       </Text>

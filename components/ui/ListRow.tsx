@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/layout';
 import type { Tone } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const COMPACT_TILE_SIZE = 34;
 
 interface ListRowProps {
   title: string;
@@ -37,14 +40,23 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const isStacked = useIsLargeText();
-  const contentStyle = [styles.content, isStacked && styles.stackedContent];
+  const isCompact = useIsNarrow() && !isStacked;
+  const contentStyle = [
+    styles.content,
+    isCompact && styles.compactContent,
+    isStacked && styles.stackedContent,
+  ];
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : left}
+      {icon ? (
+        <IconTile icon={icon} tone={tone} size={isCompact ? COMPACT_TILE_SIZE : undefined} />
+      ) : (
+        left
+      )}
       <Column gap="none" isFlexible>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        {right && isStacked ? right : null}
+        {right && isStacked ? <View style={styles.stackedRight}>{right}</View> : null}
       </Column>
       {right && !isStacked ? <View style={styles.trailing}>{right}</View> : null}
       {onPress && !right && !action && <Icon name="chevron-right" color="muted" size={22} />}
@@ -52,7 +64,7 @@ export function ListRow({
   );
 
   return (
-    <Row isWrapping={isStacked} style={isStacked && styles.stackedRow}>
+    <Row rowGap="none" isWrapping={isStacked} style={isStacked && styles.stackedRow}>
       {onPress ? (
         <Touchable
           label={accessibilityLabel}
@@ -80,11 +92,13 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 2,
   },
+  compactContent: { gap: spacing.sm },
   // Extends the pressed highlight beyond the content without moving the content.
   pressable: { marginHorizontal: -6, paddingHorizontal: 6, borderRadius: radii.row },
   trailing: { maxWidth: '55%' },
-  stackedRow: { rowGap: 0, paddingVertical: spacing.xs },
+  stackedRow: { paddingVertical: spacing.xs },
   // An icon button still fits beside the content. A wider action wraps below it.
   stackedContent: { minWidth: '75%' },
-  stackedAction: { maxWidth: '100%' },
+  stackedRight: { marginTop: spacing.xs },
+  stackedAction: { maxWidth: '100%', marginLeft: 'auto' },
 });

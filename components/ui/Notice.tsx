@@ -6,7 +6,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { Button, type ButtonAction } from './Button';
 import { Column, Row } from './Flex';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -38,7 +38,7 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
       align="flex-start"
       style={[styles.notice, { backgroundColor: background }]}
     >
-      <Icon name={icon ?? ICONS_BY_TONE[tone]} tint={foreground} />
+      <InlineIcon name={icon ?? ICONS_BY_TONE[tone]} tint={foreground} />
       <Column gap="xs" isFlexible>
         {title ? (
           <Text variant="bodyStrong" style={{ color: foreground }}>

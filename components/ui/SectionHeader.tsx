@@ -26,7 +26,7 @@ export function SectionHeader({ title, hint, action }: SectionHeaderProps) {
         hasInlineAction && !hint && styles.withoutHint,
       ]}
     >
-      <Row isWrapping={isLargeText} style={styles.titleRow}>
+      <Row gap="lg" rowGap="none" isWrapping={isLargeText}>
         <Text
           role="heading"
           aria-level={2}
@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
   withInlineAction: { marginTop: -6 },
   withoutHint: { marginBottom: -10 },
   action: { marginHorizontal: -spacing.sm },
-  titleRow: { columnGap: spacing.lg, rowGap: 0 },
   title: { flex: 1 },
   wrappingTitle: { flexGrow: 1, flexShrink: 1 },
   inlineAction: { maxWidth: '50%' },

@@ -10,6 +10,7 @@ import type { ColorName } from '@/constants/theme';
 import { textStyles, type TextVariant } from '@/constants/typography';
 import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { useContentColor } from '@/hooks/useAppTheme';
+import { preventLineBreaks } from '@/utils/preventLineBreaks';
 
 /** Text scales with the system setting up to this size, so display type stays on screen. */
 const MAX_SCALED_FONT_SIZE = 40;
@@ -43,7 +44,7 @@ export function Text({ variant = 'body', color, align, style, children, ...textP
         style,
       ]}
     >
-      {children}
+      {typeof children === 'string' ? preventLineBreaks(children) : children}
     </NativeText>
   );
 }

@@ -4,6 +4,7 @@ import { DateTime } from 'luxon';
 import { GettingStarted } from '@/components/home/GettingStarted';
 import { MyEventRow } from '@/components/home/MyEventRow';
 import { NextMatchHero } from '@/components/home/NextMatchHero';
+import { NoMatchHero } from '@/components/home/NoMatchHero';
 import { PendingActions } from '@/components/home/PendingActions';
 import { SentResults } from '@/components/home/SentResults';
 import { UpcomingMatchRow } from '@/components/home/UpcomingMatchRow';
@@ -17,6 +18,7 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { TabScreen } from '@/components/ui/screen/TabScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import { MY_SCHEDULE_PATH } from '@/domain/core/routes';
 import { getFirstName } from '@/domain/format/text';
 import type { Match } from '@/domain/matches/match';
 import { combineQueries } from '@/hooks/combineQueries';
@@ -60,26 +62,11 @@ function HomeContent({ matches, eventIds }: { matches: Match[]; eventIds: string
 
   return (
     <>
-      {nextMatch && <NextMatchHero key={nextMatch.id} match={nextMatch} />}
+      {nextMatch ? <NextMatchHero key={nextMatch.id} match={nextMatch} /> : <NoMatchHero />}
       <PendingActions />
       <SentResults />
       <PushOffer />
-      <SectionHeader
-        title="Coming up"
-        action={{ label: 'My schedule', onPress: () => router.push('/schedule') }}
-      />
-      {laterMatches.map((match) => (
-        <UpcomingMatchRow key={match.id} match={match} />
-      ))}
-      {laterMatches.length === 0 && (
-        <Card>
-          <ListRow
-            icon="calendar-blank-outline"
-            title={nextMatch ? 'Nothing after this one yet' : 'No matches scheduled'}
-            subtitle="We’ll tell you when a new one is published."
-          />
-        </Card>
-      )}
+      {nextMatch && <LaterMatches matches={laterMatches} />}
       {eventIds.length > 0 && (
         <>
           <SectionHeader title="Your events" />
@@ -89,6 +76,30 @@ function HomeContent({ matches, eventIds }: { matches: Match[]; eventIds: string
             ))}
           </Card>
         </>
+      )}
+    </>
+  );
+}
+
+function LaterMatches({ matches }: { matches: Match[] }) {
+  return (
+    <>
+      {' '}
+      <SectionHeader
+        title="Coming up"
+        action={{ label: 'My schedule', onPress: () => router.push(MY_SCHEDULE_PATH) }}
+      />
+      {matches.map((match) => (
+        <UpcomingMatchRow key={match.id} match={match} />
+      ))}
+      {matches.length === 0 && (
+        <Card>
+          <ListRow
+            icon="calendar-blank-outline"
+            title="Nothing after this one yet"
+            subtitle="We’ll tell you when a new one is published."
+          />
+        </Card>
       )}
     </>
   );

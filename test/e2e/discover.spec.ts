@@ -75,7 +75,10 @@ test('the device’s location takes precedence over home, nearest first', async 
   const player = await server.createUser({ home: BOISE });
   const page = await openDevice(player, '/discover', getLocatedDeviceOptions(TULSA));
 
-  await expect(getEventCards(page)).toHaveText([/2\.4 mi.*Midtown Singles/, /18 mi.*Bixby Ladder/]);
+  await expect(getEventCards(page)).toHaveText([
+    /2\.4\smi.*Midtown Singles/,
+    /18\smi.*Bixby Ladder/,
+  ]);
 });
 
 test('the place changes to a typed ZIP code and back to the device', async ({

@@ -18,7 +18,7 @@ test('acceptance 7: a full league waitlists, then promotes', async ({ server, op
 
   const newcomerPage = await openDevice(newcomer, getEventPath(event.id));
   await pressButton(newcomerPage, 'Join waitlist');
-  await expect(newcomerPage.getByText('Number 1 on the waitlist')).toBeVisible();
+  await expect(newcomerPage.getByText('1st on the waitlist')).toBeVisible();
 
   const leavingPage = await openDevice(leavingPlayer, getEventPath(event.id));
   await pressButton(leavingPage, 'Leave');

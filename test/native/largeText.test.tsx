@@ -1,8 +1,8 @@
 import { render, renderHook, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Text } from '@/components/ui/Text';
-import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { useFontScale } from '@/hooks/useFontScale';
 
 test('body text follows the system text size up to 200%', () => {
@@ -15,9 +15,20 @@ test('body text follows the system text size up to 200%', () => {
 
 test('a subtree can lower the limit', () => {
   render(
-    <MaxFontScaleContext value={1.3}>
+    <FontScaleLimit max={1.3}>
       <Text>Court 3</Text>
-    </MaxFontScaleContext>,
+    </FontScaleLimit>,
+  );
+  expect(screen.getByText('Court 3').props.maxFontSizeMultiplier).toBe(1.3);
+});
+
+test('a subtree cannot raise an outer limit', () => {
+  render(
+    <FontScaleLimit max={1.3}>
+      <FontScaleLimit max={1.5}>
+        <Text>Court 3</Text>
+      </FontScaleLimit>
+    </FontScaleLimit>,
   );
   expect(screen.getByText('Court 3').props.maxFontSizeMultiplier).toBe(1.3);
 });

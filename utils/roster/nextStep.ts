@@ -12,7 +12,7 @@ import { describeAvailability } from '@/domain/discover/eventListing';
 import { isOrganizer } from '@/domain/events/event';
 import { formatTimeLeft } from '@/domain/format/duration';
 import { formatDate } from '@/domain/format/instant';
-import { formatCount } from '@/domain/format/text';
+import { formatCount, formatOrdinal } from '@/domain/format/text';
 import { hasEnded, isRegistrationOpen, requiresApproval } from '@/domain/roster/eligibility';
 import { isInvolved, type Participation } from '@/domain/roster/participation';
 import { getRegistrationId } from '@/domain/roster/registration';
@@ -126,7 +126,7 @@ function getPlacedStep(participation: Participation, team: Team): NextStep {
       : { title: 'Your spot is held', detail, ...createPrimaryLink('Pay', path) };
   }
   if (team.status === 'waitlist') {
-    const title = `Number ${getWaitlistPosition(roster, team.id)} on the waitlist`;
+    const title = `${formatOrdinal(getWaitlistPosition(roster, team.id))} on the waitlist`;
     const button = createTabLink(participation, 'See waitlist', 'teams');
     return { title, detail: 'We’ll let you know', ...button };
   }
@@ -163,7 +163,8 @@ function getJoinStep(participation: Participation): NextStep {
     const title = `${formatCount(freeSpotCount, 'spot')} left`;
     return { title, detail: getClosingText(participation), ...button };
   }
-  return { title: 'Full', detail: `You’d be number ${getWaitlist(roster).length + 1}`, ...button };
+  const position = formatOrdinal(getWaitlist(roster).length + 1);
+  return { title: 'Full', detail: `You’d be ${position} in line`, ...button };
 }
 
 function getJoinLabel(participation: Participation, hasFreeSpot: boolean): string {

@@ -1,8 +1,10 @@
 import { useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
 
+import { spacing } from '@/constants/layout';
 import { inputTextStyle } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { FieldFrame } from './FieldFrame';
 import type { DateTimeFieldProps } from './fieldTypes';
@@ -17,6 +19,7 @@ export function DateTimeField({
 }: DateTimeFieldProps) {
   const { colors, isDark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fontSize = inputTextStyle.fontSize * useFontScale();
   const hasError = Boolean(labels.error);
   const boxStyle = useFieldBoxStyle({ hasError, isFocused });
 
@@ -32,7 +35,12 @@ export function DateTimeField({
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={{ ...inputStyle, color: colors.text, colorScheme: isDark ? 'dark' : 'light' }}
+          style={{
+            ...inputStyle,
+            fontSize,
+            color: colors.text,
+            colorScheme: isDark ? 'dark' : 'light',
+          }}
         />
       </View>
     </FieldFrame>
@@ -44,7 +52,7 @@ const inputStyle: CSSProperties = {
   flex: 1,
   alignSelf: 'stretch',
   minWidth: 0,
-  padding: `0 ${FIELD_PADDING}px`,
+  padding: `${spacing.md}px ${FIELD_PADDING}px`,
   border: 'none',
   outline: 'none',
   background: 'none',

@@ -47,6 +47,6 @@ export function FieldButton({
 }
 
 const styles = StyleSheet.create({
-  button: { gap: spacing.sm, paddingHorizontal: FIELD_PADDING, paddingVertical: spacing.xs },
+  button: { gap: spacing.sm, paddingHorizontal: FIELD_PADDING, paddingVertical: spacing.md },
   text: { ...inputTextStyle, flex: 1 },
 });

@@ -29,5 +29,5 @@ export function InlineFieldFrame({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE },
+  row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 2 },
 });

@@ -60,7 +60,7 @@ export function SelectField<Value extends OptionValue>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: FIELD_PADDING, paddingVertical: spacing.xs },
+  content: { paddingHorizontal: FIELD_PADDING, paddingVertical: spacing.md },
   text: { ...inputTextStyle, flex: 1 },
   picker: {
     ...inputTextStyle,

@@ -3,7 +3,7 @@ import { Switch } from 'react-native-paper';
 
 import { getInertProps } from '@/components/ui/getInertProps';
 import { Touchable } from '@/components/ui/Touchable';
-import { radii } from '@/constants/layout';
+import { DISABLED_OPACITY, radii } from '@/constants/layout';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import type { FieldProps } from './fieldTypes';
@@ -18,8 +18,8 @@ export function SwitchField({ value, onChange, isDisabled, ...labels }: SwitchFi
   const { colors } = useAppTheme();
   return (
     <InlineFieldFrame {...labels}>
-      <View {...getInertProps(true)} style={styles.indicator}>
-        <Switch value={value} disabled={isDisabled} color={colors.primary} />
+      <View {...getInertProps(true)} style={[styles.indicator, isDisabled && styles.disabled]}>
+        <Switch value={value} color={colors.primary} />
       </View>
       <Touchable
         role="switch"
@@ -35,5 +35,6 @@ export function SwitchField({ value, onChange, isDisabled, ...labels }: SwitchFi
 
 const styles = StyleSheet.create({
   indicator: { pointerEvents: 'none' },
+  disabled: { opacity: DISABLED_OPACITY },
   control: { marginHorizontal: -6, borderRadius: radii.row },
 });

@@ -5,11 +5,14 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSheetEditTracking } from '@/components/ui/overlay/sheetContexts';
 import { spacing } from '@/constants/layout';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldTypes';
 import { FIELD_PADDING, useFieldBoxStyle } from './useFieldBoxStyle';
+
+const MULTILINE_MIN_HEIGHT = 112;
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -49,6 +52,7 @@ export function TextField({
   const hasError = Boolean(error);
   const boxStyle = useFieldBoxStyle({ hasError, isFocused, isDisabled });
   const isPassword = kind === 'password' || kind === 'newPassword';
+  const multilineHeight = MULTILINE_MIN_HEIGHT * useFontScale();
   useSheetEditTracking(inputProps.value);
 
   return (
@@ -75,7 +79,7 @@ export function TextField({
           style={[
             styles.input,
             icon && styles.inputAfterIcon,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [styles.multiline, { minHeight: multilineHeight }],
             style,
           ]}
         />
@@ -96,5 +100,5 @@ const styles = StyleSheet.create({
   boxWithButton: { paddingRight: spacing.xs },
   input: { paddingHorizontal: FIELD_PADDING },
   inputAfterIcon: { paddingLeft: 6 },
-  multiline: { minHeight: 112, maxHeight: 240, textAlignVertical: 'top' },
+  multiline: { maxHeight: 240, textAlignVertical: 'top' },
 });

@@ -5,10 +5,12 @@ import Animated, { Easing, useSharedValue, withTiming } from 'react-native-reani
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from '@/components/ui/Flex';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { DISCARD_CHANGES_CONFIRMATION } from '@/constants/confirmations';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useConfirm } from '@/hooks/useConfirm';
 
@@ -29,7 +31,7 @@ export interface SheetProps {
   subtitle?: string | null;
   /** The sheet's actions, below its content. */
   footer?: ReactNode;
-  /** Fixes the height, for content that changes size while the user types. */
+  /** Fills the window and docks the footer, for content that is long or changes size. */
   isTall?: boolean;
   /** Set to false for content that handles vertical drags itself, such as a picker wheel. */
   isContentDraggable?: boolean;
@@ -104,11 +106,9 @@ export function SheetPanel({
         onClose={isOpen ? dismissSheet : undefined}
         style={[styles.sheet, { backgroundColor: colors.card, marginHorizontal: sideMargin }]}
       >
-        <SheetScrollView>
-          <SheetContext value={sheetState}>
-            <SheetContent {...contentProps} onClose={dismissSheet} />
-          </SheetContext>
-        </SheetScrollView>
+        <SheetContext value={sheetState}>
+          <SheetContent {...contentProps} isTall={isTall} onClose={dismissSheet} />
+        </SheetContext>
       </BottomSheet>
     </Layer>
   );
@@ -123,23 +123,40 @@ function SheetHandle() {
   );
 }
 
-function SheetContent({ title, subtitle, footer, onClose, children }: Omit<SheetProps, 'isOpen'>) {
+function SheetContent({
+  title,
+  subtitle,
+  footer,
+  isTall,
+  onClose,
+  children,
+}: Omit<SheetProps, 'isOpen'>) {
+  const { colors } = useAppTheme();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
-    <Column role="dialog" aria-modal aria-label={title} style={[styles.content, { paddingBottom }]}>
-      <Row align="flex-start" style={styles.header}>
-        <Column gap="none" isFlexible style={styles.titles}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {title}
-          </Text>
-          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+    <Column role="dialog" aria-modal aria-label={title} gap="none" isFlexible>
+      <SheetScrollView>
+        <Column style={[styles.content, { paddingBottom }]}>
+          <Row align="flex-start" style={styles.header}>
+            <Column gap="none" isFlexible style={styles.titles}>
+              <Text role="heading" aria-level={2} variant="heading">
+                {title}
+              </Text>
+              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+            </Column>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          {children}
+          {footer && !isTall ? (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          ) : null}
         </Column>
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </Row>
-      {children}
-      {footer ? (
-        <Column gap="sm" style={styles.footer}>
-          {footer}
+      </SheetScrollView>
+      {footer && isTall ? (
+        <Column gap="sm" style={[styles.dockedFooter, { paddingBottom, borderColor: colors.line }]}>
+          <FontScaleLimit max={COMPACT_MAX_FONT_SCALE}>{footer}</FontScaleLimit>
         </Column>
       ) : null}
     </Column>
@@ -154,4 +171,5 @@ const styles = StyleSheet.create({
   header: { marginRight: -spacing.sm },
   titles: { paddingTop: 10 },
   footer: { marginTop: spacing.xs },
+  dockedFooter: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
 });

@@ -17,7 +17,7 @@ function getStepTexts(driver: RosterDriver, viewerId: string): string[] {
 describe('the main action of a singles league', () => {
   it.each([
     ['a', 'You’re in', 'See matches'],
-    ['e', 'Number 3 on the waitlist', 'See waitlist'],
+    ['e', '3rd on the waitlist', 'See waitlist'],
     ['expert', 'Waiting for approval', 'Who’s in'],
     ['newcomer', 'Full', 'Join waitlist'],
     ['otherExpert', 'Full', 'Ask to join'],
