@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router';
 
+import { FocusedStoreProvider } from '@/components/navigation/FocusedStoreProvider';
 import { TabBar } from '@/components/navigation/TabBar';
 import { Icon } from '@/components/ui/Icon';
 
@@ -13,7 +14,11 @@ const TABS = [
 
 export function TabsLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <FocusedStoreProvider>{children}</FocusedStoreProvider>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name, title, icon }) => (
         <Tabs.Screen
           key={name}

@@ -1,6 +1,7 @@
 import { Redirect, Stack, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useState } from 'react';
 
+import { FocusedStoreProvider } from '@/components/navigation/FocusedStoreProvider';
 import { usePushMessages } from '@/hooks/usePushMessages';
 import { useUserId } from '@/hooks/useSession';
 import { useMyProfile } from '@/slices/accountApi';
@@ -27,7 +28,12 @@ export function SignedInLayout() {
 
 function SignedInStack() {
   usePushMessages();
-  return <Stack screenOptions={{ headerShown: false, orientation: 'portrait_up' }} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
+      screenLayout={({ children }) => <FocusedStoreProvider>{children}</FocusedStoreProvider>}
+    />
+  );
 }
 
 function SignInAndReturn() {
