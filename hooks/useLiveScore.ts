@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import type { Match } from '@/domain/matches/match';
-import { foldEntries } from '@/domain/scoring/foldEntries';
+import { createIncrementalFold } from '@/domain/scoring/createIncrementalFold';
 import { getScoringFormat, type ScoreState, type ScoringFormat } from '@/domain/scoring/scoreState';
 import { getScoringView, type ScoringView } from '@/domain/scoring/scoringView';
 import { getDeviceSequences } from '@/services/scoreSync/matchQueue';
@@ -28,10 +28,11 @@ export function useLiveScore(match: Match): LiveScoreResult {
     (rootState: { outbox: OutboxState }) => getDeviceSequences(selectQueue(rootState, match.id)),
     shallowEqual,
   );
+  const [foldEntries] = useState(createIncrementalFold);
 
   return useMemo(() => {
     const format = getScoringFormat(match);
     const view = getScoringView(match, serverSequences ?? [], deviceSequences);
     return { match, format, view, state: foldEntries(view.entries, format), isReady, isSynced };
-  }, [match, serverSequences, deviceSequences, isReady, isSynced]);
+  }, [match, serverSequences, deviceSequences, isReady, isSynced, foldEntries]);
 }

@@ -1,9 +1,10 @@
 import { CommandError } from '@/domain/core/CommandError';
 import { LIMITS } from '@/domain/core/limits';
 import type { Match } from '@/domain/matches/match';
+import { createIncrementalFold } from '@/domain/scoring/createIncrementalFold';
 import { getRallyEntries } from '@/domain/scoring/deriveEntries';
 import type { Entry } from '@/domain/scoring/entries';
-import { applyEntry, foldEntries } from '@/domain/scoring/foldEntries';
+import { applyEntry } from '@/domain/scoring/foldEntries';
 import { getScoringFormat } from '@/domain/scoring/scoreState';
 import type { Side } from '@/domain/scoring/scoringRules';
 import { getScoringView, type ScoringView } from '@/domain/scoring/scoringView';
@@ -13,6 +14,8 @@ import { getDeviceSequences, type MatchQueue } from './matchQueue';
 
 /** Exceeds the taps of a long match, all of which a watch may deliver again. */
 const MAX_RECENT_TAP_IDS = 500;
+
+const foldEntries = createIncrementalFold();
 
 /** A scoreboard button, or the winner of a rally. Taps that share a `tapId` count once. */
 export type Tap = ({ entry: Entry } | { rallyWinner: Side }) & { tapId?: string };

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { checkResult } from '@/domain/scoring/checkResult';
 import { findMilestone } from '@/domain/scoring/courtSituation';
+import { createIncrementalFold } from '@/domain/scoring/createIncrementalFold';
 import { getEntriesForScore, getRallyEntries } from '@/domain/scoring/deriveEntries';
 import { ENTRY } from '@/domain/scoring/entries';
 import { applyEntry, foldEntries } from '@/domain/scoring/foldEntries';
@@ -46,6 +47,39 @@ const sequenceSets = fc
     maxLength: 4,
   })
   .map((list) => list.map((entries, index) => buildSequence({ id: `sequence-${index}`, entries })));
+
+describe('the incremental fold', () => {
+  it('equals the full fold after entries are appended', () => {
+    fc.assert(
+      fc.property(formats, entryStrings, entryStrings, (format, prefix, suffix) => {
+        const foldIncrementally = createIncrementalFold();
+        foldIncrementally(prefix, format);
+        const entries = prefix + suffix;
+        expect(foldIncrementally(entries, format)).toEqual(foldEntries(entries, format));
+      }),
+    );
+  });
+
+  it('equals the full fold after the entries are replaced', () => {
+    fc.assert(
+      fc.property(formats, entryStrings, entryStrings, (format, oldEntries, entries) => {
+        const foldIncrementally = createIncrementalFold();
+        foldIncrementally(oldEntries, format);
+        expect(foldIncrementally(entries, format)).toEqual(foldEntries(entries, format));
+      }),
+    );
+  });
+
+  it('equals the full fold after the format changes', () => {
+    fc.assert(
+      fc.property(formats, formats, entryStrings, (oldFormat, format, entries) => {
+        const foldIncrementally = createIncrementalFold();
+        foldIncrementally(entries, oldFormat);
+        expect(foldIncrementally(entries, format)).toEqual(foldEntries(entries, format));
+      }),
+    );
+  });
+});
 
 describe('the fold', () => {
   it('reverts any action with Undo', () => {
