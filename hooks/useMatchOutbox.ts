@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import type { Command, CommandInput } from '@/domain/core/commands';
 import type { Match } from '@/domain/matches/match';
 import {
+  countUnsentItems,
   findPendingCommand,
   getPendingCommands,
   hasUnsentItems,
@@ -45,6 +46,22 @@ export function useIsCommandPending(matchId: string, command: Command): boolean 
 
 export function useMatchQueue(matchId: string): MatchQueue | undefined {
   return useOutboxSelector((state) => selectQueue(state, matchId));
+}
+
+/** Undefined unless the server refused the queue, so an ordinary point renders nothing. */
+export function useRefusedQueue(matchId: string): MatchQueue | undefined {
+  return useOutboxSelector((state) => {
+    const queue = selectQueue(state, matchId);
+    return queue?.refusal ? queue : undefined;
+  });
+}
+
+/** Passing null skips the count. */
+export function useUnsentCount(matchId: string | null): number {
+  return useOutboxSelector((state) => {
+    const queue = matchId === null ? undefined : selectQueue(state, matchId);
+    return queue ? countUnsentItems(queue) : 0;
+  });
 }
 
 /** True while the match's queue cannot reach the server. A request in flight does not count. */

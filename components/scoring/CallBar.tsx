@@ -1,22 +1,28 @@
 import { memo, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { formatCall, getSpokenCall } from '@/domain/scoring/describeScore';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePreference } from '@/hooks/usePreference';
 import { speakCall } from '@/services/courtFeedback';
 
 import { EndedGamesPill } from './EndedGamesPill';
+import { ScoreboardAlert } from './ScoreboardAlert';
 import { useDeferredScore } from './ScoreboardContext';
 import { useScoreboardLayout } from './useScoreboardLayout';
 
-/** Earlier games and the call for the next serve, which it speaks if that is turned on. */
-export function CallBar() {
+/**
+ * An alert or the earlier games, and the call for the next serve, which it speaks if that is turned
+ * on. It never wraps, so that the buttons below it stay where they are.
+ */
+export function CallBar({ canScore }: { canScore: boolean }) {
   const { match, state } = useDeferredScore();
   const { isCompact } = useScoreboardLayout();
+  const isCondensed = useIsNarrow() || isCompact;
   const [isCallSpoken] = usePreference('isCallSpoken');
   const spokenCall = getSpokenCall(match, state);
 
@@ -25,13 +31,20 @@ export function CallBar() {
   }, [isCallSpoken, spokenCall]);
 
   return (
-    <Row gap="none" isWrapping style={styles.bar}>
-      <EndedGamesPill games={state.endedGames} />
+    <Row gap="xs" style={styles.bar}>
+      <View style={styles.status}>
+        <ScoreboardAlert
+          canScore={canScore}
+          fallback={<EndedGamesPill games={state.endedGames} />}
+        />
+      </View>
       <Row gap="none" justify="flex-end" style={styles.call}>
-        <Text variant="secondary" style={styles.label}>
-          Call
-        </Text>
-        <Text variant="scoreSmall" style={!isCompact && styles.numbers}>
+        {!isCondensed && (
+          <Text variant="secondary" style={styles.label}>
+            Call
+          </Text>
+        )}
+        <Text variant="scoreSmall" style={!isCondensed && styles.numbers}>
           {formatCall(state)}
         </Text>
         <SpeechToggle />
@@ -54,7 +67,8 @@ const SpeechToggle = memo(function SpeechToggle() {
 const styles = StyleSheet.create({
   // Aligns the speaker glyph, rather than its touch target, with the page padding.
   bar: { marginRight: -10 },
+  status: { flexShrink: 1 },
   call: { flexGrow: 1 },
-  label: { marginHorizontal: spacing.sm },
+  label: { marginRight: spacing.sm },
   numbers: { fontSize: 36, lineHeight: 44 },
 });

@@ -6,5 +6,5 @@ import type { Game } from '@/domain/scoring/scoringRules';
 export function EndedGamesPill({ games }: { games: Game[] }) {
   if (games.length === 0) return null;
   const scores = formatGames(games);
-  return <Pill label={games.length === 1 ? `Game 1  ${scores}` : scores} tone="success" />;
+  return <Pill label={games.length === 1 ? `Game 1: ${scores}` : scores} tone="success" />;
 }

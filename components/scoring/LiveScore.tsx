@@ -56,9 +56,7 @@ function SideLine({ score, side }: { score: LiveScoreResult; side: Side }) {
   return (
     <Row gap="md">
       <Column gap="xs" isFlexible>
-        <Text variant="heading" numberOfLines={2}>
-          {name}
-        </Text>
+        <Text variant="heading">{name}</Text>
         {view.scorer !== 'nobody' && <SideStatusPill score={score} side={side} />}
       </Column>
       <Text

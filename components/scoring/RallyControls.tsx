@@ -9,6 +9,7 @@ import { CONTROL_HEIGHT, radii, spacing } from '@/constants/layout';
 import type { Match } from '@/domain/matches/match';
 import { ENTRY } from '@/domain/scoring/entries';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useRecordEntry } from '@/hooks/useRecordEntry';
 
 import { useDeferredScore } from './ScoreboardContext';
@@ -44,6 +45,7 @@ const RallyButtons = memo(function RallyButtons(props: RallyButtonsProps) {
   const { match, canUndo, isFirstServer, setIsTimeOutOpen } = props;
   const { colors } = useAppTheme();
   const { isCompact } = useScoreboardLayout();
+  const isNarrow = useIsNarrow();
   const recordEntry = useRecordEntry(match);
   const isRallyScoring = match.scoringSystem === 'rally';
 
@@ -62,7 +64,7 @@ const RallyButtons = memo(function RallyButtons(props: RallyButtonsProps) {
       {!isRallyScoring && (
         <Button
           label={isFirstServer ? 'Second server' : 'Side out'}
-          icon={isCompact ? undefined : 'swap-horizontal'}
+          icon={isCompact || isNarrow ? undefined : 'swap-horizontal'}
           variant="warning"
           isFlexible
           isInstant

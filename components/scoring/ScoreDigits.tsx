@@ -35,7 +35,10 @@ export const ScoreDigits = memo(function ScoreDigits({ points, label }: ScoreDig
         variant="scoreLarge"
         align="center"
         selectable={false}
-        style={[styles.digits, { fontSize, lineHeight, top }]}
+        style={[
+          styles.digits,
+          { fontSize, lineHeight, top, width: size.width, height: lineHeight },
+        ]}
       >
         {points}
       </Text>
@@ -45,5 +48,6 @@ export const ScoreDigits = memo(function ScoreDigits({ points, label }: ScoreDig
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignSelf: 'stretch', minHeight: 60, pointerEvents: 'none' },
-  digits: { position: 'absolute', left: 0, right: 0 },
+  // With a fixed size and clipping, a new score does not invalidate the layout around it.
+  digits: { position: 'absolute', left: 0, overflow: 'hidden' },
 });

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { memo, useDeferredValue, type PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
@@ -12,15 +12,14 @@ import { getLeftEndSide } from '@/domain/scoring/courtSituation';
 import { formatScoringRules, getScoreAnnouncement } from '@/domain/scoring/describeScore';
 import { getOppositeSide, type Side } from '@/domain/scoring/scoringRules';
 import { useFreeRotation } from '@/hooks/useFreeRotation';
-import { useLiveScore } from '@/hooks/useLiveScore';
 import { formatCourt } from '@/utils/describeMatch';
 
 import { CallBar } from './CallBar';
 import { FinishControls } from './FinishControls';
 import { RallyControls } from './RallyControls';
 import { ScoreAnnouncer } from './ScoreAnnouncer';
-import { ScoreboardAlert } from './ScoreboardAlert';
-import { DeferredScoreContext, ScoreboardContext } from './ScoreboardContext';
+import { useDeferredScore } from './ScoreboardContext';
+import { ScoreProvider } from './ScoreProvider';
 import { ServeControl } from './ServeControl';
 import { SidePanel } from './SidePanel';
 import { SyncPill } from './SyncPill';
@@ -37,24 +36,27 @@ export function Scoreboard({ match, canScore }: ScoreboardProps) {
   // A browser may refuse the wake lock, and releasing it then fails too.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useFreeRotation();
-  const score = useLiveScore(match);
-  const deferredScore = useDeferredValue(score);
-  const { state, format, view } = score;
-
   return (
-    <ScoreboardContext value={score}>
-      <DeferredScoreContext value={deferredScore}>
-        <ScoreboardLayout
-          match={match}
-          canScore={canScore}
-          isEditable={canScore && view.scorer !== 'other_device'}
-          isSynced={score.isSynced}
-          gameNumber={state.endedGames.length + 1}
-          leftEndSide={getLeftEndSide(state, format)}
-        />
-      </DeferredScoreContext>
+    <ScoreProvider match={match}>
+      <ScoreboardContent canScore={canScore} />
+    </ScoreProvider>
+  );
+}
+
+function ScoreboardContent({ canScore }: Pick<ScoreboardProps, 'canScore'>) {
+  const { match, state, format, view, isSynced } = useDeferredScore();
+  return (
+    <>
+      <ScoreboardLayout
+        match={match}
+        canScore={canScore}
+        isEditable={canScore && view.scorer !== 'other_device'}
+        isSynced={isSynced}
+        gameNumber={state.endedGames.length + 1}
+        leftEndSide={getLeftEndSide(state, format)}
+      />
       <ScoreAnnouncer message={getScoreAnnouncement(match, state)} />
-    </ScoreboardContext>
+    </>
   );
 }
 
@@ -88,12 +90,11 @@ const ScoreboardLayout = memo(function ScoreboardLayout(props: ScoreboardLayoutP
       hasOfflineBanner={false}
     >
       <ScoreboardBody>
-        <ScoreboardAlert canScore={canScore} />
         {isLandscape ? (
           <Row align="stretch" style={styles.growing}>
             {renderSide(leftEndSide)}
             <Column gap="sm" justify="center" style={styles.centerColumn}>
-              <CallBar />
+              <CallBar canScore={canScore} />
               {serveControl}
               {rallyControls}
               {mainControls}
@@ -102,7 +103,7 @@ const ScoreboardLayout = memo(function ScoreboardLayout(props: ScoreboardLayoutP
           </Row>
         ) : (
           <>
-            <CallBar />
+            <CallBar canScore={canScore} />
             {renderSide('A')}
             {serveControl}
             {renderSide('B')}

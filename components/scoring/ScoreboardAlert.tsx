@@ -1,33 +1,39 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useMatchQueue } from '@/hooks/useMatchOutbox';
+import { useRefusedQueue } from '@/hooks/useMatchOutbox';
 import { useOutboxDispatch } from '@/hooks/useOutboxDispatch';
 import { takeOverScoring } from '@/slices/outboxThunks';
 
 import { QueueNotice } from './QueueNotice';
-import { useScoreboardScore } from './ScoreboardContext';
+import { useDeferredScore } from './ScoreboardContext';
 import { SequenceComparison } from './SequenceComparison';
 
-/** A one-line warning of a refused queue or a conflict. Scoring goes on beneath it. */
-export function ScoreboardAlert({ canScore }: { canScore: boolean }) {
-  const score = useScoreboardScore();
-  const { match, view } = score;
-  const dispatch = useOutboxDispatch();
-  const queue = useMatchQueue(match.id);
+interface ScoreboardAlertProps {
+  canScore: boolean;
+  /** Rendered while there is no alert. */
+  fallback: ReactNode;
+}
 
-  if (queue?.refusal) {
+/** A warning of a refused queue or a conflict. Scoring goes on beneath it. */
+export function ScoreboardAlert({ canScore, fallback }: ScoreboardAlertProps) {
+  const { match, view } = useDeferredScore();
+  const dispatch = useOutboxDispatch();
+  const refusedQueue = useRefusedQueue(match.id);
+
+  if (refusedQueue) {
     return (
-      <AlertWithDetails key="refusal" label="Not sent. See why" title="Saved on this phone">
-        <QueueNotice queue={queue} />
+      <AlertWithDetails key="refusal" label="Why not sent?" title="Saved on this phone">
+        <QueueNotice queue={refusedQueue} />
       </AlertWithDetails>
     );
   }
-  if (!canScore || view.standingSequences.length < 2) return null;
+  if (!canScore || view.standingSequences.length < 2) return fallback;
   return (
-    <AlertWithDetails key="conflict" label="Scores differ. Compare" title="Which score is right?">
+    <AlertWithDetails key="conflict" label="Scores differ" title="Which score is right?">
       <SequenceComparison
         match={match}
         onSelectGames={(_, sequence) => dispatch(takeOverScoring(match, sequence))}
@@ -55,6 +61,7 @@ function AlertWithDetails({ label, title, children }: AlertWithDetailsProps) {
         icon="alert-circle-outline"
         variant="danger"
         size="small"
+        style={styles.button}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
@@ -63,3 +70,7 @@ function AlertWithDetails({ label, title, children }: AlertWithDetailsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: 10 },
+});

@@ -36,7 +36,7 @@ export function SequenceComparison({ match, onSelectGames }: SequenceComparisonP
     <Column gap="sm">
       <IconRow
         icon="call-split"
-        text={`${agreement}. Points for ${match.lineups.A.name} come first.`}
+        text={`${agreement}. The first number is for ${match.lineups.A.name}.`}
       />
       <Row align="stretch" isWrapping>
         {branches.map((branch) => (
@@ -90,7 +90,7 @@ function BranchColumn({
 function LaterScores({ scores }: { scores: Game[][] }) {
   const omittedCount = scores.length - MAX_LISTED_SCORES;
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.laterScores}>
       <Text variant="caption">{scores.length > 0 ? 'Then' : 'No points after that'}</Text>
       {scores.slice(0, MAX_LISTED_SCORES).map((games, index) => (
         <Text key={index} variant="caption">
@@ -104,4 +104,5 @@ function LaterScores({ scores }: { scores: Game[][] }) {
 
 const styles = StyleSheet.create({
   branch: { flexGrow: 1, flexBasis: '40%', padding: spacing.md, borderRadius: radii.row },
+  laterScores: { rowGap: 0 },
 });

@@ -14,7 +14,7 @@ import { isOrganizer } from '@/domain/events/event';
 import { resultCommands } from '@/domain/results/commands';
 import { isAwaitingResponse } from '@/domain/results/matchActions';
 import { findClosedReason } from '@/domain/scoring/findClosedReason';
-import { useIsCommandPending } from '@/hooks/useMatchOutbox';
+import { useIsCommandPending, useRefusedQueue } from '@/hooks/useMatchOutbox';
 import { useUserId } from '@/hooks/useSession';
 import { useEvent } from '@/slices/eventsApi';
 import { useMatch } from '@/slices/matchesApi';
@@ -29,6 +29,7 @@ export function ScoreboardScreen() {
   const { data: event } = useEvent(match && !isPlayer ? match.eventId : null);
   const isOutboxRestored = useSelector(selectIsOutboxRestored);
   const isResultQueued = useIsCommandPending(matchId, resultCommands.submitResult);
+  const isRefused = useRefusedQueue(matchId) !== undefined;
   const closedReason = match && findClosedReason(match, isResultQueued);
 
   if (match && isOutboxRestored && !closedReason) {
@@ -46,7 +47,7 @@ export function ScoreboardScreen() {
   return (
     <StackScreen title="Scoreboard">
       <OutboxNotice match={{ id: matchId }} />
-      <QueryBoundary query={matchQuery} skeleton={skeleton}>
+      <QueryBoundary query={matchQuery} skeleton={skeleton} missing={isRefused ? null : undefined}>
         {() =>
           closedReason ? (
             <EmptyState icon="scoreboard-outline" {...closedReason} action={action} />

@@ -150,7 +150,7 @@ test('a conflict is disputed until the players choose a score', async ({ server,
 
   await second.context().setOffline(false);
   await expectStoredMatch(server, match, { status: 'disputed' });
-  await getButton(first, 'Scores differ. Compare').click();
+  await getButton(first, 'Scores differ').click();
   await expect(first.getByText('The phones agree up to 1–0')).toBeVisible();
 
   const [opponentName] = opponent.displayName.split(' ');

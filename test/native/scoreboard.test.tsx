@@ -41,6 +41,12 @@ jest.mock('@/services/scoreSync/firebaseTransport', () => ({
 
 const MATCH = buildMatch();
 
+/** The first `act` renders the digits, and the second the parts that follow a frame later. */
+async function flushRenders() {
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
 async function renderScoreboard() {
   jest.useFakeTimers();
   const { store } = createStore({ firebase: {}, pushReceiver: null });
@@ -58,12 +64,12 @@ async function renderScoreboard() {
       ),
     },
   );
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await flushRenders();
 }
 
 async function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await flushRenders();
 }
 
 beforeEach(async () => {

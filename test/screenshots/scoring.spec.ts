@@ -75,9 +75,9 @@ test('conflict and refusal', async ({ server, openDevice }) => {
   const page = await openDevice(players.B[0], getScoreboardPath(match.id));
   await tapPoints(page, 'AABBBA');
   await writeSequence(server, match, { entries: 'AABAAAABAAAB' });
-  await expect(getButton(page, 'Scores differ. Compare')).toBeVisible();
+  await expect(getButton(page, 'Scores differ')).toBeVisible();
   await captureScreen(page, 'scoring/conflict');
-  await getButton(page, 'Scores differ. Compare').click();
+  await getButton(page, 'Scores differ').click();
   await captureScreen(page, 'scoring/compare');
   await page.keyboard.press('Escape');
 
