@@ -95,7 +95,7 @@ test('an organizer builds a night by hand, publishes it and postpones it', async
   await pressButton(page, /^Postpone Tue/);
   await pressButton(page, 'Postpone');
 
-  await expect(getMatchRows(page)).toContainText([/Court 1.*New time/, /Court 2.*New time/]);
+  await expect(getMatchRows(page)).toContainText([/Court\s1.*New time/, /Court\s2.*New time/]);
 });
 
 test('“Can’t make it” reaches the organizer, who brings in a guest', async ({
