@@ -3,7 +3,5 @@ import { createApi, fakeBaseQuery as createEmptyBaseQuery } from '@reduxjs/toolk
 /** Holds the live queries. Each area injects its endpoints through `defineLiveQuery`. */
 export const baseApi = createApi({
   baseQuery: createEmptyBaseQuery(),
-  // Seconds that a listener outlives its last subscriber, so that going back costs no reads.
-  keepUnusedDataFor: 30,
   endpoints: () => ({}),
 });

@@ -1,7 +1,7 @@
 import { addListener, createAction, type UnsubscribeListener } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Firestore } from 'firebase/firestore';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { getErrorMessage, isPermissionDenied } from '@/lib/errorMessages';
@@ -57,13 +57,17 @@ export function getQueryCacheKey(endpointName: string, userId: string, argument:
   return JSON.stringify([endpointName, userId, argument]);
 }
 
-/** Injects an endpoint that follows a Firestore listener, and returns its hook. */
+/**
+ * Injects an endpoint that follows a Firestore listener, and returns its hook. The listener outlives
+ * its last subscriber by `keepAliveSeconds`, so that going back costs no reads.
+ */
 export function defineLiveQuery<Value, Argument = void>(
   endpointName: string,
   createSource: (context: LiveQueryContext, argument: Argument) => LiveSource<Value>,
   persistence: Persistence = 'recent',
+  keepAliveSeconds = 30,
 ): LiveQueryHook<Argument, Value> {
-  const endpoint = injectLiveEndpoint(endpointName, createSource, persistence);
+  const endpoint = injectLiveEndpoint(endpointName, createSource, persistence, keepAliveSeconds);
 
   return function useLiveQuery(argument) {
     const dispatch = useDispatch();
@@ -84,7 +88,15 @@ export function defineLiveQuery<Value, Argument = void>(
     const retryQuery = useCallback(() => {
       if (cacheKey !== null) dispatch(retryFailedQueries(cacheKey));
     }, [dispatch, cacheKey]);
-    useEffect(retryQuery, [retryQuery]);
+
+    // A query that failed for an earlier subscriber is retried once for each new one.
+    const hasFailedRef = useRef(false);
+    useEffect(() => {
+      hasFailedRef.current = state?.errorMessage !== undefined;
+    });
+    useEffect(() => {
+      if (hasFailedRef.current) retryQuery();
+    }, [retryQuery]);
 
     return {
       data: isSynced ? state.value : savedValue,
@@ -99,6 +111,7 @@ function injectLiveEndpoint<Value, Argument>(
   endpointName: string,
   createSource: (context: LiveQueryContext, argument: Argument) => LiveSource<Value>,
   persistence: Persistence,
+  keepAliveSeconds: number,
 ) {
   const { endpoints } = baseApi.injectEndpoints({
     // Fast Refresh evaluates a module again.
@@ -106,6 +119,7 @@ function injectLiveEndpoint<Value, Argument>(
     endpoints: (build) => ({
       [endpointName]: build.query<QueryState<Value>, QueryRequest<Argument>>({
         serializeQueryArgs: ({ queryArgs }) => queryArgs.cacheKey,
+        keepUnusedDataFor: keepAliveSeconds,
         queryFn: () => ({ data: {} }),
         async onCacheEntryAdded({ cacheKey, userId, argument }, lifecycle) {
           const { dispatch, updateCachedData } = lifecycle;

@@ -90,7 +90,7 @@ function BranchColumn({
 function LaterScores({ scores }: { scores: Game[][] }) {
   const omittedCount = scores.length - MAX_LISTED_SCORES;
   return (
-    <Row isWrapping style={styles.laterScores}>
+    <Row isWrapping rowGap="none">
       <Text variant="caption">{scores.length > 0 ? 'Then' : 'No points after that'}</Text>
       {scores.slice(0, MAX_LISTED_SCORES).map((games, index) => (
         <Text key={index} variant="caption">
@@ -104,5 +104,4 @@ function LaterScores({ scores }: { scores: Game[][] }) {
 
 const styles = StyleSheet.create({
   branch: { flexGrow: 1, flexBasis: '40%', padding: spacing.md, borderRadius: radii.row },
-  laterScores: { rowGap: 0 },
 });
