@@ -12,14 +12,12 @@ import type { Bracket } from '@/domain/tournaments/bracket';
 import { tournamentCommands } from '@/domain/tournaments/commands';
 import { combineQueries } from '@/hooks/combineQueries';
 import { useCommandWithAgreement } from '@/hooks/useCommandWithAgreement';
-import { useFormSheet } from '@/hooks/useFormSheet';
 import { useBracket, useBracketMatches } from '@/slices/tournamentsApi';
 import { describeByes, listQualifierRows, type SeedRow } from '@/utils/describeDraw';
 
 import type { DivisionProps } from './divisionProps';
 import { DrawLinks } from './DrawLinks';
 import { SeedList } from './SeedList';
-import { SeedSheet } from './SeedSheet';
 import { StageHero } from './StageHero';
 import { UndoDrawButton } from './UndoDrawButton';
 
@@ -45,25 +43,12 @@ function BracketSeeds({
   bracket,
   matches,
 }: DivisionProps & { bracket: Bracket; matches: Match[] }) {
-  const [sheet, openSheet] = useFormSheet();
   const swapSeeds = useCommandWithAgreement(tournamentCommands.swapSeeds);
   const rows = listQualifierRows(roster, bracket.seeds);
   const noun = getEntrantNoun(division.teamFormat);
 
-  function openSwapSheet(row: SeedRow) {
-    openSheet((state) => (
-      <SeedSheet
-        {...state}
-        row={row}
-        rows={rows}
-        fieldLabel="Swap with"
-        hint="If this would erase a score, we’ll ask you first."
-        saveLabel="Swap seeds"
-        onSave={({ teamId }) =>
-          swapSeeds.run({ divisionId: division.id, teamId: row.teamId, otherTeamId: teamId })
-        }
-      />
-    ));
+  function swapRows({ teamId }: SeedRow, otherRow: SeedRow): Promise<boolean> {
+    return swapSeeds.run({ divisionId: division.id, teamId, otherTeamId: otherRow.teamId });
   }
 
   const header = (
@@ -83,18 +68,20 @@ function BracketSeeds({
   );
   const bracketPath = getCompetitionPath(event.id, 'bracket', division.id);
   return (
-    <>
-      <SeedList
-        rows={rows}
-        header={header}
-        onPressRow={openSwapSheet}
-        footer={
-          <Button label="View bracket" icon="tournament" onPress={() => router.push(bracketPath)} />
-        }
-      >
-        <UndoDrawButton divisionId={division.id} stage="elimination" />
-      </SeedList>
-      {sheet}
-    </>
+    <SeedList
+      rows={rows}
+      header={header}
+      seedEdit={{
+        fieldLabel: 'Swap with',
+        hint: 'If this would erase a score, we’ll ask you first.',
+        saveLabel: 'Swap seeds',
+        onSave: swapRows,
+      }}
+      footer={
+        <Button label="View bracket" icon="tournament" onPress={() => router.push(bracketPath)} />
+      }
+    >
+      <UndoDrawButton divisionId={division.id} stage="elimination" />
+    </SeedList>
   );
 }

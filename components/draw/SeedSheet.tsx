@@ -7,14 +7,18 @@ import { getItem } from '@/domain/engine/getItem';
 import type { SheetState } from '@/hooks/useFormSheet';
 import type { SeedRow } from '@/utils/describeDraw';
 
-interface SeedSheetProps extends SheetState {
-  row: SeedRow;
-  rows: SeedRow[];
+/** How a stage changes a seed: by moving it or by swapping it. */
+export interface SeedEdit {
   fieldLabel: string;
   hint: string;
   saveLabel: string;
   /** Resolves to whether the change was saved. */
-  onSave(targetRow: SeedRow): Promise<boolean>;
+  onSave(row: SeedRow, targetRow: SeedRow): Promise<boolean>;
+}
+
+interface SeedSheetProps extends SeedEdit, SheetState {
+  row: SeedRow;
+  rows: SeedRow[];
 }
 
 /** Chooses the seed that `row` moves to or swaps with. */
@@ -35,7 +39,7 @@ export function SeedSheet({
 
   async function saveSeed() {
     setIsSaving(true);
-    const wasSaved = await onSave(getItem(rows, targetSeed - 1));
+    const wasSaved = await onSave(row, getItem(rows, targetSeed - 1));
     setIsSaving(false);
     if (wasSaved) sheetState.onClose();
   }

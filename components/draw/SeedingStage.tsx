@@ -13,18 +13,15 @@ import { tournamentCommands } from '@/domain/tournaments/commands';
 import { createPools, MIN_DRAW_SIZE, resolveAdvancePerPool } from '@/domain/tournaments/pools';
 import { useCommand } from '@/hooks/useCommand';
 import { useConfirm } from '@/hooks/useConfirm';
-import { useFormSheet } from '@/hooks/useFormSheet';
 import { describeAdvancing, listPoolSeedRows, type SeedRow } from '@/utils/describeDraw';
 
 import type { DivisionProps } from './divisionProps';
 import { PreviewPoolsButton } from './PreviewPoolsButton';
 import { SeedList } from './SeedList';
-import { SeedSheet } from './SeedSheet';
 import { StageHero } from './StageHero';
 
 export function SeedingStage({ event, division, roster }: DivisionProps) {
   const confirm = useConfirm();
-  const [sheet, openSheet] = useFormSheet();
   const setSeeds = useCommand(tournamentCommands.setSeeds);
   const pools = createPools(roster, division.poolSize);
   const rows = listPoolSeedRows(roster, pools);
@@ -47,20 +44,6 @@ export function SeedingStage({ event, division, roster }: DivisionProps) {
       confirmLabel: 'Seed by rating',
     });
     if (isConfirmed) await setSeeds.run({ divisionId: division.id, teamIds: [] });
-  }
-
-  function openMoveSheet(row: SeedRow) {
-    openSheet((state) => (
-      <SeedSheet
-        {...state}
-        row={row}
-        rows={rows}
-        fieldLabel="Move to"
-        hint="The seeds in between shift by one."
-        saveLabel="Move"
-        onSave={(targetRow) => moveSeed(row, targetRow)}
-      />
-    ));
   }
 
   if (rows.length < MIN_DRAW_SIZE) {
@@ -104,14 +87,16 @@ export function SeedingStage({ event, division, roster }: DivisionProps) {
     </>
   );
   return (
-    <>
-      <SeedList
-        rows={rows}
-        header={header}
-        onPressRow={openMoveSheet}
-        footer={<PreviewPoolsButton event={event} division={division} roster={roster} />}
-      />
-      {sheet}
-    </>
+    <SeedList
+      rows={rows}
+      header={header}
+      seedEdit={{
+        fieldLabel: 'Move to',
+        hint: 'The seeds in between shift by one.',
+        saveLabel: 'Move',
+        onSave: moveSeed,
+      }}
+      footer={<PreviewPoolsButton event={event} division={division} roster={roster} />}
+    />
   );
 }
