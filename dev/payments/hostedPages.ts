@@ -68,7 +68,7 @@ export function renderCheckoutPage(payment: PaymentRecord): string {
       <div class="row">
         ${renderCardButton('Succeeds', TEST_CARDS.succeeds)}
         ${renderCardButton('Declines', TEST_CARDS.declines)}
-        ${renderCardButton('Hangs', TEST_CARDS.hangs)}
+        ${renderCardButton('Is slow', TEST_CARDS.staysProcessing)}
       </div>
       <label>Webhook<select name="deliveryCount">
         <option value="1">Delivered once</option>

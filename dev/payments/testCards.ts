@@ -1,7 +1,7 @@
 export const TEST_CARDS = {
   succeeds: '4242 4242 4242 4242',
   declines: '4000 0000 0000 0002',
-  hangs: '4000 0000 0000 0077',
+  staysProcessing: '4000 0000 0000 0077',
 };
 
 /** Any number but the two listed ones is declined. */
@@ -9,5 +9,5 @@ export function getCardOutcome(cardNumber: string): 'succeeded' | 'processing' |
   const matchesCard = (testCard: string) =>
     cardNumber.replace(/\D/g, '') === testCard.replace(/\D/g, '');
   if (matchesCard(TEST_CARDS.succeeds)) return 'succeeded';
-  return matchesCard(TEST_CARDS.hangs) ? 'processing' : 'declined';
+  return matchesCard(TEST_CARDS.staysProcessing) ? 'processing' : 'declined';
 }

@@ -25,7 +25,7 @@ const queuedCommandSchema = commandRequestSchema.extend({ area: z.string() });
 export type QueuedCommand = z.infer<typeof queuedCommandSchema>;
 
 /** Everything that one account recorded for one match on this device. */
-export const matchQueueSchema = z.object({
+const matchQueueSchema = z.object({
   matchId: idSchema,
   /** `title` and `format` are copies, so that a queue can be shared after its match is deleted. */
   title: z.string(),

@@ -218,7 +218,7 @@ test('the webhook function answers 400 to a forged signature', async ({ server }
   const event = await submitCard(
     server,
     await openCheckout(server, team, dana.id),
-    TEST_CARDS.hangs,
+    TEST_CARDS.staysProcessing,
   );
   const forgedEvent = { ...event, payment: { ...event.payment, status: 'succeeded' } };
   const { rawBody, headers } = signWebhook(forgedEvent, { secret: 'guessed' });

@@ -43,7 +43,7 @@ test('payments: paying a split fee', async ({ server, openDevice }) => {
   await captureWithText(page, 'payments/pay-done', 'You’re in');
 });
 
-test('payments: a rotating team with a hanging card', async ({ server, openDevice }) => {
+test('payments: a rotating team with a processing card', async ({ server, openDevice }) => {
   const { competition } = await createPaidEntry(server, { name: LONG_NAME, feeCents: 100_000 });
   const players = [
     await server.createUser(),
@@ -52,7 +52,7 @@ test('payments: a rotating team with a hanging card', async ({ server, openDevic
   ];
   await enterTeam(server, competition.id, players, { name: LONG_NAME });
   const page = await openDevice(players[0], getPlayerPaymentPath(competition, players[0]));
-  await payOnHostedPage(page, '$333.34', TEST_CARDS.hangs);
+  await payOnHostedPage(page, '$333.34', TEST_CARDS.staysProcessing);
   await captureWithText(page, 'payments/pay-processing', 'no need to pay again');
   await page.goto(RECEIPTS_PATH);
   await captureWithText(page, 'payments/receipts-empty', 'No receipts yet');

@@ -3,8 +3,12 @@ import { beforeEach, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/core/durations';
 import { eventCommands } from '@/domain/events/commands';
 import { playMatch } from '@/test/fixtures/matches';
-import { rescheduleMatch } from '@/test/fixtures/notifications';
-import { createFilledLeague, generateAndPublish, generateDraft } from '@/test/fixtures/schedule';
+import {
+  createFilledLeague,
+  generateAndPublish,
+  generateDraft,
+  rescheduleMatch,
+} from '@/test/fixtures/schedule';
 import { createTestServer } from '@/test/support/testServer';
 
 let server, league;

@@ -11,10 +11,13 @@ import { rosterCommands } from '@/domain/roster/commands';
 import { createLeague } from '@/test/fixtures/events';
 import { createRunningLadder, sendChallenge } from '@/test/fixtures/ladder';
 import { reloadMatch, submitScore } from '@/test/fixtures/matches';
-import { rescheduleMatch } from '@/test/fixtures/notifications';
 import { createPaidOrganizer, payInFull } from '@/test/fixtures/payments';
 import { enterDoubles } from '@/test/fixtures/roster';
-import { createFilledLeague, createScheduledLeague } from '@/test/fixtures/schedule';
+import {
+  createFilledLeague,
+  createScheduledLeague,
+  rescheduleMatch,
+} from '@/test/fixtures/schedule';
 import { createTestServer } from '@/test/support/testServer';
 
 const getIds = (users) => users.map(({ id }) => id);

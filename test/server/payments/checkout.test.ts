@@ -169,7 +169,7 @@ describe('retries', () => {
 
   test('a retry is refused while the earlier card is processing', async () => {
     const { server, team, createPayment, dana } = await setUpEntry();
-    await submitCard(server, await openCheckout(server, team, dana.id), TEST_CARDS.hangs);
+    await submitCard(server, await openCheckout(server, team, dana.id), TEST_CARDS.staysProcessing);
     await expect(createPayment(dana, 2000)).rejects.toThrow('still going through');
   });
 

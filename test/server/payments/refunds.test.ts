@@ -99,7 +99,7 @@ describe('unwanted money', () => {
   test('a payment that completes after the release is refunded', async () => {
     const { server, team, dana } = await setUpEntry();
     const payment = await openCheckout(server, team, dana.id);
-    await submitCard(server, payment, TEST_CARDS.hangs);
+    await submitCard(server, payment, TEST_CARDS.staysProcessing);
     await runSweepsAfter(server, 48 * HOUR_MS);
 
     expect(await approveProcessingCard(server, payment)).toMatchObject({
@@ -111,7 +111,7 @@ describe('unwanted money', () => {
   test('a payment beyond the fee is refunded, not the earlier one', async () => {
     const { server, team, dana, sam } = await setUpEntry();
     const payment = await openCheckout(server, team, dana.id);
-    await submitCard(server, payment, TEST_CARDS.hangs);
+    await submitCard(server, payment, TEST_CARDS.staysProcessing);
     server.advanceTime(HOUR_MS);
     await payShare(server, team, sam.id, 'rest');
 

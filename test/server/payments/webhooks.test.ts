@@ -71,7 +71,7 @@ test('a second event about a collected payment changes nothing', async () => {
 });
 
 test('an earlier state that arrives after the success is disregarded', async () => {
-  const { server, payment, event } = await setUpSubmittedCard(TEST_CARDS.hangs);
+  const { server, payment, event } = await setUpSubmittedCard(TEST_CARDS.staysProcessing);
   await deliverWebhook(
     server,
     await server.paymentProvider.finishProcessing(payment.providerPaymentId, 'succeeded'),

@@ -10,7 +10,11 @@ import { rosterCommands } from '@/domain/roster/commands';
 import { getRegistrationId } from '@/domain/roster/registration';
 import { deliverWebhook, updatePayoutAccount } from '@/test/fixtures/payments';
 
-const CARDS = [...Array(4).fill(TEST_CARDS.succeeds), TEST_CARDS.declines, TEST_CARDS.hangs];
+const CARDS = [
+  ...Array(4).fill(TEST_CARDS.succeeds),
+  TEST_CARDS.declines,
+  TEST_CARDS.staysProcessing,
+];
 const WAIT_DURATIONS_MS = [MINUTE_MS, 20 * MINUTE_MS, 5 * HOUR_MS, 26 * HOUR_MS];
 
 /** Waits for all `operations`, then rethrows the first failure that is not a refusal. */
@@ -66,7 +70,7 @@ export async function paySharesConcurrently(world) {
   if (balance) await runConcurrently(balance.memberIds.map((id) => checkOut(world, balance, id)));
 }
 
-/** Completes a checkout that was left open, or a card that was hanging. */
+/** Completes a checkout that was left open, or a card that was still processing. */
 async function finishLatePayment(world) {
   const { provider, random } = world;
   const payment = random.pick(
