@@ -43,7 +43,8 @@ export function getMatchCursor({ scheduledAt, court, id }: Match): MatchCursor {
 }
 
 const useSavedPage = defineLiveQuery('getFirstMatchPage', observeMatchPage);
-const useUnsavedPage = defineLiveQuery('getMatchPage', observeMatchPage, 'none');
+// The SDK tests each arriving document against every open listener, so an unused page closes at once.
+const useUnsavedPage = defineLiveQuery('getMatchPage', observeMatchPage, 'none', 0);
 
 /** Only the page that a list opens on is saved for offline use. */
 export function useMatchPage(page: MatchPage): LiveQueryResult<Match[]> {
