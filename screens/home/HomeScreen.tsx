@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { DateTime } from 'luxon';
+import { useDeferredValue } from 'react';
 
 import { GettingStarted } from '@/components/home/GettingStarted';
 import { MyEventRow } from '@/components/home/MyEventRow';
@@ -49,8 +50,15 @@ export function HomeScreen() {
   );
 }
 
-function HomeContent({ matches, eventIds }: { matches: Match[]; eventIds: string[] }) {
-  const [nextMatch, ...laterMatches] = matches.slice(0, SHOWN_MATCH_COUNT);
+interface HomeContentProps {
+  matches: Match[];
+  eventIds: string[];
+}
+
+function HomeContent({ matches, eventIds }: HomeContentProps) {
+  // At launch, the next match is drawn without waiting for the sections below it.
+  const areSectionsShown = useDeferredValue(true, false);
+  const [nextMatch] = matches;
   if (!nextMatch && eventIds.length === 0) {
     return (
       <>
@@ -63,6 +71,15 @@ function HomeContent({ matches, eventIds }: { matches: Match[]; eventIds: string
   return (
     <>
       {nextMatch ? <NextMatchHero key={nextMatch.id} match={nextMatch} /> : <NoMatchHero />}
+      {areSectionsShown && <HomeSections matches={matches} eventIds={eventIds} />}
+    </>
+  );
+}
+
+function HomeSections({ matches, eventIds }: HomeContentProps) {
+  const [nextMatch, ...laterMatches] = matches.slice(0, SHOWN_MATCH_COUNT);
+  return (
+    <>
       <PendingActions />
       <SentResults />
       <PushOffer />
