@@ -1,21 +1,16 @@
 import minBy from 'lodash/minBy';
-import sortedIndex from 'lodash/sortedIndex';
 import uniq from 'lodash/uniq';
 
 import { getDistanceMiles } from './distance';
 import type { Coordinates, Place } from './place';
+import {
+  decodeTowns,
+  decodeZipDistrict,
+  ZIP_DISTRICT_LENGTH,
+  type PlaceList,
+  type ZipCodePlace,
+} from './placeList';
 import { expandAbbreviation, splitIntoWords } from './searchWords';
-
-export const FIELD_SEPARATOR = '|';
-
-/** The generated file. Rows are strings, because they compile to less bytecode than arrays. */
-export interface PlaceList {
-  timeZones: string[];
-  /** "name|regionCode|lat|lng|timeZoneIndex", by descending population. */
-  towns: string[];
-  /** "zipCode|townIndex|lat|lng|timeZoneIndex", by ascending ZIP code. */
-  zipCodes: string[];
-}
 
 export interface IndexedTown {
   place: Place;
@@ -27,7 +22,7 @@ export interface IndexedTown {
 }
 
 export interface PlaceIndex {
-  /** ZIP code rows stay encoded until a search matches them, which shortens the load. */
+  /** ZIP codes stay encoded until a search matches them, which shortens the load. */
   placeList: PlaceList;
   towns: IndexedTown[];
   /** Each town is under the first character of each of its words, largest first. */
@@ -39,15 +34,9 @@ const MAX_NEAREST_PLACE_MILES = 50;
 export function buildPlaceIndex(placeList: PlaceList): PlaceIndex {
   const towns: IndexedTown[] = [];
   const townsByInitial = new Map<string, IndexedTown[]>();
-  for (const row of placeList.towns) {
-    const [townName = '', regionCode = '', ...placeFields] = row.split(FIELD_SEPARATOR);
-    const words = splitIntoWords(townName).map(expandAbbreviation);
-    const town = {
-      place: decodePlace(placeList, `${townName}, ${regionCode}`, placeFields),
-      regionCode,
-      compactName: words.join(''),
-      spacedName: words.join(' '),
-    };
+  for (const { name, regionCode, place } of decodeTowns(placeList)) {
+    const words = splitIntoWords(name).map(expandAbbreviation);
+    const town = { place, regionCode, compactName: words.join(''), spacedName: words.join(' ') };
     towns.push(town);
     for (const initial of uniq(words.map((word) => word.charAt(0)))) {
       const bucket = townsByInitial.get(initial);
@@ -63,17 +52,16 @@ export function findZipCodes(
   { placeList, towns }: PlaceIndex,
   prefix: string,
   maxCount = Infinity,
-): { zipCode: string; place: Place }[] {
-  const startIndex = sortedIndex(placeList.zipCodes, prefix);
-  return placeList.zipCodes
-    .slice(startIndex, startIndex + maxCount)
-    .filter((row) => row.startsWith(prefix))
-    .map((row) => {
-      const [zipCode = '', townIndex, ...placeFields] = row.split(FIELD_SEPARATOR);
-      const town = towns[Number(townIndex)];
-      if (!town) throw new Error(`townIndex ${townIndex} of ${zipCode} is out of range`);
-      return { zipCode, place: decodePlace(placeList, town.place.name, placeFields) };
-    });
+): ZipCodePlace[] {
+  const districtPrefix = prefix.slice(0, ZIP_DISTRICT_LENGTH);
+  const matches: ZipCodePlace[] = [];
+  for (const zipDistrict of placeList.zipDistricts) {
+    if (matches.length >= maxCount) break;
+    if (!zipDistrict.startsWith(districtPrefix)) continue;
+    const zipCodes = decodeZipDistrict(zipDistrict, towns, placeList.timeZones);
+    matches.push(...zipCodes.filter(({ zipCode }) => zipCode.startsWith(prefix)));
+  }
+  return matches.slice(0, maxCount);
 }
 
 /** Returns null outside the area that the list covers. */
@@ -82,14 +70,4 @@ export function findNearestPlace(index: PlaceIndex, point: Coordinates): Place |
   const nearestPlace = minBy(places, (place) => getDistanceMiles(place, point));
   if (!nearestPlace || getDistanceMiles(nearestPlace, point) > MAX_NEAREST_PLACE_MILES) return null;
   return nearestPlace;
-}
-
-function decodePlace(
-  placeList: PlaceList,
-  name: string,
-  [lat, lng, timeZoneIndex]: string[],
-): Place {
-  const timeZone = placeList.timeZones[Number(timeZoneIndex)];
-  if (!timeZone) throw new Error(`timeZoneIndex ${timeZoneIndex} of ${name} is out of range`);
-  return { name, lat: Number(lat), lng: Number(lng), timeZone };
 }

@@ -1,5 +1,6 @@
 import type { Place } from './place';
 import { findZipCodes, type IndexedTown, type PlaceIndex } from './placeIndex';
+import { ZIP_DISTRICT_LENGTH } from './placeList';
 import { REGION_NAMES_BY_CODE } from './regions';
 import { expandAbbreviation, splitIntoWords } from './searchWords';
 
@@ -14,8 +15,6 @@ type TownPredicate = (town: IndexedTown) => boolean;
 
 /** Exceeds the number of towns that share the most common name. */
 const MAX_SUGGESTION_COUNT = 30;
-/** The first three digits of a ZIP code identify its postal district. */
-const ZIP_DISTRICT_LENGTH = 3;
 
 const COUNTRY_SUFFIX_PATTERN = / (usa?|u s( a)?|united states|canada)$/;
 /** A final ZIP or partial ZIP+4 (group 1), or text that is only a partial ZIP (group 2). */

@@ -7,13 +7,14 @@ import path from 'node:path';
 
 import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
-import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { getDistanceMiles } from '@/domain/places/distance';
 import type { Coordinates } from '@/domain/places/place';
-import { FIELD_SEPARATOR, type PlaceList } from '@/domain/places/placeIndex';
+import { ZIP_DISTRICT_LENGTH, type PlaceList } from '@/domain/places/placeList';
+
+import { encodePlaceList } from './encodePlaceList';
 
 interface SourceCity {
   name: string;
@@ -39,8 +40,6 @@ const centroidsByZipCode: Record<string, { latitude: number; longitude: number }
 const geoTz: { find(lat: number, lng: number): string[] } = requireSource('geo-tz');
 
 const OUTPUT_PATH = path.join(__dirname, '../../constants/places/placeList.json');
-/** Two decimals are within half a mile. */
-const COORDINATE_PRECISION = 2;
 const TERRITORY_CODES = ['PR', 'VI', 'GU', 'MP', 'AS'];
 const PROVINCE_CODES_BY_ADMIN_CODE: Record<string, string> = {
   '01': 'AB',
@@ -118,34 +117,33 @@ function findDominantTown(towns: Town[], point: Coordinates): Town {
   );
 }
 
-function generatePlaceList(): PlaceList {
-  const timeZones: string[] = [];
-  function encodeRow({ lat, lng }: Coordinates, ...fields: (string | number)[]): string {
-    const [timeZone] = geoTz.find(lat, lng);
-    if (!timeZone) throw new Error(`No time zone at lat=${lat}, lng=${lng}`);
-    if (!timeZones.includes(timeZone)) timeZones.push(timeZone);
-    const coordinates = [lat, lng].map((degrees) => round(degrees, COORDINATE_PRECISION));
-    return [...fields, ...coordinates, timeZones.indexOf(timeZone)].join(FIELD_SEPARATOR);
-  }
+function findTimeZone({ lat, lng }: Coordinates): string {
+  const [timeZone] = geoTz.find(lat, lng);
+  if (!timeZone) throw new Error(`No time zone at lat=${lat}, lng=${lng}`);
+  return timeZone;
+}
 
+function generatePlaceList(): PlaceList {
   const towns = readTowns();
   const municipalities = towns.filter((town) => !town.isNeighborhood);
   const municipalitiesByRegion = groupBy(municipalities, (town) => town.regionCode);
   const centroids = sortBy(Object.entries(centroidsByZipCode), ([zipCode]) => zipCode).map(
     ([zipCode, { latitude, longitude }]) => ({ zipCode, lat: latitude, lng: longitude }),
   );
-  const prefixGroups = Object.values(groupBy(centroids, ({ zipCode }) => zipCode.slice(0, 3)));
-  const zipCodeRows = prefixGroups.flatMap((group) => {
+  const prefixGroups = Object.values(
+    groupBy(centroids, ({ zipCode }) => zipCode.slice(0, ZIP_DISTRICT_LENGTH)),
+  );
+  const zipCodeEntries = prefixGroups.flatMap((group) => {
     const regionTowns = municipalitiesByRegion[inferRegionCode(group, municipalities)] ?? [];
     return group.map((centroid) => {
       const nearbyTowns = filterNearbyTowns(regionTowns, centroid, municipalities);
       const townIndex = towns.indexOf(findDominantTown(nearbyTowns, centroid));
-      return encodeRow(centroid, centroid.zipCode, townIndex);
+      return { ...centroid, townIndex, timeZone: findTimeZone(centroid) };
     });
   });
 
-  const townRows = towns.map((town) => encodeRow(town, town.name, town.regionCode));
-  return { timeZones, towns: townRows, zipCodes: zipCodeRows.sort() };
+  const townEntries = towns.map((town) => ({ ...town, timeZone: findTimeZone(town) }));
+  return encodePlaceList(townEntries, zipCodeEntries);
 }
 
 writeFileSync(OUTPUT_PATH, JSON.stringify(generatePlaceList()));
