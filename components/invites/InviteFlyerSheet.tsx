@@ -1,6 +1,5 @@
 import { useRef, useTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
@@ -19,6 +18,7 @@ import { describeEventSchedule } from '@/utils/describeEventSchedule';
 import { getEventHue } from '@/utils/getEventHue';
 
 import { InviteCodeText } from './InviteCodeText';
+import { QrCode } from './QrCode';
 
 const QR_CODE_SIZE = 160;
 
@@ -77,7 +77,7 @@ export function InviteFlyerSheet({
               aria-label="QR code of the invite link"
               style={styles.qrCode}
             >
-              <QRCode value={inviteLink} size={QR_CODE_SIZE} />
+              <QrCode text={inviteLink} size={QR_CODE_SIZE} />
             </View>
             <Column gap="none" align="center">
               <Text variant="secondary" align="center">
