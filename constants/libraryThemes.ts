@@ -1,5 +1,12 @@
-import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  DefaultTheme as defaultNavigationTheme,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import {
+  configureFonts,
+  DefaultTheme as defaultPaperTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import type { AppTheme } from './theme';
 import { fontFamilies } from './typography';
@@ -9,13 +16,17 @@ const paperFonts = configureFonts({
   config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 },
 });
 
+/**
+ * Both schemes extend Paper's light theme, because its Babel plugin cannot rewrite an import of
+ * MD3DarkTheme and would bundle the whole library. Set every color that a component in use reads.
+ */
 export function createPaperTheme({ isDark, colors, tones }: AppTheme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...defaultPaperTheme,
+    dark: isDark,
     fonts: paperFonts,
     colors: {
-      ...baseTheme.colors,
+      ...defaultPaperTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: tones.info.background,
@@ -38,7 +49,7 @@ export function createPaperTheme({ isDark, colors, tones }: AppTheme): MD3Theme 
 export function createNavigationTheme({ isDark, colors }: AppTheme): NavigationTheme {
   return {
     dark: isDark,
-    fonts: DefaultTheme.fonts,
+    fonts: defaultNavigationTheme.fonts,
     colors: {
       primary: colors.primary,
       background: colors.page,

@@ -8,8 +8,12 @@ import { bundleFunctions } from './functionsBundle';
 const APP_OUTPUT_DIRECTORY = 'dist/app';
 const FUNCTIONS_OUTPUT_DIRECTORY = 'dist/functions';
 const TOOLING_SOURCE_PATTERN = /^(dev|test|bench)\//;
+const PAPER_INDEX_PATTERN = /\/react-native-paper\/(src|lib\/\w+)\/index\./;
 
-/** Builds every production bundle, and fails if one contains a file from dev/, test/ or bench/. */
+/**
+ * Builds every production bundle, and fails if one contains a file from dev/, test/ or bench/, or
+ * the whole of react-native-paper.
+ */
 async function main(): Promise<void> {
   await bundleFunctions('functions/index.ts', FUNCTIONS_OUTPUT_DIRECTORY);
   await checkSources(FUNCTIONS_OUTPUT_DIRECTORY, 'functions/createFunctions.ts');
@@ -34,6 +38,12 @@ async function checkSources(bundleDirectory: string, expectedSource: string): Pr
   const toolingSources = sources.filter((source) => TOOLING_SOURCE_PATTERN.test(source));
   if (toolingSources.length > 0) {
     throw new Error(`${bundleDirectory} contains ${toolingSources.join(', ')}`);
+  }
+  if (sources.some((source) => PAPER_INDEX_PATTERN.test(source))) {
+    throw new Error(
+      `${bundleDirectory} contains the index of react-native-paper: its Babel plugin has no ` +
+        "mapping for an imported name, or Metro's cache is stale (run `expo export --clear`)",
+    );
   }
   console.log(`${bundleDirectory}: ${sources.length} sources, none from dev/, test/ or bench/`);
 }
