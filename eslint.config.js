@@ -107,6 +107,11 @@ module.exports = defineConfig([
           selector,
           message: 'Hermes, the JavaScript engine on phones, lacks this API.',
         })),
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A string outside <Text> is an error on phones.',
+        },
       ],
     },
   },

@@ -67,7 +67,7 @@ export function ResultHero({ match, result, isQueued = false }: ResultHeroProps)
           {SIDES.map((side) => (
             <ResultLine key={side} match={match} result={result} side={side} />
           ))}
-        </FontScaleLimit>{' '}
+        </FontScaleLimit>
       </Column>
     </Hero>
   );

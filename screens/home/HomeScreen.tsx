@@ -101,7 +101,6 @@ function HomeSections({ matches, eventIds }: HomeContentProps) {
 function LaterMatches({ matches }: { matches: Match[] }) {
   return (
     <>
-      {' '}
       <SectionHeader
         title="Coming up"
         action={{ label: 'My schedule', onPress: () => router.push(MY_SCHEDULE_PATH) }}

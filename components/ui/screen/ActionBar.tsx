@@ -24,7 +24,7 @@ export function ActionBar({ children }: PropsWithChildren) {
         { paddingBottom, backgroundColor: colors.card, borderColor: colors.line },
       ]}
     >
-      <FontScaleLimit max={COMPACT_MAX_FONT_SCALE}>{children}</FontScaleLimit>{' '}
+      <FontScaleLimit max={COMPACT_MAX_FONT_SCALE}>{children}</FontScaleLimit>
     </Column>
   );
 }
