@@ -88,7 +88,7 @@ export function EventCard({
         <IconRow icon="trophy-outline" text={describeFormat(event)} />
         <FooterLayout gap="md">
           <Column gap="xs" isFlexible={!isStacked}>
-            <Row gap="xs" rowGap="none" isWrapping>
+            <Row gap={isStacked ? 'sm' : 'xs'} rowGap="none" isWrapping>
               <Text variant="label">{availability.headline}</Text>
               <Text variant="secondary">{availability.detail}</Text>
             </Row>

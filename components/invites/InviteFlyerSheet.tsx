@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Hero } from '@/components/ui/Hero';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 import { lightTheme } from '@/constants/theme';
+import { DENSE_MAX_FONT_SCALE } from '@/constants/typography';
 import { describeFee } from '@/domain/discover/eventListing';
 import type { SportEvent } from '@/domain/events/event';
 import { joinDetails } from '@/domain/format/text';
@@ -62,30 +64,32 @@ export function InviteFlyerSheet({
       <View style={styles.frame}>
         {/* Android removes a view that only groups others, and then cannot capture it. */}
         <View ref={flyerRef} collapsable={false}>
-          <Hero isBand hue={getEventHue(event)} style={styles.flyer}>
-            <Pill label="Come play pickleball" tone="ball" />
-            <Column gap="xs">
-              <Text variant="title" align="center">
-                {event.name}
-              </Text>
-              <Text align="center">{describeEventSchedule(event, now)}</Text>
-              <Text align="center">{joinDetails(event.venueName, describeFee(event))}</Text>
-            </Column>
-            <View
-              accessible
-              role="img"
-              aria-label="QR code of the invite link"
-              style={styles.qrCode}
-            >
-              <QrCode text={inviteLink} size={QR_CODE_SIZE} />
-            </View>
-            <Column gap="none" align="center">
-              <Text variant="secondary" align="center">
-                Scan it, or enter this code in Dinkwell
-              </Text>
-              <InviteCodeText inviteCode={inviteCode} color="ball" />
-            </Column>
-          </Hero>
+          <FontScaleLimit max={DENSE_MAX_FONT_SCALE}>
+            <Hero isBand hue={getEventHue(event)} style={styles.flyer}>
+              <Pill label="Come play pickleball" tone="ball" />
+              <Column gap="xs">
+                <Text variant="title" align="center">
+                  {event.name}
+                </Text>
+                <Text align="center">{describeEventSchedule(event, now)}</Text>
+                <Text align="center">{joinDetails(event.venueName, describeFee(event))}</Text>
+              </Column>
+              <View
+                accessible
+                role="img"
+                aria-label="QR code of the invite link"
+                style={styles.qrCode}
+              >
+                <QrCode text={inviteLink} size={QR_CODE_SIZE} />
+              </View>
+              <Column gap="none" align="center">
+                <Text variant="secondary" align="center">
+                  Scan it, or enter this code in Dinkwell
+                </Text>
+                <InviteCodeText inviteCode={inviteCode} color="ball" />
+              </Column>
+            </Hero>
+          </FontScaleLimit>
         </View>
       </View>
     </Sheet>

@@ -12,7 +12,8 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const COMPACT_TILE_SIZE = 34;
+/** The default size of an avatar, so that rows with either one line up. */
+const COMPACT_TILE_SIZE = 36;
 
 interface ListRowProps {
   title: string;
@@ -64,7 +65,7 @@ export function ListRow({
   );
 
   return (
-    <Row rowGap="none" isWrapping={isStacked} style={isStacked && styles.stackedRow}>
+    <Row isWrapping={isStacked} style={isStacked && styles.stackedRow}>
       {onPress ? (
         <Touchable
           label={accessibilityLabel}

@@ -4,11 +4,11 @@ import { useSelector } from 'react-redux';
 import { OutboxNotice } from '@/components/scoring/OutboxNotice';
 import { Scoreboard } from '@/components/scoring/Scoreboard';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { DENSE_MAX_FONT_SCALE } from '@/constants/typography';
-import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { getMatchPath } from '@/domain/core/routes';
 import { isOrganizer } from '@/domain/events/event';
 import { resultCommands } from '@/domain/results/commands';
@@ -35,9 +35,9 @@ export function ScoreboardScreen() {
   if (match && isOutboxRestored && !closedReason) {
     const canScore = isPlayer || (event ? isOrganizer(event, userId) : false);
     return (
-      <MaxFontScaleContext value={DENSE_MAX_FONT_SCALE}>
+      <FontScaleLimit max={DENSE_MAX_FONT_SCALE}>
         <Scoreboard match={match} canScore={canScore} />
-      </MaxFontScaleContext>
+      </FontScaleLimit>
     );
   }
 
