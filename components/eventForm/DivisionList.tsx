@@ -13,6 +13,7 @@ import { divisionSettingsSchema, type DivisionSettings } from '@/domain/events/t
 import { formatFee } from '@/domain/format/money';
 import { formatCount, joinDetails } from '@/domain/format/text';
 import type { CommandFailure } from '@/hooks/useCommand';
+import { usePayoutCurrency } from '@/hooks/usePayoutCurrency';
 import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 
@@ -42,6 +43,7 @@ export function DivisionList<Item extends ListedDivision>({
   onRemove,
 }: DivisionListProps<Item>) {
   const [editor, setEditor] = useState<{ original: Item | null } | null>(null);
+  const payoutCurrency = usePayoutCurrency(ownerId) ?? undefined;
   const form = useSettingsForm(divisionSettingsSchema, DEFAULT_DIVISION_SETTINGS);
 
   function openEditor(original: Item | null) {
@@ -67,7 +69,7 @@ export function DivisionList<Item extends ListedDivision>({
           <ListRow
             icon="pencil-outline"
             title={division.name}
-            subtitle={describeDivision(division)}
+            subtitle={describeDivision({ currency: payoutCurrency, ...division })}
             onPress={() => openEditor(division)}
             action={
               divisions.length > 1 && (

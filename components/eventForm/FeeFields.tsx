@@ -6,6 +6,7 @@ import { FormMoneyField } from '@/components/ui/form/boundFields';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import type { EntrySettings } from '@/domain/events/eventSettings';
 import { getEntrantNoun } from '@/domain/events/labels';
+import { usePayoutCurrency } from '@/hooks/usePayoutCurrency';
 import { useUserId } from '@/hooks/useSession';
 import { useMyAccount } from '@/slices/accountApi';
 
@@ -14,6 +15,7 @@ export function FeeFields({ ownerId }: { ownerId: string }) {
   const { field } = useController({ control, name: 'feeCents' });
   const teamFormat = useWatch({ control, name: 'teamFormat' });
   const [hasFee, setHasFee] = useState(field.value !== 0);
+  const currency = usePayoutCurrency(ownerId);
   const payoutAccountStatus = useMyAccount().data?.payoutAccountStatus;
   // A co-organizer cannot read the owner's account, so only the server checks it for them.
   const needsPayoutAccount = useUserId() === ownerId && payoutAccountStatus !== 'active';
@@ -40,6 +42,7 @@ export function FeeFields({ ownerId }: { ownerId: string }) {
         <FormMoneyField
           control={control}
           name="feeCents"
+          currency={currency}
           label={`Fee per ${getEntrantNoun(teamFormat)}`}
           hint={teamFormat === 'doubles' ? 'Partners can split it.' : null}
         />

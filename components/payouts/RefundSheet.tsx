@@ -59,6 +59,7 @@ function RefundForm({ balance, payment, onClose }: RefundFormProps) {
         control={form.control}
         name="amountCents"
         label="Amount to refund"
+        currency={payment.currency}
         hint={`Up to ${formatExactMoney(refundableCents, payment.currency)}`}
       />
       {balance.closedAt === null && (

@@ -88,6 +88,15 @@ test.each([
   expect(screen.getByLabelText('Field')).toHaveDisplayValue(text);
 });
 
+test.each([
+  ['USD', 'Fee'],
+  ['CAD', 'Fee (CAD)'],
+  [null, 'Fee'],
+])('MoneyField in %s is labelled %s', (currency, expectedLabel) => {
+  render(<MoneyField label="Fee" currency={currency} value={2500} onChange={jest.fn()} />);
+  expect(screen.getByLabelText(expectedLabel)).toHaveDisplayValue('25');
+});
+
 test('WeekdayField keeps the days in order', () => {
   const onChange = renderField(WeekdayField, [4]);
   fireEvent.press(screen.getByRole('checkbox', { name: 'Tuesday' }));
