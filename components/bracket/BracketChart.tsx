@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -10,6 +10,7 @@ import type { Match } from '@/domain/matches/match';
 import type { Bracket } from '@/domain/tournaments/bracket';
 import { layOutBracket } from '@/domain/tournaments/bracketLayout';
 import { listBracketNodes } from '@/domain/tournaments/bracketNodes';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useUserId } from '@/hooks/useSession';
 
 import { BRACKET_METRICS } from './bracketMetrics';
@@ -29,7 +30,7 @@ interface BracketChartProps {
 
 export function BracketChart(props: BracketChartProps) {
   const [size, setSize] = useState<Size | null>(null);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View
       style={[styles.clipped, { marginBottom: useBottomInset() }]}
@@ -44,7 +45,8 @@ export function BracketChart(props: BracketChartProps) {
 
 function MeasuredChart({ bracket, matches, width, height }: BracketChartProps & Size) {
   const userId = useUserId();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const headerHeight = HEADER_HEIGHT * Math.max(1, fontScale);
   const layout = useMemo(
     () => layOutBracket(listBracketNodes(bracket), BRACKET_METRICS),
     [bracket],
@@ -55,10 +57,10 @@ function MeasuredChart({ bracket, matches, width, height }: BracketChartProps & 
   );
   const geometry = useMemo(
     () => ({
-      viewport: { width, height: height - HEADER_HEIGHT - CHART_TOOLBAR_HEIGHT },
+      viewport: { width, height: height - headerHeight - CHART_TOOLBAR_HEIGHT },
       content: { width: layout.width, height: layout.height },
     }),
-    [width, height, layout.width, layout.height],
+    [width, height, headerHeight, layout.width, layout.height],
   );
   const focusPoint = findFocusPoint(layout, matchesBySlot, userId);
   const focusTransform = getFocusTransform(geometry, focusPoint, fontScale);
@@ -72,7 +74,9 @@ function MeasuredChart({ bracket, matches, width, height }: BracketChartProps & 
 
   return (
     <>
-      <Animated.View style={[styles.header, { width: layout.width }, panZoom.headerStyle]}>
+      <Animated.View
+        style={[styles.header, { width: layout.width, height: headerHeight }, panZoom.headerStyle]}
+      >
         {layout.columns.map(({ x, heading }) => (
           <RoundHeading
             key={x}
@@ -106,6 +110,6 @@ function MeasuredChart({ bracket, matches, width, height }: BracketChartProps & 
 
 const styles = StyleSheet.create({
   clipped: { flex: 1, overflow: 'hidden' },
-  header: { height: HEADER_HEIGHT, zIndex: 1, transformOrigin: 'left top', pointerEvents: 'none' },
+  header: { zIndex: 1, transformOrigin: 'left top', pointerEvents: 'none' },
   content: { position: 'absolute', transformOrigin: 'left top' },
 });

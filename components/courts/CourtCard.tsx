@@ -143,7 +143,7 @@ function SendButton({ match, court, isLate = false }: SendButtonProps) {
 
   return (
     <Button
-      label={isLate ? 'Late? Call now' : `Send to Court ${court} now`}
+      label={isLate ? 'Call to court' : `Send to Court ${court} now`}
       icon={isLate ? undefined : 'bullhorn-outline'}
       variant={isLate ? 'outline' : 'primary'}
       isFlexible={isLate}

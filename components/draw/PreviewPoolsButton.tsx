@@ -52,6 +52,7 @@ export function PreviewPoolsButton({ event, division, roster }: DivisionProps) {
           isOpen={isOpen}
           onClose={() => setIsOpen(false)}
           title="Pool preview"
+          isTall
           subtitle={isCombined ? `${draft.divisionIds.length} divisions` : division.name}
           footer={
             <Button

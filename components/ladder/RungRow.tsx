@@ -53,7 +53,9 @@ export function RungRow({ item, record = EMPTY_RECORD, isMine, action }: RungRow
         <RankBadge rank={rung} />
         <Column gap="none" isFlexible>
           <Text variant="bodyStrong">{team.name}</Text>
-          <Text variant="caption">{joinDetails(`${record.wins}–${record.losses}`, status)}</Text>
+          <Text variant="caption">
+            {joinDetails(isMine && 'You', `${record.wins}–${record.losses}`, status)}
+          </Text>
         </Column>
       </Row>
       {action}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
@@ -53,8 +54,12 @@ export const MatchRow = memo(function MatchRow({
         </Text>
       )}
       <ScoreLines match={match} />
-      <Row justify="space-between" isWrapping>
-        <Text variant="caption" color={match.status === 'scheduled' ? 'text' : 'muted'}>
+      <Row justify="space-between" isWrapping={hasBadge}>
+        <Text
+          variant="caption"
+          color={match.status === 'scheduled' ? 'text' : 'muted'}
+          style={styles.details}
+        >
           {details}
         </Text>
         {hasBadge && <Pill {...badge} />}
@@ -62,4 +67,8 @@ export const MatchRow = memo(function MatchRow({
       </Row>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  details: { flexShrink: 1 },
 });

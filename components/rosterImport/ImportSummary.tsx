@@ -50,7 +50,7 @@ export function ImportSummary({
       {guests.some(({ contact }) => isEmailContact(contact)) && (
         <IconRow
           icon="shield-lock-outline"
-          text="We only invite e-mail addresses that have an account. You’ll know which when they accept."
+          text="Only e-mail addresses with an account get an invite. For privacy, we don’t show which do."
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getAdminPath, getCompetitionPath } from '@/domain/core/routes';
-import { createRunningLadder, sendChallenge } from '@/test/fixtures/ladder';
+import { getAdminPath, getCompetitionPath, getEventPath } from '@/domain/core/routes';
+import { createRunningLadder, playChallenge, sendChallenge } from '@/test/fixtures/ladder';
 import { submitScore } from '@/test/fixtures/matches';
 import { listMatches } from '@/test/fixtures/schedule';
 import { expect, test } from '@/test/support/e2e/fixtures';
@@ -61,4 +61,27 @@ test('an organizer cancels a challenge and moves a rung', async ({ server, openD
   await page.getByRole('combobox', { name: 'New rung' }).selectOption('1');
   await pressButton(page, 'Move');
   await expectRung(page, 1, teams[2].name);
+});
+
+test('a doubles ladder has a player leaderboard', async ({ server, openDevice }) => {
+  const { organizer, event, teams } = await createRunningLadder(server, 2, {
+    teamFormat: 'doubles',
+  });
+  await playChallenge(server, teams[1], teams[0], [{ pointsA: 11, pointsB: 5 }]);
+  const page = await openDevice(organizer, getCompetitionPath(event.id, 'standings'));
+
+  await page.getByRole('radio', { name: 'By player' }).click();
+  const name = `${teams[1].members[0].displayName}, 1 win, 0 losses, 1 game won, point difference +6`;
+  await expect(page.getByRole('group', { name })).toBeVisible();
+});
+
+test('an empty ladder leads to its event page', async ({ server, openDevice }) => {
+  const { event } = await createRunningLadder(server, 0);
+  const page = await openDevice(
+    await server.createUser(),
+    getCompetitionPath(event.id, 'standings'),
+  );
+
+  await pressButton(page, 'See how to join');
+  await expect(page).toHaveURL(getEventPath(event.id));
 });

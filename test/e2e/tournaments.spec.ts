@@ -1,5 +1,10 @@
 import { MINUTE_MS } from '@/domain/core/durations';
-import { getAdminPath, getCompetitionPath, getEventPath } from '@/domain/core/routes';
+import {
+  getAdminPath,
+  getCheckInPath,
+  getCompetitionPath,
+  getEventPath,
+} from '@/domain/core/routes';
 import { getItem } from '@/domain/engine/getItem';
 import { getVenueDate } from '@/domain/events/venueTime';
 import { createTournament } from '@/test/fixtures/events';
@@ -75,7 +80,7 @@ test('the organizer calls a late match and enters its score on the court board',
   const boardPath = getCompetitionPath(tournament.event.id, 'courts');
   const page = await openDevice(tournament.organizer, boardPath);
 
-  await pressButton(page, 'Late? Call now');
+  await pressButton(page, 'Call to court');
   await expect(page.getByText('Players called to Court 1')).toBeVisible();
   await pressButton(page, 'Enter score for Court 1');
   await page
@@ -122,4 +127,17 @@ test('a player checks in, and the organizer calls the match early and confirms i
   await pressButton(organizerPage, 'Confirm 1 submitted score');
   await pressButton(organizerPage, 'Make final');
   await expect(playerPage.getByText('Nothing on court')).toBeVisible();
+});
+
+test('the organizer checks a player in and undoes it', async ({ server, openDevice }) => {
+  server.setNow(Date.now());
+  const settings = { date: getVenueDate(server.getNow(), VENUE_TIME_ZONE), startTime: '00:00' };
+  const { event, organizer, players } = await createFilledTournament(server, 2, {}, settings);
+  const { displayName } = getItem(players, 0);
+  const page = await openDevice(organizer, getCheckInPath(event.id));
+
+  await pressButton(page, `Check in: ${displayName}`);
+  await expect(page.getByText('Here · Division 1')).toBeVisible();
+  await pressButton(page, `Undo check-in: ${displayName}`);
+  await expect(page.getByText('0 of 2 here')).toBeVisible();
 });
