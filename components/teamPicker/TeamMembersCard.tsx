@@ -1,6 +1,7 @@
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { joinDetails } from '@/domain/format/text';
@@ -10,6 +11,8 @@ import { useCommand } from '@/hooks/useCommand';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useUserId } from '@/hooks/useSession';
 import { describePlayer } from '@/utils/roster/describeTeam';
+
+const AVATAR_SIZE = 40;
 
 export function TeamMembersCard({ team }: { team: Team }) {
   const userId = useUserId();
@@ -31,7 +34,7 @@ export function TeamMembersCard({ team }: { team: Team }) {
       {team.members.map((member) => (
         <ListRow
           key={member.id}
-          left={<Avatar name={member.displayName} size={40} />}
+          left={<Avatar name={member.displayName} size={AVATAR_SIZE} />}
           title={member.displayName}
           subtitle={describePlayer(member)}
           right={member.id === userId && <Pill label="You" tone="info" />}
@@ -40,8 +43,7 @@ export function TeamMembersCard({ team }: { team: Team }) {
       {team.invitees.map((invitee) => (
         <ListRow
           key={invitee.id}
-          icon="account-clock-outline"
-          tone="warning"
+          left={<IconTile icon="account-clock-outline" tone="warning" size={AVATAR_SIZE} />}
           title={invitee.displayName}
           subtitle={joinDetails(
             team.applicantIds.includes(invitee.id) ? 'Needs approval' : 'Invited',
