@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { LocalServer } from '@/dev/LocalServer';
 import { getRunningStack } from '@/dev/stack/stackEnvironment';
 import { getServiceUrl } from '@/dev/stackAddress';
-import { getAdminPath, getMatchPath, getScoreboardPath } from '@/domain/core/routes';
+import { getAdminPath, getMatchPath, getScoreboardPath, RECEIPTS_PATH } from '@/domain/core/routes';
 import { announcementCollection } from '@/domain/events/announcement';
 import { leagueCollection } from '@/domain/events/event';
 import type { Match } from '@/domain/matches/match';
@@ -68,6 +68,19 @@ test('with Functions down, a form says so and keeps its text for the retry', asy
     .toMatchObject([{ message: 'Bring water.' }]);
 });
 
+test('with Functions down, a confirmation waits on the phone', async ({ server, openDevice }) => {
+  const { match, players } = await createPublishedMatch(server, LEAGUE_SETTINGS);
+  await submitScore(server, match);
+  const page = await openDevice(players.B[0], getMatchPath(match.id));
+
+  const restoreFunctions = await failRequests(page, getServicePattern('functions'));
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('Your confirmation is saved on this phone')).toBeVisible();
+
+  await restoreFunctions();
+  await expect.poll(async () => (await reloadMatch(server, match)).status).toBe('final');
+});
+
 test('a confirmation that arrives without its ID token is sent again', async ({
   server,
   openDevice,
@@ -107,6 +120,22 @@ test('with Firestore down, the app starts on saved data and keeps score', async 
   await expect.poll(() => listStoredEntries(server, match)).toEqual(['AA']);
 });
 
+test('with Firestore down, a screen without saved data says so and loads later', async ({
+  server,
+  openDevice,
+}) => {
+  const user = await server.createUser();
+  const page = await openDevice(user);
+  await expect.poll(() => readCache(page)).toContain(user.displayName);
+
+  const restoreFirestore = await failRequests(page, getServicePattern('firestore'));
+  await page.goto(RECEIPTS_PATH);
+  await expect(page.getByText('Not saved on this phone yet')).toBeVisible();
+
+  await restoreFirestore();
+  await expect(page.getByText('No receipts yet')).toBeVisible();
+});
+
 test('an expired session is explained, and its points are sent after sign-in', async ({
   server,
   openDevice,
@@ -143,6 +172,20 @@ test('a truncated cache costs neither the session nor unsent points', async ({
 
   await restoreWrites();
   await expect.poll(() => listStoredEntries(server, match)).toEqual(['AA']);
+});
+
+test('a damaged outbox entry is reported', async ({ server, browser }) => {
+  const user = await server.createUser();
+  // `openDevice` would fail the test for the logged parse error.
+  const page = await createDevice(browser);
+  await page.addInitScript((userId) => {
+    localStorage[`outbox/v1/${userId}/match-1`] = '{"matchId":';
+  }, user.id);
+
+  await signIn(page, user);
+
+  await expect(page.getByText('This phone couldn’t read a saved score.')).toBeVisible();
+  await page.context().close();
 });
 
 test('Retry recovers from a saved value that crashes a screen', async ({ server, browser }) => {

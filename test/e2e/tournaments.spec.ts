@@ -65,6 +65,16 @@ test('acceptance 8: three pools of four send six teams on, with byes for the top
   await expect(getCards(/^Semifinal/)).toHaveText([/^1\D+Winner of 4 v 5/, /^2\D+Winner of 3 v 6/]);
 });
 
+test('the organizer moves a seed up', async ({ server, openDevice }) => {
+  const { event, organizer, teams } = await createFilledTournament(server, 3);
+  const page = await openDevice(organizer, getAdminPath(event.id, 'bracket'));
+
+  await pressButton(page, /^Seed\s3/);
+  await pressButton(page, 'Move');
+
+  await expect(page.getByRole('button', { name: /^Seed\s2/ })).toContainText(teams[2].name);
+});
+
 test('the organizer calls a late match and enters its score on the court board', async ({
   server,
   openDevice,
