@@ -4,10 +4,12 @@ import { assertInteger, assertIntegerAtLeast, assertUniqueIds } from './assertio
 import { computeMinSlots } from './courts/computeMinSlots';
 import { createUrgencyRule, fillSlots, INPUT_ORDER_RULE } from './courts/fillSlots';
 import { improveRest } from './courts/improveRest';
+import { packSlots } from './courts/packSlots';
 import { createCourtProblem, type Booking, type CourtRequest } from './courts/problem';
 import { removeIdleTime } from './courts/removeIdleTime';
 import { getRestCost } from './courts/restCost';
 import { shortenTimetable } from './courts/shortenTimetable';
+import type { Timetable } from './courts/Timetable';
 import { getItem } from './getItem';
 import { SeededRandom } from './SeededRandom';
 
@@ -18,8 +20,6 @@ export type CourtAssignment = { slot: number; court: number };
 
 interface AssignmentOptions {
   bookings?: readonly Booking[];
-  /** A timetable of at most this many slots is returned without optimizing the players' rest. */
-  sufficientSlotCount?: number;
 }
 
 const SEARCH_SEED = 1;
@@ -32,15 +32,9 @@ const SEARCH_SEED = 1;
 export function assignCourts<M extends CourtRequest>(
   matches: readonly M[],
   courtCount: number,
-  { bookings = [], sufficientSlotCount = 0 }: AssignmentOptions = {},
+  { bookings = [] }: AssignmentOptions = {},
 ): (M & CourtAssignment)[] {
-  assertIntegerAtLeast('courtCount', courtCount, 1);
-  assertUniqueIds(
-    'match ids',
-    matches.flatMap(({ id }) => id ?? []),
-  );
-  for (const { earliestSlot = 0 } of matches) assertInteger('earliestSlot', earliestSlot);
-  for (const { slot } of bookings) assertInteger('booking slot', slot);
+  assertValidRequest(matches, courtCount, bookings);
   if (matches.length === 0) return [];
 
   const random = new SeededRandom(SEARCH_SEED);
@@ -53,11 +47,42 @@ export function assignCourts<M extends CourtRequest>(
     (draft) => draft.countSlots(),
     getRestCost,
   );
-  const bestDraft = getItem(drafts, 0);
-  const timetable =
-    bestDraft.countSlots() <= sufficientSlotCount ? bestDraft : improveRest(bestDraft, random);
+  const timetable = improveRest(getItem(drafts, 0), random);
   removeIdleTime(timetable);
+  return numberCourts(matches, timetable);
+}
 
+/**
+ * Like `assignCourts`, but only aims to put the most matches in the first `slotCount` slots. It
+ * disregards the players' rest, which makes it fast enough to search for a season that fits.
+ */
+export function packCourts<M extends CourtRequest>(
+  matches: readonly M[],
+  courtCount: number,
+  slotCount: number,
+  { bookings = [] }: AssignmentOptions = {},
+): (M & CourtAssignment)[] {
+  assertValidRequest(matches, courtCount, bookings);
+  const problem = createCourtProblem(matches, courtCount, bookings);
+  return numberCourts(matches, packSlots(problem, slotCount, new SeededRandom(SEARCH_SEED)));
+}
+
+function assertValidRequest(
+  matches: readonly CourtRequest[],
+  courtCount: number,
+  bookings: readonly Booking[],
+): void {
+  assertIntegerAtLeast('courtCount', courtCount, 1);
+  assertUniqueIds(
+    'match ids',
+    matches.flatMap(({ id }) => id ?? []),
+  );
+  for (const { earliestSlot = 0 } of matches) assertInteger('earliestSlot', earliestSlot);
+  for (const { slot } of bookings) assertInteger('booking slot', slot);
+}
+
+function numberCourts<M>(matches: readonly M[], timetable: Timetable): (M & CourtAssignment)[] {
+  const { problem } = timetable;
   const lastCourtsBySlot = new Map<number, number>();
   return problem.matches.map((match) => {
     const slot = timetable.getSlot(match);

@@ -1,14 +1,16 @@
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import { LIMITS } from '@/domain/core/limits';
-import { assignCourts } from '@/domain/engine/assignCourts';
+import { assignCourts, packCourts, type CourtAssignment } from '@/domain/engine/assignCourts';
 import { getItem } from '@/domain/engine/getItem';
 import { countRoundRobinRounds, type Pairing } from '@/domain/engine/roundRobin';
 
 import type { Bye } from './byes';
+import { findMinCount } from './findMinCount';
 import { createSidePlanner } from './plannedMatch';
 import { getLastRound, listRemainingRounds } from './remainingRounds';
 import { CYCLE_COUNTS, type Layout, type LayoutRequest, type SeasonPlan } from './seasonPlan';
@@ -16,6 +18,7 @@ import type { Session } from './sessions';
 
 type QueuedPairing = Pairing & { playerIds: string[]; isEndOfRound: boolean };
 type TimedPairing = Pairing & { scheduledAt: number; court: number };
+type FilledSession = Session & { pairings: (QueuedPairing & CourtAssignment)[] };
 
 export function layOutRoundRobin(request: LayoutRequest): Layout {
   const { teams, keptMatches, length } = request;
@@ -26,9 +29,13 @@ export function layOutRoundRobin(request: LayoutRequest): Layout {
     LIMITS.matchesPerSeason,
     getTotalCapacity(request) + keptMatches.length,
   );
-  let layout = layOutRounds(request, Math.floor(maxMatchCount / getRoundSize(request)));
-  while (layout.overflowCount > 0) layout = layOutRounds(request, layout.roundCount - 1);
-  return layout;
+  const maxRoundCount = Math.floor(maxMatchCount / getRoundSize(request));
+  const longestLayout = layOutRounds(request, maxRoundCount);
+  if (longestLayout.overflowCount === 0) return longestLayout;
+
+  const hasOverflow = (roundCount: number) => layOutRounds(request, roundCount).overflowCount > 0;
+  const overflowingRoundCount = findMinCount(1, maxRoundCount - 1, hasOverflow) ?? maxRoundCount;
+  return layOutRounds(request, overflowingRoundCount - 1);
 }
 
 function layOutRounds(request: LayoutRequest, roundCount: number): Layout {
@@ -42,29 +49,40 @@ function layOutRounds(request: LayoutRequest, roundCount: number): Layout {
   );
   // The court solver is skipped when the slots cannot suffice.
   const excessCount = queue.length - getTotalCapacity(request);
-  const pairings = excessCount > 0 ? [] : fillSessions(request, queue);
+  const sessions = excessCount > 0 ? [] : fillSessions(request, queue);
+  const fittedCount = sumBy(sessions, ({ pairings }) => pairings.length);
   return {
     roundCount,
     matchCount: queue.length,
-    overflowCount: excessCount > 0 ? excessCount : queue.length - pairings.length,
-    buildPlan: () => buildPlan(request, sortBy(pairings, ['scheduledAt', 'court'])),
+    overflowCount: excessCount > 0 ? excessCount : queue.length - fittedCount,
+    buildPlan: () => buildPlan(request, sessions),
   };
 }
 
-/** Returns the pairings that fit. One that overruns its session is carried to the next. */
-function fillSessions(request: LayoutRequest, pairings: QueuedPairing[]): TimedPairing[] {
-  const timedPairings: TimedPairing[] = [];
-  const queue = [...pairings];
-  for (const [sessionIndex, { slotTimes, bookings }] of request.sessions.entries()) {
-    const sessionPairings = queue.splice(0, getSessionQuota(request, sessionIndex, queue));
-    const options = { bookings, sufficientSlotCount: request.isCountOnly ? slotTimes.length : 0 };
-    for (const pairing of assignCourts(sessionPairings, request.courtCount, options)) {
-      const scheduledAt = slotTimes[pairing.slot];
-      if (scheduledAt === undefined) queue.unshift({ ...pairing, isEndOfRound: false });
-      else timedPairings.push({ ...pairing, scheduledAt });
-    }
-  }
-  return timedPairings;
+/** Gives each session the pairings that fit. One that overruns a session is carried to the next. */
+function fillSessions(request: LayoutRequest, allPairings: QueuedPairing[]): FilledSession[] {
+  const queue = [...allPairings];
+  return request.sessions.map((session, sessionIndex) => {
+    const { slotTimes, bookings } = session;
+    const candidates = queue.splice(0, getSessionQuota(request, sessionIndex, queue));
+    const [pairings, carriedPairings] = partition(
+      packCourts(candidates, request.courtCount, slotTimes.length, { bookings }),
+      ({ slot }) => slot < slotTimes.length,
+    );
+    queue.unshift(...carriedPairings.map((pairing) => ({ ...pairing, isEndOfRound: false })));
+    return { ...session, pairings };
+  });
+}
+
+/** Optimizes the players' rest. The packed timetable stays if the optimized one would overrun. */
+function timePairings({ courtCount }: LayoutRequest, session: FilledSession): TimedPairing[] {
+  const { pairings, slotTimes, bookings } = session;
+  const optimizedPairings = assignCourts(pairings, courtCount, { bookings });
+  const isWithinSession = optimizedPairings.every(({ slot }) => slot < slotTimes.length);
+  return (isWithinSession ? optimizedPairings : pairings).map((pairing) => ({
+    ...pairing,
+    scheduledAt: getItem(slotTimes, pairing.slot),
+  }));
 }
 
 /** An even share of `queue`, rounded up to whole rounds if they fit, so that teams play equally. */
@@ -79,7 +97,9 @@ function getSessionQuota(request: LayoutRequest, sessionIndex: number, queue: Qu
   return roundedShare > 0 && roundedShare <= capacity ? roundedShare : Math.min(share, capacity);
 }
 
-function buildPlan(request: LayoutRequest, orderedPairings: TimedPairing[]): SeasonPlan {
+function buildPlan(request: LayoutRequest, sessions: FilledSession[]): SeasonPlan {
+  const timedPairings = sessions.flatMap((session) => timePairings(request, session));
+  const orderedPairings = sortBy(timedPairings, ['scheduledAt', 'court']);
   const planSide = createSidePlanner(request);
   const matches = orderedPairings.map(({ round, scheduledAt, court, sideA, sideB }) => ({
     round,

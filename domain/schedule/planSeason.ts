@@ -3,13 +3,14 @@ import { getItem } from '@/domain/engine/getItem';
 import type { Season } from '@/domain/events/competition';
 import { getLatestEndDate } from '@/domain/events/leagueSettings';
 
+import { findMinCount } from './findMinCount';
 import { layOutRoundRobin } from './layOutRoundRobin';
 import { layOutShuffle } from './layOutShuffle';
 import type { Layout, LayoutRequest, SeasonPlan, Shortfall } from './seasonPlan';
 import { listSessions, type Session } from './sessions';
 import { findTeamCountError } from './teamCount';
 
-export interface PlanRequest extends Omit<LayoutRequest, 'sessions' | 'isCountOnly'> {
+export interface PlanRequest extends Omit<LayoutRequest, 'sessions'> {
   season: Season;
   timeZone: string;
   now: number;
@@ -39,7 +40,7 @@ export function planSeason({ season, timeZone, now, ...options }: PlanRequest): 
   if (counts.overflowCount === 0) return { plan: buildPlan(), shortfall: null };
 
   const possibleSessions = listSessionsUntil(getLatestEndDate(season.startDate));
-  const remedies = findRemedies(layOut, { ...request, isCountOnly: true }, possibleSessions);
+  const remedies = findRemedies(layOut, request, possibleSessions);
   return { plan: null, shortfall: { ...counts, remedies } };
 }
 
@@ -71,17 +72,4 @@ function findRemedies(
       : null,
     roundCount: shortenedLayout.matchCount > 0 ? shortenedLayout.roundCount : null,
   };
-}
-
-/** Bisects, because each probe lays out a whole season. Any count that it returns was probed. */
-function findMinCount(
-  min: number,
-  max: number,
-  isSufficient: (count: number) => boolean,
-): number | undefined {
-  if (min > max) return undefined;
-  const count = Math.floor((min + max) / 2);
-  return isSufficient(count)
-    ? (findMinCount(min, count - 1, isSufficient) ?? count)
-    : findMinCount(count + 1, max, isSufficient);
 }

@@ -55,8 +55,6 @@ export interface LayoutRequest {
   length: ScheduleLength;
   /** Fills each session before the next, instead of spreading the matches over all of them. */
   isCompact: boolean;
-  /** Skips the optimizations that cannot change the counts of the `Layout`. */
-  isCountOnly?: boolean;
 }
 
 /** How the matches of a request fit its sessions. */
@@ -67,6 +65,6 @@ export interface Layout {
   matchCount: number;
   /** How many of `matchCount` have no slot. */
   overflowCount: number;
-  /** Picks the players. It is deferred because a search for remedies needs only the counts. */
+  /** Optimizes rest and partners. It is deferred because a search needs only the counts. */
   buildPlan(): SeasonPlan;
 }

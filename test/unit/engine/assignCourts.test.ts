@@ -30,18 +30,6 @@ describe('assignCourts on round robins and pools', { timeout: 60_000 }, () => {
     expect(sumBy(runs, 'backToBackCount')).toBeLessThanOrEqual(333);
   });
 
-  it('skips the rest optimization, but uses no more slots, given a sufficientSlotCount', () => {
-    const quickRuns = COURT_CASES.map(({ divisions, courtCount, fewestSlots }) =>
-      measureCourtPlan(
-        assignCourts(createPoolMatches(divisions), courtCount, {
-          sufficientSlotCount: fewestSlots,
-        }),
-      ),
-    );
-    expect(sumBy(quickRuns, 'slotCount')).toBe(sumBy(runs, 'slotCount'));
-    expect(sumBy(quickRuns, 'backToBackCount')).toBeGreaterThan(sumBy(runs, 'backToBackCount'));
-  });
-
   it('makes nobody wait more than four slots', () => {
     expect(runs.filter((run) => run.longestWait > 4)).toEqual([]);
   });

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import {
   assignCourts,
+  packCourts,
   type Booking,
   type CourtAssignment,
   type CourtRequest,
@@ -125,3 +126,36 @@ describe(
     });
   },
 );
+
+describe('packCourts', () => {
+  function assertPackingProperty(check, maxMatchCount: number): void {
+    const property = fc.property(
+      createProblemArbitrary(maxMatchCount),
+      fc.integer({ min: 1, max: 8 }),
+      (problem, slotCount) => {
+        const plan = packCourts(problem.matches, problem.courtCount, slotCount, problem);
+        check(plan, problem, slotCount);
+      },
+    );
+    fc.assert(property);
+  }
+
+  it('books no court or player twice, or against a booking', () => {
+    assertPackingProperty((plan, { bookings }) => {
+      const clashingMatches = plan.filter((match) =>
+        [...plan, ...bookings].some((other) => other !== match && hasClash(match, other)),
+      );
+      expect(clashingMatches).toEqual([]);
+    }, 24);
+  });
+
+  it('fits up to 7 matches whenever an exhaustive search does', () => {
+    assertPackingProperty((plan, problem, slotCount) => {
+      expect(plan.every(({ slot }) => slot < slotCount)).toBe(canFitInSlots(problem, slotCount));
+    }, 7);
+  });
+
+  it('returns no assignment for no matches', () => {
+    expect(packCourts([], 2, 4)).toEqual([]);
+  });
+});
