@@ -8,7 +8,10 @@ import { usePayerProfiles } from '@/slices/paymentsApi';
 export function usePayerNames(balances: Balance[], teams: Team[]): (playerId: string) => string {
   const members = teams.flatMap((team) => team.members);
   const memberIds = new Set(members.map(({ id }) => id));
-  const payerIds = balances.flatMap(({ payments }) => payments.map(({ payerId }) => payerId));
+  const payerIds = balances.flatMap(({ payments, credits }) => [
+    ...payments.map(({ payerId }) => payerId),
+    ...credits.flatMap(({ coverage }) => coverage.map(({ playerId }) => playerId)),
+  ]);
   const formerMemberIds = uniq(payerIds.filter((payerId) => !memberIds.has(payerId))).sort();
   const formerMembers = usePayerProfiles(formerMemberIds).data ?? [];
 

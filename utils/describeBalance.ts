@@ -33,6 +33,9 @@ export function getBalanceBadge(balance: Balance): StatusBadge {
   const refundStatuses = listRefunds(balance).map(({ status }) => status);
   if (refundStatuses.includes('unfunded')) return { label: 'Refund owed', tone: 'danger' };
   if (refundStatuses.includes('pending')) return { label: 'Refunding', tone: 'info' };
+  if (balance.credits.some(({ isReturnable }) => isReturnable)) {
+    return { label: 'Return cash', tone: 'warning' };
+  }
 
   const status = getPaymentStatus(balance);
   if (status === 'refunded') return BADGES_BY_STATUS.refunded;

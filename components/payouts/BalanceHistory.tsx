@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { formatDate } from '@/domain/format/instant';
 import { formatExactMoney } from '@/domain/format/money';
 import { formatList, joinDetails } from '@/domain/format/text';
-import type { Credit } from '@/domain/payments/balance';
+import type { Balance, Credit } from '@/domain/payments/balance';
 import { paymentCommands } from '@/domain/payments/commands';
 import { getRetainedCents, isCollected, type Payment } from '@/domain/payments/payment';
 import { useCommand } from '@/hooks/useCommand';
@@ -74,34 +74,24 @@ function CreditRow(props: BalanceHistoryProps & { credit: Credit }) {
   const { credit, balance, timeZone, getPlayerName, canUndoCredits } = props;
   const { run, isRunning } = useCommand(paymentCommands.undoCredit);
   const confirm = useConfirm();
-  const isCash = credit.kind === 'cash';
-  const amount = formatExactMoney(credit.amountCents, balance.currency);
-  const title = `${amount} ${isCash ? 'in cash' : 'waived'}`;
+  const { title, actionLabel, confirmation } = describeCredit(credit, balance);
   const playerNames = formatList(credit.coverage.map(({ playerId }) => getPlayerName(playerId)));
 
   async function undoCredit() {
-    const isConfirmed = await confirm({
-      title: `Undo ${title}?`,
-      message:
-        balance.closedAt === null
-          ? `They will owe ${amount} again, and lose their spot if they don’t pay it in time.`
-          : 'This only removes the record. Hand back any cash yourself.',
-      confirmLabel: 'Undo it',
-      isDestructive: true,
-    });
+    const isConfirmed = await confirm(confirmation);
     if (isConfirmed) await run({ teamId: balance.id, creditId: credit.id });
   }
 
   return (
     <ListRow
-      icon={isCash ? CREDIT_ICONS.cash : CREDIT_ICONS.waiver}
+      icon={credit.kind === 'cash' ? CREDIT_ICONS.cash : CREDIT_ICONS.waiver}
       title={title}
       subtitle={joinDetails(playerNames, formatDate(credit.createdAt, timeZone))}
       action={
-        canUndoCredits && (
+        (canUndoCredits || credit.isReturnable) && (
           <Button
-            label="Undo"
-            accessibilityLabel={`Undo ${title}`}
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} ${title}`}
             variant="outline"
             size="small"
             isLoading={isRunning}
@@ -111,4 +101,27 @@ function CreditRow(props: BalanceHistoryProps & { credit: Credit }) {
       }
     />
   );
+}
+
+function describeCredit({ kind, amountCents, isReturnable }: Credit, balance: Balance) {
+  const amount = formatExactMoney(amountCents, balance.currency);
+  if (isReturnable) {
+    const confirmation = {
+      title: `Have you handed back ${amount}?`,
+      message: 'This removes the cash from your records.',
+      confirmLabel: 'I have',
+    };
+    return { title: `${amount} cash to return`, actionLabel: 'Returned', confirmation };
+  }
+  const title = `${amount} ${kind === 'cash' ? 'in cash' : 'waived'}`;
+  const confirmation = {
+    title: `Undo ${title}?`,
+    message:
+      balance.closedAt === null
+        ? `They will owe ${amount} again, and lose their spot if they don’t pay it in time.`
+        : 'This only removes the record. Hand back any cash yourself.',
+    confirmLabel: 'Undo it',
+    isDestructive: true,
+  };
+  return { title, actionLabel: 'Undo', confirmation };
 }

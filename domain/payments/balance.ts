@@ -33,6 +33,8 @@ const creditSchema = z.object({
   coverage: coverageSchema,
   recordedBy: idSchema,
   createdAt: timestampSchema,
+  /** True for cash that the organizer must hand back. It no longer counts toward the fee. */
+  isReturnable: z.boolean().optional(),
 });
 export type Credit = z.infer<typeof creditSchema>;
 
@@ -94,9 +96,13 @@ export function listTransfers(balance: Balance): Transfer[] {
   return [...listRefunds(balance), ...balance.reversals];
 }
 
+export function listSettlingCredits(balance: Balance): Credit[] {
+  return balance.credits.filter(({ isReturnable }) => !isReturnable);
+}
+
 /** What counts toward the fee: card payments less requested refunds, plus credits. */
 export function getSettledCents(balance: Balance): number {
-  return sumBy(balance.payments, getRetainedCents) + sumCents(balance.credits);
+  return sumBy(balance.payments, getRetainedCents) + sumCents(listSettlingCredits(balance));
 }
 
 export function isFullyPaid(balance: Balance): boolean {

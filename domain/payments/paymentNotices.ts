@@ -1,4 +1,5 @@
 import { getAdminPath, getEventPath, getPaymentPath, RECEIPTS_PATH } from '@/domain/core/routes';
+import type { Competition } from '@/domain/events/competition';
 import type { SportEvent } from '@/domain/events/event';
 import { formatDateTime } from '@/domain/format/instant';
 import { formatMoney } from '@/domain/format/money';
@@ -99,8 +100,23 @@ export function createCashReturnNotice(
   return createOwnerNotice(
     event,
     `Return ${formatMoney(amountCents, currency)} in cash`,
-    `Someone who paid cash is out of ${event.name}. Hand it back, then undo it in Payouts.`,
+    `Someone who paid cash is out of ${event.name}. Payouts shows who gets it back.`,
   );
+}
+
+/** Covers all the teams of a competition that was cancelled or archived. */
+export function createClosingCashNotice(
+  event: NoticeEvent,
+  { id, name, status, currency }: Competition,
+  amountCents: number,
+): PaymentNotice {
+  const outcome = status === 'cancelled' ? 'is cancelled' : 'has ended';
+  return {
+    userIds: [event.organizerId],
+    title: `Return ${formatMoney(amountCents, currency)} in cash`,
+    body: `${event.name}: ${name} ${outcome}. Payouts shows who gets cash back.`,
+    path: getAdminPath(event.id, 'payouts', id),
+  };
 }
 
 function listTeamNotices(event: NoticeEvent, before: Balance, after: Balance): PaymentNotice[] {

@@ -1,5 +1,13 @@
-import { getSettledCents, type Balance } from './balance';
-import { getRetainedCents, type Payment, type Refund, type RefundReason } from './payment';
+import partition from 'lodash/partition';
+
+import { getSettledCents, type Balance, type Credit } from './balance';
+import {
+  getRetainedCents,
+  sumCents,
+  type Payment,
+  type Refund,
+  type RefundReason,
+} from './payment';
 import { getCoveredCents } from './shares';
 
 /** Adds a refund intent. `reconcileBalance` funds it. An amount of 0 changes nothing. */
@@ -23,11 +31,15 @@ export function requestRefund(
   return { ...payment, refunds: [...payment.refunds, refund] };
 }
 
+/** Refunds every card payment, and marks all cash as returnable. */
 export function refundAllPayments(balance: Balance, reason: RefundReason, now: number): Balance {
   const payments = balance.payments.map((payment) =>
     requestRefund(payment, getRetainedCents(payment), reason, now),
   );
-  return { ...balance, payments };
+  const credits = balance.credits.map((credit) =>
+    credit.kind === 'cash' ? { ...credit, isReturnable: true } : credit,
+  );
+  return { ...balance, payments, credits };
 }
 
 /** Refunds what was paid for `playerId` to whoever paid it. */
@@ -44,7 +56,13 @@ export function refundPlayer(
       coverage: payment.coverage.filter((part) => part.playerId !== playerId),
     };
   });
-  return { ...balance, payments };
+  const credits = balance.credits.flatMap((credit) => splitReturnableCash(credit, playerId));
+  return { ...balance, payments, credits };
+}
+
+/** The cash that the organizer has yet to hand back. */
+export function getReturnableCashCents({ credits }: Balance): number {
+  return sumCents(credits.filter(({ isReturnable }) => isReturnable));
 }
 
 /** Refunds whatever exceeds the fee, starting with the payment that was collected last. */
@@ -58,4 +76,21 @@ export function refundOverpayment(balance: Balance, now: number): Balance {
     return requestRefund(payment, refundCents, 'overpaid', now);
   });
   return { ...balance, payments: latestFirst.reverse() };
+}
+
+/** Separates the part of a cash credit that covers `playerId`, and marks it as returnable. */
+function splitReturnableCash(credit: Credit, playerId: string): Credit[] {
+  const [ownParts, otherParts] = partition(credit.coverage, { playerId });
+  if (credit.kind !== 'cash' || ownParts.length === 0) return [credit];
+  if (otherParts.length === 0) return [{ ...credit, isReturnable: true }];
+  return [
+    { ...credit, amountCents: sumCents(otherParts), coverage: otherParts },
+    {
+      ...credit,
+      id: `${credit.id}-${playerId}`,
+      amountCents: sumCents(ownParts),
+      coverage: ownParts,
+      isReturnable: true,
+    },
+  ];
 }

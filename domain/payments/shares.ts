@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
-import { getOwedCents, type Balance } from './balance';
+import { getOwedCents, listSettlingCredits, type Balance } from './balance';
 import { getRetainedCents, sumCents, type Coverage, type Payment } from './payment';
 import { splitProportionally, splitRemainder } from './splitFee';
 
@@ -81,7 +81,7 @@ export function getCoveredCents(coverage: Coverage, amountCents: number, playerI
 function computeShares(balance: Balance, memberIds: string[], reservations: Payment[]): Share[] {
   const settlements = [
     ...balance.payments.map((payment) => ({ ...payment, amountCents: getRetainedCents(payment) })),
-    ...balance.credits,
+    ...listSettlingCredits(balance),
   ];
   const shares = memberIds.map((playerId) => ({
     playerId,
@@ -95,7 +95,7 @@ function computeShares(balance: Balance, memberIds: string[], reservations: Paym
   return shares.map((share, index) => ({ ...share, owedCents: owedAmounts[index] ?? 0 }));
 }
 
-export function sumCoveredCents(
+function sumCoveredCents(
   items: { coverage: Coverage; amountCents: number }[],
   playerId: string,
 ): number {

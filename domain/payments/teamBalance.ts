@@ -1,5 +1,4 @@
 import difference from 'lodash/difference';
-import sumBy from 'lodash/sumBy';
 
 import type { Competition } from '@/domain/events/competition';
 import { markTeamPaid, markTeamUnpaid } from '@/domain/roster/holds';
@@ -10,7 +9,6 @@ import { isFullyPaid, type Balance } from './balance';
 import type { RefundReason } from './payment';
 import { refundAllPayments, refundPlayer } from './refunds';
 import { getFirstReminderAt } from './reminders';
-import { sumCoveredCents } from './shares';
 
 /** Returns an empty balance. `applyTeamChange` starts its hold. */
 export function createBalance(team: Team): Balance {
@@ -62,19 +60,6 @@ export function applyTeamChange(
     holdExpiresAt,
     nextReminderAt: hasNewHold ? getFirstReminderAt(holdExpiresAt, now) : balance.nextReminderAt,
   };
-}
-
-/** The cash that the organizer must return for the players whom this change of `team` refunds. */
-export function getReturnableCashCents(
-  balance: Balance,
-  team: Team,
-  cause: RosterCause,
-  now: number,
-): number {
-  if (balance.closedAt !== null || !getDepartureRefundReason(balance, cause, now)) return 0;
-  const departedIds = difference(balance.memberIds, holdsSpot(team) ? team.memberIds : []);
-  const cashCredits = balance.credits.filter(({ kind }) => kind === 'cash');
-  return sumBy(departedIds, (playerId) => sumCoveredCents(cashCredits, playerId));
 }
 
 /** Cancellation refunds every team. Archiving refunds those that never finished paying. */

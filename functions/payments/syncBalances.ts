@@ -1,10 +1,10 @@
 import { balanceCollection, type Balance } from '@/domain/payments/balance';
 import { createCashReturnNotice } from '@/domain/payments/paymentNotices';
+import { getReturnableCashCents } from '@/domain/payments/refunds';
 import {
   applyTeamChange,
   createBalance,
   createPaidStatusChange,
-  getReturnableCashCents,
 } from '@/domain/payments/teamBalance';
 import type { RosterCause, RosterChange, RosterUpdate } from '@/domain/roster/rosterUpdate';
 import { holdsSpot, type Team } from '@/domain/roster/team';
@@ -43,19 +43,15 @@ async function syncBalance(
 
   const balance = await unit.get(balanceCollection.getKey(team.id));
   if (!balance && (team.feeCents === 0 || !holdsSpot(team))) return null;
-  if (balance) await requestCashReturn(unit, balance, team, cause);
-  return saveBalance(unit, applyTeamChange(balance ?? createBalance(team), team, cause, unit.now));
+  const changedBalance = applyTeamChange(balance ?? createBalance(team), team, cause, unit.now);
+  if (balance) await requestCashReturn(unit, balance, changedBalance);
+  return saveBalance(unit, changedBalance);
 }
 
 /** Cash never reaches the provider, so only the organizer can refund it. */
-async function requestCashReturn(
-  unit: UnitOfWork,
-  balance: Balance,
-  team: Team,
-  cause: RosterCause,
-): Promise<void> {
-  const amountCents = getReturnableCashCents(balance, team, cause, unit.now);
+async function requestCashReturn(unit: UnitOfWork, before: Balance, after: Balance): Promise<void> {
+  const amountCents = getReturnableCashCents(after) - getReturnableCashCents(before);
   if (amountCents === 0) return;
-  const { event } = await loadCompetition(unit, balance.competitionId);
-  await sendPaymentNotices(unit, [createCashReturnNotice(event, balance, amountCents)]);
+  const { event } = await loadCompetition(unit, before.competitionId);
+  await sendPaymentNotices(unit, [createCashReturnNotice(event, before, amountCents)]);
 }

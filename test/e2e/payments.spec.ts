@@ -15,6 +15,7 @@ import {
   openCheckout,
   payInFull,
   payShare,
+  settleWithCredit,
   submitCard,
   updatePayoutAccount,
 } from '@/test/fixtures/payments';
@@ -161,6 +162,20 @@ test('an organizer records cash and finds it in the CSV', async ({ server, openD
   await page.getByRole('button', { name: 'Export CSV' }).click();
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv).toContain('Cash payment,Season 1,Dink Twice,Sam Okafor,,20.00,,USD');
+});
+
+test('an organizer returns the cash of a player who left', async ({ server, openDevice }) => {
+  const { organizer, dana, event, team } = await createPaidEntry(server);
+  await settleWithCredit(server, organizer.id, team, 'cash');
+  await server.run(dana.id, rosterCommands.leave, { competitionId: team.competitionId });
+  const page = await openDevice(organizer, getAdminPath(event.id, 'payouts'));
+  await page.getByRole('button', { name: 'Dink Twice' }).click();
+  const history = page.getByLabel('Payment history');
+  await expect(history).toContainText(/\$20\.00 cash to return.*Dana Reyes/);
+
+  await page.getByRole('button', { name: 'Returned' }).click();
+  await page.getByRole('button', { name: 'I have' }).click();
+  await expect(history).not.toContainText('cash to return');
 });
 
 test('an organizer reminds a team and extends its hold', async ({ server, openDevice }) => {

@@ -6,7 +6,7 @@ import { formatDate } from '@/domain/format/instant';
 import { formatMoney } from '@/domain/format/money';
 import type { Balance } from '@/domain/payments/balance';
 import { getRetainedCents } from '@/domain/payments/payment';
-import { sumCoveredCents } from '@/domain/payments/shares';
+import { getReturnableCashCents } from '@/domain/payments/refunds';
 import { applyTeamChange, getDepartureRefundReason } from '@/domain/payments/teamBalance';
 import type { Participation } from '@/domain/roster/participation';
 import { setMembers, type Team } from '@/domain/roster/team';
@@ -25,7 +25,6 @@ export function describeLeavingRefund(
   const balanceAfter = applyTeamChange(balance, omitMember(team, player.id), 'left', now);
   const before = sumRetainedCents(balance, player.id);
   const after = sumRetainedCents(balanceAfter, player.id);
-  const cashCredits = balance.credits.filter(({ kind }) => kind === 'cash');
   const describeAmount = (cents: number, createSentence: (amount: string) => string) =>
     cents > 0 && createSentence(formatMoney(cents, balance.currency));
 
@@ -43,7 +42,7 @@ export function describeLeavingRefund(
       (amount) => `${amount} goes back to whoever paid it for you.`,
     ),
     describeAmount(
-      sumCoveredCents(cashCredits, player.id),
+      getReturnableCashCents(balanceAfter) - getReturnableCashCents(balance),
       (amount) => `Ask the organizer for the ${amount} paid in cash.`,
     ),
   ]);

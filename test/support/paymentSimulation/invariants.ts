@@ -20,7 +20,8 @@ function getNetChargeCents(records, payments, teamId: string) {
 }
 
 function getCreditCents(balances, teamId: string) {
-  return sumBy(balances.find(({ id }) => id === teamId)?.credits, 'amountCents');
+  const credits = balances.find(({ id }) => id === teamId)?.credits;
+  return sumBy(credits, ({ amountCents, isReturnable }) => (isReturnable ? 0 : amountCents));
 }
 
 /** Invariants that hold after every step. */

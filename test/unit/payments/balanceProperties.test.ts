@@ -9,6 +9,7 @@ import {
   getAvailableCents,
   getMoneyTotals,
   listRefunds,
+  listSettlingCredits,
   listTransfers,
 } from '@/domain/payments/balance';
 import { findPendingPayment, reservePayment } from '@/domain/payments/checkout';
@@ -165,9 +166,26 @@ test('the ledger is append-only', () => {
 });
 
 test('card money never exceeds the part of the fee that credits leave open', () => {
-  assertEveryState(({ payments, credits, feeCents }) => {
-    expect(sumBy(payments, getRetainedCents)).toBeLessThanOrEqual(
-      Math.max(0, feeCents - sumCents(credits)),
+  assertEveryState((balance) => {
+    expect(sumBy(balance.payments, getRetainedCents)).toBeLessThanOrEqual(
+      Math.max(0, balance.feeCents - sumCents(listSettlingCredits(balance))),
+    );
+  });
+});
+
+test('cash counts toward the fee only for a player who is still in the team', () => {
+  assertEveryState((balance) => {
+    const cashCredits = listSettlingCredits(balance).filter(({ kind }) => kind === 'cash');
+    const coveredIds = cashCredits.flatMap(({ coverage }) => coverage.map((part) => part.playerId));
+    expect(balance.memberIds).toEqual(expect.arrayContaining(coveredIds));
+  });
+});
+
+test('a departure neither adds nor loses recorded cash', () => {
+  assertEveryState((balance) => {
+    const team = { ...TEAM, memberIds: balance.memberIds.slice(1) };
+    expect(sumCents(applyTeamChange(balance, team, 'left', NOW).credits)).toBe(
+      sumCents(balance.credits),
     );
   });
 });

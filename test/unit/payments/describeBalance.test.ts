@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { addCredit } from '@/domain/payments/adjustments';
 import { applyCompetitionStatus, createBalance } from '@/domain/payments/teamBalance';
+import { buildBalance, NOW } from '@/test/fixtures/balanceDocuments';
 import { EVENT_CREATED_AT } from '@/test/fixtures/eventDocuments';
 import { buildPlayer, buildTeam } from '@/test/fixtures/rosterDocuments';
 import { describeBalance, getBalanceBadge } from '@/utils/describeBalance';
@@ -12,4 +14,11 @@ test('an entry of a cancelled event is not described as having left', () => {
   expect(describeBalance(balance, 'America/Chicago', EVENT_CREATED_AT)).toBe(
     '$0 paid · closed Mar 1',
   );
+});
+
+test('an entry whose cash must be handed back is marked', () => {
+  const credit = { id: 'credit-1', amountCents: 4000, recordedBy: 'organizer', createdAt: NOW };
+  const cashBalance = addCredit(buildBalance(), 'cash', null, credit);
+  const balance = applyCompetitionStatus(cashBalance, 'cancelled', NOW);
+  expect(getBalanceBadge(balance).label).toBe('Return cash');
 });
