@@ -54,6 +54,7 @@ service cloud.firestore {
         return user.displayName is string
           && user.displayName.size() <= 60
           && user.displayName.matches('\\S+( \\S+)*')
+          && user.displayName.matches('[^\\p{Cc}\\x{202A}-\\x{202E}\\x{2066}-\\x{2069}]*')
           && user.skillRating is number
           && float(user.skillRating) in [2.0, 2.5, 3.0, 3.5, 4.0, 4.5, 5.0, 5.5];
       }

@@ -5,6 +5,7 @@ import {
   latitudeSchema,
   longitudeSchema,
   nameSchema,
+  placeNameSchema,
   skillRatingSchema,
 } from '@/domain/core/fieldSchemas';
 
@@ -17,7 +18,7 @@ export const accountCommands = defineCommands('account', {
       username: usernameSchema,
       skillRating: skillRatingSchema,
       home: z
-        .object({ name: z.string().max(100), lat: latitudeSchema, lng: longitudeSchema })
+        .object({ name: placeNameSchema, lat: latitudeSchema, lng: longitudeSchema })
         .nullable(),
     }),
     output: z.void(),

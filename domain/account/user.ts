@@ -7,6 +7,7 @@ import {
   latitudeSchema,
   longitudeSchema,
   nameSchema,
+  placeNameSchema,
   skillRatingSchema,
   timestampSchema,
 } from '@/domain/core/fieldSchemas';
@@ -31,7 +32,7 @@ export const userCollection = defineCollection('users', userSchema);
 const userSettingsSchema = z.object({
   homeLat: latitudeSchema.nullable(),
   homeLng: longitudeSchema.nullable(),
-  homePlaceName: z.string().max(100).nullable(),
+  homePlaceName: placeNameSchema.nullable(),
   pushTokens: z.array(z.string()),
   mutedKinds: z.array(notificationKindSchema),
 });

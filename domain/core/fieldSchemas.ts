@@ -1,6 +1,7 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
+import { cleanLine, cleanText } from './cleanText';
 import { LIMITS } from './limits';
 
 /** A document id. The alphabet excludes path separators and Firestore's reserved names. */
@@ -36,17 +37,23 @@ export const skillRatingSchema = z
   .max(5.5, SKILL_RATING_MESSAGE)
   .multipleOf(0.5, SKILL_RATING_MESSAGE);
 
-/** A single-line name. Runs of whitespace collapse to one space. */
+/** Free text that a user types. Every such field starts from one of these two, or is a name. */
+export const singleLineSchema = z.string().overwrite(cleanLine);
+export const multilineSchema = z.string().overwrite(cleanText);
+
 export const nameSchema = z
   .string('Enter a name.')
-  .overwrite((name) => name.replace(/\s+/g, ' ').trim())
+  .overwrite(cleanLine)
   .min(1, 'Enter a name.')
   .max(LIMITS.nameLength, `Use ${LIMITS.nameLength} characters or fewer.`);
 
-export const descriptionSchema = z
-  .string()
-  .trim()
-  .max(LIMITS.descriptionLength, 'Use 2,000 characters or fewer.');
+/** Town and state, such as "Austin, TX". */
+export const placeNameSchema = singleLineSchema.max(100);
+
+export const descriptionSchema = multilineSchema.max(
+  LIMITS.descriptionLength,
+  'Use 2,000 characters or fewer.',
+);
 
 export const feeCentsSchema = z
   .int('Enter the fee in dollars and cents.')

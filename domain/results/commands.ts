@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { defineCommands } from '@/domain/core/commands';
-import { idSchema } from '@/domain/core/fieldSchemas';
+import { idSchema, multilineSchema } from '@/domain/core/fieldSchemas';
 
 import { matchResultSchema } from './matchResult';
 
-export const resultNoteSchema = z.string().trim().max(300, 'Use 300 characters or fewer.');
+export const resultNoteSchema = multilineSchema.max(300, 'Use 300 characters or fewer.');
 
 /**
  * A refusal with this `field` explains what a change would undo. Repeating the command with that

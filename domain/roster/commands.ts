@@ -2,14 +2,14 @@ import { z } from 'zod';
 
 import { usernameLookupSchema } from '@/domain/account/username';
 import { defineCommands } from '@/domain/core/commands';
-import { idSchema, nameSchema } from '@/domain/core/fieldSchemas';
+import { idSchema, nameSchema, singleLineSchema } from '@/domain/core/fieldSchemas';
 import { LIMITS } from '@/domain/core/limits';
 
 import { teamModeSchema, teamStatusSchema } from './team';
 
 /** An empty name selects the generated one. */
 export const teamNameSchema = z.union(
-  [nameSchema, z.string().trim().max(0)],
+  [nameSchema, singleLineSchema.max(0)],
   `Use ${LIMITS.nameLength} characters or fewer.`,
 );
 

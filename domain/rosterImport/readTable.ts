@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
 import Papa from 'papaparse';
 
+import { cleanLine, removeTerminalSequences } from '@/domain/core/cleanText';
 import { CommandError } from '@/domain/core/CommandError';
 import { LIMITS } from '@/domain/core/limits';
 import { getItem } from '@/domain/engine/getItem';
@@ -44,7 +45,8 @@ export function readTable(text: string): Table {
       'We can’t read that file. Save it as “CSV UTF-8”, or copy its cells and paste them.',
     );
   }
-  const normalizedText = text.replace(/\r+\n?/g, '\n');
+  // A color code can contain a semicolon, so it is removed before the text is split.
+  const normalizedText = removeTerminalSequences(text).replace(/\r+\n?/g, '\n');
   const delimiter = chooseDelimiter(normalizedText);
   const rows = parseRows(normalizedText, delimiter);
   const header = findHeader(rows);
@@ -95,13 +97,9 @@ function parseRows(text: string, delimiter: string): TableRow[] {
   return rows;
 }
 
-/** Drops invisible characters and collapses white space. An inner line break stays. */
+/** An inner line break stays. */
 function cleanCell(cell: string): string {
-  return cell
-    .normalize('NFC')
-    .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060\u00AD]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, (gap) => (gap.includes('\n') ? '\n' : ' '))
-    .trim();
+  return cell.normalize('NFC').split('\n').map(cleanLine).filter(Boolean).join('\n');
 }
 
 function findHeader(rows: TableRow[]): TableRow | null {

@@ -84,6 +84,7 @@ describe('reading', () => {
 describe('writing', () => {
   test.each([
     ['profile', { displayName: 'Dana Reyes', skillRating: 4 }],
+    ['profile', { displayName: 'Zoë 李 👩‍🚀' }],
     ['settings', { homeLat: 30.3, homeLng: -97.7, homePlaceName: 'Austin, TX' }],
     ['settings', { homeLat: null, homeLng: null, homePlaceName: null }],
     ['settings', { pushTokens: ['token'] }],
@@ -98,6 +99,8 @@ describe('writing', () => {
     ['profile', { username: 'other' }],
     ['profile', { isAdmin: true }],
     ['profile', { displayName: ' ' }],
+    ['profile', { displayName: '\x1B[31mDana' }],
+    ['profile', { displayName: 'Dana \u202EseyeR' }],
     ['profile', { displayName: 'x'.repeat(61) }],
     ['profile', { skillRating: 3.2 }],
     ['profile', { skillRating: 6 }],

@@ -27,6 +27,8 @@ const EQUIVALENT_LISTS = {
     'Players\nSpring, 2027\n\n,Name,Rating\n,,\n,Dana Reyes,3.5\n\n,Sam Okafor,4',
   'with a repeated header': 'Name,Rating\nDana Reyes,3.5\nName,Rating\nSam Okafor,4',
   'with stray spaces': ' Name , Rating \n Dana\u00a0 Reyes\u200B , 3.5\nSam Okafor ,4 ',
+  'with terminal colors':
+    '\x1B[1;4mName,Rating\x1B[0m\n\x1B[1;31m"Reyes, Dana"\x1B[0m,3.5\nSam \x1B[32mOka\x1B[mfor,4',
   'with other number formats': 'Name,Rating\nDana Reyes,３．５\nSam Okafor,4.0E+00',
   'without a header': 'Dana Reyes,3.5\nSam Okafor,4',
   'typed as a numbered list': '1. Dana Reyes (3,5)\n2) Sam Okafor - 4.0',
