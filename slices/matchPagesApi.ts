@@ -14,7 +14,7 @@ import {
   UNSETTLED_STATUSES,
   type Match,
 } from '@/domain/matches/match';
-import { observeQuery } from '@/lib/firebase/liveSource';
+import { mapSource, observeQuery } from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery, type LiveQueryContext, type LiveQueryResult } from './defineLiveQuery';
 
@@ -53,6 +53,28 @@ export function useMatchPage(page: MatchPage): LiveQueryResult<Match[]> {
   const unsavedPage = useUnsavedPage(isSaved ? null : page);
   return isSaved ? savedPage : unsavedPage;
 }
+
+/** The published match that is due last, or null if all are settled. */
+export const useLastUnsettledMatch = defineLiveQuery(
+  'getLastUnsettledMatch',
+  ({ firestore }, { eventId, competitionId }: Omit<MatchListQuery, 'filter'>) =>
+    mapSource(
+      observeQuery(
+        firestore,
+        matchCollection,
+        where('eventId', '==', eventId),
+        where('competitionId', '==', competitionId),
+        where('published', '==', true),
+        where('status', 'in', UNSETTLED_STATUSES),
+        // The court is ordered too, so that the query shares the index of the settled list.
+        orderBy('scheduledAt', 'desc'),
+        orderBy('court'),
+        limit(1),
+      ),
+      ([match]) => match ?? null,
+    ),
+  'none',
+);
 
 function observeMatchPage({ firestore, userId }: LiveQueryContext, page: MatchPage) {
   return observeQuery(

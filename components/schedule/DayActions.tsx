@@ -10,6 +10,7 @@ import type { Roster } from '@/domain/roster/roster';
 import { getMatchDate } from '@/domain/schedule/matchTimes';
 import { canReplanLineups } from '@/domain/schedule/schedule';
 import type { OpenSheet } from '@/hooks/useFormSheet';
+import { useLastUnsettledMatch } from '@/slices/matchPagesApi';
 
 import { PostponeSheet } from './PostponeSheet';
 import { useScheduleCommands } from './useScheduleCommands';
@@ -24,6 +25,8 @@ export function DayActions({ firstMatch, roster, openSheet }: DayActionsProps) {
   const scope = useAdminScope();
   const { competition } = scope;
   const { confirmReplan, isReplanning } = useScheduleCommands(competition.id);
+  const { eventId, competitionId } = firstMatch;
+  const lastMatch = useLastUnsettledMatch({ eventId, competitionId }).data ?? null;
   const day = formatDay(firstMatch.scheduledAt, firstMatch.timeZone);
 
   return (
@@ -45,7 +48,12 @@ export function DayActions({ firstMatch, roster, openSheet }: DayActionsProps) {
         size="small"
         onPress={() =>
           openSheet((state) => (
-            <PostponeSheet {...state} competition={competition} firstMatch={firstMatch} />
+            <PostponeSheet
+              {...state}
+              competition={competition}
+              firstMatch={firstMatch}
+              lastMatch={lastMatch}
+            />
           ))
         }
       />

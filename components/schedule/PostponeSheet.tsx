@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
@@ -6,7 +7,7 @@ import { FormDateField, FormTimeField } from '@/components/ui/form/boundFields';
 import { IconRow } from '@/components/ui/IconRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import type { Competition } from '@/domain/events/competition';
-import { addDays, getVenueTime } from '@/domain/events/venueTime';
+import { addDays, getVenueDate, getVenueTime } from '@/domain/events/venueTime';
 import { formatLocalDay } from '@/domain/format/calendar';
 import type { Match } from '@/domain/matches/match';
 import { scheduleCommands } from '@/domain/schedule/commands';
@@ -23,11 +24,20 @@ interface PostponeSheetProps extends SheetState {
   competition: Competition;
   /** The first unfinished match of the day. */
   firstMatch: Match;
+  /** The last unfinished match of the competition. Null until it has loaded. */
+  lastMatch: Match | null;
 }
 
-export function PostponeSheet({ competition, firstMatch, ...sheetProps }: PostponeSheetProps) {
+export function PostponeSheet(props: PostponeSheetProps) {
+  const { competition, firstMatch, lastMatch, ...sheetProps } = props;
   const date = getMatchDate(firstMatch);
   const isSeason = competition.type === 'season';
+  const [makeUpDate] = useState(() => {
+    if (!isSeason) return null;
+    const lastMatchDate = lastMatch ? getMatchDate(lastMatch) : competition.endDate;
+    const today = getVenueDate(Date.now(), firstMatch.timeZone);
+    return suggestMakeUpDate(competition, lastMatchDate, today);
+  });
   const { run, isRunning } = useCommand(scheduleCommands.postponeDay);
   const form = useForm({
     resolver: zodResolver(scheduleCommands.postponeDay.input),
@@ -38,7 +48,7 @@ export function PostponeSheet({ competition, firstMatch, ...sheetProps }: Postpo
         isSeason ? firstMatch.scheduledAt : competition.startsAt,
         firstMatch.timeZone,
       ),
-      newDate: (isSeason && suggestMakeUpDate(competition)) || addDays(date, 1),
+      newDate: makeUpDate ?? addDays(date, 1),
     },
   });
 

@@ -38,11 +38,16 @@ export function assertWithinSeasonLimit(season: Season, date: string, field: str
   }
 }
 
-/** Returns the first playing day after the season's end, or null if it has no playing days. */
-export function suggestMakeUpDate(season: Season): string | null {
-  const followingWeek = {
-    startDate: addDays(season.endDate, 1),
-    endDate: addDays(season.endDate, 7),
-  };
-  return listPlayingDates({ ...season, ...followingWeek })[0] ?? null;
+/**
+ * Returns the first playing day after `lastMatchDate` and `today` that is not skipped, even if it
+ * extends the season. Null if there is none within the longest allowed season.
+ */
+export function suggestMakeUpDate(
+  season: Season,
+  lastMatchDate: string,
+  today: string,
+): string | null {
+  const startDate = addDays(lastMatchDate < today ? today : lastMatchDate, 1);
+  const endDate = getLatestEndDate(season.startDate);
+  return listPlayingDates({ ...season, startDate, endDate })[0] ?? null;
 }
