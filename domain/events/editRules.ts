@@ -75,7 +75,7 @@ export function assertEditFitsMatches({ before, after }: SettingsEdit, matches: 
 }
 
 /** Updates a match's copies of the names, and its scoring rules unless play has started. */
-export function applyEditToMatch({ after }: SettingsEdit, match: Match): Match {
+export function applyEditToMatch({ after }: Pick<SettingsEdit, 'after'>, match: Match): Match {
   const { event, competition } = after;
   const rules = match.status === 'scheduled' ? getStageRules(competition, match.stage) : {};
   return { ...match, ...rules, eventName: event.name, competitionName: competition.name };

@@ -10,6 +10,8 @@ import { deleteAnnouncement } from './deleteAnnouncement';
 import { postAnnouncement } from './postAnnouncement';
 import { removeCoOrganizer } from './removeCoOrganizer';
 import { removeDivision } from './removeDivision';
+import { divisionChangeJob } from './saveCompetition';
+import { editMatchesJob } from './saveEdit';
 import { startNewSeason } from './startNewSeason';
 import { updateDivision } from './updateDivision';
 import { updateLeague } from './updateLeague';
@@ -32,4 +34,5 @@ export const eventsArea: ServerArea = {
     deleteAnnouncement,
   ],
   sweeps: [advanceEventPhases],
+  jobs: [divisionChangeJob, editMatchesJob],
 };

@@ -2,6 +2,7 @@ import { getEventPath } from '@/domain/core/routes';
 import type { Competition, Division } from '@/domain/events/competition';
 import type { SportEvent } from '@/domain/events/event';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
+import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
 
 import { loadCurrentCompetitions } from './loadCompetitions';
 import { notifyParticipants } from './notifyParticipants';
@@ -50,6 +51,8 @@ async function cancelCompetitions(
   competitions: Competition[],
   { actorId, subjectId, title, body }: CancellationNotice,
 ): Promise<void> {
+  // A match that was added concurrently would not be cancelled.
+  await lockEventSchedule(unit, event.id);
   const hasFee = competitions.some(({ feeCents }) => feeCents > 0);
   await notifyParticipants(unit, event, competitions, {
     actorId,

@@ -1,14 +1,24 @@
 import unionBy from 'lodash/unionBy';
 
-import { getCompetitionKey, type Competition } from '@/domain/events/competition';
+import { divisionSchema, getCompetitionKey, type Competition } from '@/domain/events/competition';
 import { getEventKey, type SportEvent } from '@/domain/events/event';
 import { summarizeLeague, summarizeTournament } from '@/domain/events/summarizeEvent';
 import { createEmptyRoster, rosterCollection } from '@/domain/roster/roster';
+import { defineJob, runJob } from '@/functions/core/jobs';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 
+import type { CompetitionChange } from './competitionChange';
 import { COMPETITION_OBSERVERS } from './competitionObservers';
 import { loadCurrentSeason, loadDivisions } from './loadCompetitions';
-import { loadEvent, type CompetitionScope } from './loadEvent';
+import { loadCompetition, loadEvent, type CompetitionScope } from './loadEvent';
+
+/** A batch is the previous version of one division, whose observers can fill a commit. */
+export const divisionChangeJob = defineJob(
+  'divisionChange',
+  divisionSchema,
+  async (unit, previous) =>
+    runObservers(unit, { ...(await loadCompetition(unit, previous.id)), previous }),
+);
 
 /** Stages a new or changed competition of an existing event. See `saveEvent`. */
 export async function saveCompetition(
@@ -34,12 +44,17 @@ export async function saveEvent(
   const event = await summarizeEvent(unit, changedEvent, competitions);
   unit.set(getEventKey(event.id), event);
 
+  const previousDivisions = [];
   for (const { previous, competition } of changes) {
-    for (const observe of COMPETITION_OBSERVERS) {
-      await observe(unit, { event, previous, competition });
-    }
+    if (previous?.type === 'division') previousDivisions.push(previous);
+    else await runObservers(unit, { event, previous, competition });
   }
+  await runJob(unit, divisionChangeJob, previousDivisions);
   return event;
+}
+
+async function runObservers(unit: UnitOfWork, change: CompetitionChange): Promise<void> {
+  for (const observe of COMPETITION_OBSERVERS) await observe(unit, change);
 }
 
 async function stageCompetition(unit: UnitOfWork, competition: Competition) {

@@ -4,7 +4,7 @@ import type { Season } from '@/domain/events/competition';
 import { createNewSeasonNotice } from '@/domain/roster/rosterCopy';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
-import { notifyUsers } from '@/functions/notifications/notifyUsers';
+import { notifyEachUser } from '@/functions/notifications/notifyUsers';
 import { copyRoster } from '@/functions/roster/copyRoster';
 import { loadRoster } from '@/functions/roster/loadRoster';
 import { loadEditableSchedule } from '@/functions/schedule/loadSchedule';
@@ -44,15 +44,14 @@ async function notifyPreviousPlayers(
   const { teams } = await loadRoster(unit, previous);
   const roster = await loadRoster(unit, scope.competition);
   const playerIds = teams.flatMap(({ memberIds }) => memberIds).filter((id) => id !== actorId);
-  await Promise.all(
-    playerIds.map((playerId) =>
-      notifyUsers(unit, {
-        ...createNewSeasonNotice(scope, roster, playerId),
-        kind: 'registration',
-        userIds: [playerId],
-        mentionedUserIds: [],
-        deduplicationKey: `new-season:${scope.competition.id}`,
-      }),
-    ),
+  await notifyEachUser(
+    unit,
+    playerIds.map((playerId) => ({
+      ...createNewSeasonNotice(scope, roster, playerId),
+      kind: 'registration',
+      userIds: [playerId],
+      mentionedUserIds: [],
+      deduplicationKey: `new-season:${scope.competition.id}`,
+    })),
   );
 }

@@ -6,7 +6,7 @@ import { declineGuestInvite } from './declineGuestInvite';
 import { findUnknownUsernames } from './findUnknownUsernames';
 import { importRoster } from './importRoster';
 import { inviteAccount } from './inviteAccount';
-import { sweepGuestInvites } from './inviteCleanup';
+import { deleteGuestInvitesJob, sweepGuestInvites } from './inviteCleanup';
 import { withdrawGuestInvite } from './withdrawGuestInvite';
 
 export const guestsArea: ServerArea = {
@@ -20,4 +20,5 @@ export const guestsArea: ServerArea = {
     withdrawGuestInvite,
   ],
   sweeps: [sweepGuestInvites],
+  jobs: [deleteGuestInvitesJob],
 };

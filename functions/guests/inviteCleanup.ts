@@ -1,8 +1,13 @@
+import chunk from 'lodash/chunk';
+import { z } from 'zod';
+
+import { idSchema } from '@/domain/core/fieldSchemas';
 import { isCompetitionReadOnly } from '@/domain/events/competition';
 import { guestInviteCollection } from '@/domain/guests/guestInvite';
 import { findTeamOfPlayer } from '@/domain/roster/roster';
 import type { RosterUpdate } from '@/domain/roster/rosterUpdate';
 import { isGuestId } from '@/domain/roster/team';
+import { defineJob, runJob } from '@/functions/core/jobs';
 import { runAtomically } from '@/functions/core/runAtomically';
 import type { ServerContext } from '@/functions/core/serverContext';
 import { sweepDocuments } from '@/functions/core/sweepDocuments';
@@ -10,6 +15,16 @@ import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import type { CompetitionChange } from '@/functions/events/competitionChange';
 
 import { deleteGuestInvite } from './guestInvites';
+
+const INVITES_PER_COMMIT = 200;
+
+export const deleteGuestInvitesJob = defineJob(
+  'deleteGuestInvites',
+  z.array(idSchema),
+  async (unit, guestIds) => {
+    await Promise.all(guestIds.map((guestId) => deleteGuestInvite(unit, guestId)));
+  },
+);
 
 /** Roster observer. An invite follows its guest to another division, and ends with their entry. */
 export async function syncGuestInvites(unit: UnitOfWork, update: RosterUpdate): Promise<void> {
@@ -32,7 +47,8 @@ export async function closeGuestInvites(unit: UnitOfWork, { competition }: Compe
   const invites = await unit.query(guestInviteCollection, (reference) =>
     reference.where('competitionId', '==', competition.id),
   );
-  for (const { guestId } of invites) await deleteGuestInvite(unit, guestId);
+  const guestIds = invites.map(({ guestId }) => guestId);
+  await runJob(unit, deleteGuestInvitesJob, chunk(guestIds, INVITES_PER_COMMIT));
 }
 
 export function sweepGuestInvites(server: ServerContext): Promise<void> {

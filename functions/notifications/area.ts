@@ -1,5 +1,6 @@
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
 
+import { notificationJob } from './notifyUsers';
 import { releasePushTokenSchema } from '@/domain/notifications/pushToken';
 import type { ServerArea } from '@/functions/core/serverArea';
 
@@ -8,6 +9,7 @@ import { sendMatchReminders } from './sendMatchReminders';
 
 export const notificationsArea: ServerArea = {
   sweeps: [sendMatchReminders],
+  jobs: [notificationJob],
   createEndpoints: (server) => ({
     releasePushToken: onCall(({ data }) => {
       const request = releasePushTokenSchema.safeParse(data);

@@ -15,7 +15,7 @@ import { receiveWebhook } from './receiveWebhook';
 import { recordCredit } from './recordCredit';
 import { recordTeamCredits } from './recordTeamCredits';
 import { refundPayment } from './refundPayment';
-import { remindOwingPlayers } from './remindOwingPlayers';
+import { remindOwingPlayers, remindTeamsJob } from './remindOwingPlayers';
 import { retryPayout } from './retryPayout';
 import { undoCredit } from './undoCredit';
 
@@ -39,6 +39,7 @@ export const paymentsArea: ServerArea = {
     retryPayout,
   ],
   sweeps: [sweepBalances, sweepPendingPayouts, sweepDuePayouts],
+  jobs: [remindTeamsJob],
   createEndpoints: (server) => ({
     // An unhandled error answers 500, which makes the provider deliver the event again.
     paymentWebhook: onRequest(async ({ method, rawBody, headers }, response) => {

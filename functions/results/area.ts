@@ -1,7 +1,7 @@
 import type { ServerArea } from '@/functions/core/serverArea';
 
 import { autoConfirmResults } from './autoConfirmResults';
-import { resumeCancellationJobs } from './cancelMatches';
+import { cancelMatchesJob } from './closeUnsettledMatches';
 import { confirmResult } from './confirmResult';
 import { confirmSubmittedResults } from './confirmSubmittedResults';
 import { disputeResult } from './disputeResult';
@@ -18,5 +18,6 @@ export const resultsArea: ServerArea = {
     voidResult,
     confirmSubmittedResults,
   ],
-  sweeps: [autoConfirmResults, resumeCancellationJobs],
+  sweeps: [autoConfirmResults],
+  jobs: [cancelMatchesJob],
 };

@@ -1,15 +1,19 @@
 import partition from 'lodash/partition';
 
 import { isSettled, matchCollection, UNSETTLED_STATUSES } from '@/domain/matches/match';
-import { acceptSubmittedResult } from '@/domain/results/matchTransitions';
+import { acceptSubmittedResult, cancelMatch } from '@/domain/results/matchTransitions';
 import { applyMatch } from '@/domain/standings/recordedResults';
 import { updatePlayerRecords } from '@/functions/account/updatePlayerRecords';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { hasEnteredStatus, type CompetitionChange } from '@/functions/events/competitionChange';
+import { defineMatchJob, runMatchJob } from '@/functions/schedule/writeMatches';
 import { updateStandings } from '@/functions/standings/updateStandings';
 
-import { cancelMatches } from './cancelMatches';
 import { loadMatch } from './loadMatch';
+
+export const cancelMatchesJob = defineMatchJob('cancelMatches', (match) =>
+  isSettled(match) ? match : cancelMatch(match),
+);
 
 /**
  * When a competition becomes read-only, cancels its unsettled matches. Archiving first accepts the
@@ -31,7 +35,7 @@ export async function closeUnsettledMatches(
     unsettledMatches.filter((match) => !isSettled(match)),
     ({ status }) => isArchiving && status === 'submitted',
   );
-  cancelMatches(unit, change, otherMatches);
+  await runMatchJob(unit, cancelMatchesJob, otherMatches);
 
   const source = { actorId: null, now: unit.now, note: 'The season ended.' };
   const acceptedMatches = submittedMatches.map((match) => acceptSubmittedResult(match, source));

@@ -13,6 +13,7 @@ import { reportAbsence } from './reportAbsence';
 import { rescheduleMatch } from './rescheduleMatch';
 import { setDropoutResults } from './setDropoutResults';
 import { setSubstitute } from './setSubstitute';
+import { writeMatchesJob } from './writeMatches';
 import { resumeScheduleJobs } from './scheduleJobs';
 
 export const scheduleArea: ServerArea = {
@@ -32,4 +33,5 @@ export const scheduleArea: ServerArea = {
     setSubstitute,
   ],
   sweeps: [resumeScheduleJobs],
+  jobs: [writeMatchesJob],
 };

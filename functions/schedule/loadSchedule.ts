@@ -12,6 +12,7 @@ import {
   scheduleCollection,
   type Schedule,
 } from '@/domain/schedule/schedule';
+import { jobBatchCollection } from '@/functions/core/jobs';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { loadWritableCompetitionAs, type CompetitionScope } from '@/functions/events/loadEvent';
 import { loadRoster } from '@/functions/roster/loadRoster';
@@ -19,6 +20,8 @@ import { loadRoster } from '@/functions/roster/loadRoster';
 interface ScheduleScope extends CompetitionScope {
   schedule: Schedule;
 }
+
+const SCHEDULE_BUSY_MESSAGE = 'The schedule is being updated. Try again in a moment.';
 
 /** Keyed by event id. Server-only. */
 export const scheduleLockCollection = defineCollection(
@@ -28,12 +31,17 @@ export const scheduleLockCollection = defineCollection(
 
 /**
  * Serializes changes to the times, courts and line-ups of an event's matches. Call it before
- * querying them, because a query does not detect concurrent inserts.
+ * querying them, because a query does not detect concurrent inserts. Refuses while `writeMatches`
+ * has batches left.
  */
 export async function lockEventSchedule(unit: UnitOfWork, eventId: string): Promise<void> {
   const lockKey = scheduleLockCollection.getKey(eventId);
   const lock = await unit.get(lockKey);
   unit.set(lockKey, { revision: (lock?.revision ?? 0) + 1 });
+  const pendingBatches = await unit.query(jobBatchCollection, (batches) =>
+    batches.where('lockedEventId', '==', eventId).limit(1),
+  );
+  if (pendingBatches.length > 0) throw new CommandError('aborted', SCHEDULE_BUSY_MESSAGE);
 }
 
 export async function loadSchedule(unit: UnitOfWork, competition: Competition): Promise<Schedule> {
@@ -59,9 +67,7 @@ export async function loadEditableSchedule(
   const scope = await loadWritableCompetitionAs(unit, 'organizer', callerId, competitionId);
   await lockEventSchedule(unit, scope.event.id);
   const schedule = await loadSchedule(unit, scope.competition);
-  if (schedule.job) {
-    throw new CommandError('aborted', 'The schedule is being updated. Try again in a moment.');
-  }
+  if (schedule.job) throw new CommandError('aborted', SCHEDULE_BUSY_MESSAGE);
   return { ...scope, schedule };
 }
 

@@ -1,9 +1,8 @@
 import difference from 'lodash/difference';
+import differenceBy from 'lodash/differenceBy';
 import sumBy from 'lodash/sumBy';
-import unionBy from 'lodash/unionBy';
 
 import type { Season } from '@/domain/events/competition';
-import { matchCollection } from '@/domain/matches/match';
 import { isGuestId } from '@/domain/roster/team';
 import { listChangeNotices } from '@/domain/schedule/changeNotices';
 import { listChangedMatches, type MatchChange } from '@/domain/schedule/matchChanges';
@@ -13,12 +12,13 @@ import { generateId } from '@/functions/core/ids';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { grantEventAccess, revokeEventAccess } from '@/functions/events/eventAccess';
 import type { CompetitionScope } from '@/functions/events/loadEvent';
-import { notifyUsers } from '@/functions/notifications/notifyUsers';
+import { notifyEachUser } from '@/functions/notifications/notifyUsers';
 import { loadRoster } from '@/functions/roster/loadRoster';
 import { updateStandings } from '@/functions/standings/updateStandings';
 
 import { loadDrafts } from './loadMatches';
 import { loadSchedule, updateSchedule } from './loadSchedule';
+import { writeMatches } from './writeMatches';
 
 interface ChangeCause {
   /** The user who made the change and is not notified. Null for a sweep. */
@@ -52,7 +52,8 @@ export async function stageMatchChanges(
 ): Promise<void> {
   const { teams } = await loadRoster(unit, scope.competition);
   const memberIds = teams.flatMap((team) => team.memberIds);
-  for (const change of changes) stageMatchChange(unit, change, memberIds);
+  for (const change of changes) syncSubstituteAccess(unit, change, memberIds);
+  await writeMatches(unit, scope.event.id, changes);
 
   const addedCount = sumBy(
     changes,
@@ -65,12 +66,9 @@ export async function stageMatchChanges(
   }));
 }
 
-function stageMatchChange(unit: UnitOfWork, change: MatchChange, memberIds: string[]): void {
+/** A player from outside the roster needs a grant to see an invite-only event. */
+function syncSubstituteAccess(unit: UnitOfWork, change: MatchChange, memberIds: string[]): void {
   const { id, eventId } = change.after === null ? change.before : change.after;
-  if (change.after) unit.set(matchCollection.getKey(id), change.after);
-  else unit.delete(matchCollection.getKey(id));
-
-  // A player from outside the roster needs a grant to see an invite-only event.
   const grant = `match:${id}` as const;
   const previousIds = change.before?.published ? change.before.playerIds : [];
   const currentIds = change.after?.published ? change.after.playerIds : [];
@@ -92,16 +90,15 @@ async function sendChangeNotices(
   const notices = listChangeNotices(changes).filter(
     ({ playerId }) => playerId !== actorId && !informedIds.includes(playerId),
   );
-  await Promise.all(
-    notices.map(({ playerId, body, ...notice }) =>
-      notifyUsers(unit, {
-        ...notice,
-        body: reason ? `${reason} ${body}` : body,
-        userIds: [playerId],
-        kind: 'schedule_change',
-        deduplicationKey,
-      }),
-    ),
+  await notifyEachUser(
+    unit,
+    notices.map(({ playerId, body, ...notice }) => ({
+      ...notice,
+      body: reason ? `${reason} ${body}` : body,
+      userIds: [playerId],
+      kind: 'schedule_change',
+      deduplicationKey,
+    })),
   );
 }
 
@@ -110,7 +107,9 @@ async function refreshPreview(unit: UnitOfWork, season: Season, changes: MatchCh
   // During a job, the stored drafts are incomplete.
   if (job) return;
   const changedDrafts = listChangedMatches(changes).filter(({ published }) => !published);
-  const drafts = unionBy(changedDrafts, await loadDrafts(unit, season.id), 'id');
+  const replacedMatches = changes.flatMap(({ before }) => before ?? []);
+  const otherDrafts = differenceBy(await loadDrafts(unit, season.id), replacedMatches, 'id');
+  const drafts = [...changedDrafts, ...otherDrafts];
   const preview = buildPreview(drafts, generation?.byes ?? []);
   await updateSchedule(unit, season, { preview, generation: preview ? generation : null });
 }

@@ -2,13 +2,13 @@ import chunk from 'lodash/chunk';
 import { z } from 'zod';
 
 import { defineCollection } from '@/domain/core/collections';
-import { MINUTE_MS, SECOND_MS } from '@/domain/core/durations';
 import { isCompetitionReadOnly, type Season } from '@/domain/events/competition';
 import {
   isScheduledSeason,
   scheduleCollection,
   type ScheduleJob,
 } from '@/domain/schedule/schedule';
+import { JOB_TIMEOUT_MS, REQUEST_BUDGET_MS } from '@/functions/core/jobs';
 import { runAtomically } from '@/functions/core/runAtomically';
 import type { ServerContext } from '@/functions/core/serverContext';
 import { sweepDocuments } from '@/functions/core/sweepDocuments';
@@ -18,15 +18,10 @@ import { loadRoster } from '@/functions/roster/loadRoster';
 
 import { loadSchedule, lockEventSchedule, updateSchedule } from './loadSchedule';
 import { applyOperations, operationSchema, type Operation } from './scheduleOperations';
+import { MATCHES_PER_COMMIT } from './writeMatches';
 
-/** A commit holds 10 MiB, index entries included. An operation writes up to two matches. */
-export const OPERATIONS_PER_BATCH = 150;
-
-/** A job that has applied no batch for this long is taken over by the sweep. */
-const JOB_TIMEOUT_MS = MINUTE_MS;
-
-/** A callable times out after 60 s, so its request leaves any later batches to the sweep. */
-const REQUEST_BUDGET_MS = 40 * SECOND_MS;
+/** An operation writes up to two matches. */
+const OPERATIONS_PER_BATCH = MATCHES_PER_COMMIT / 2;
 
 /** The write-ahead log of the running jobs. Server-only. */
 export const scheduleBatchCollection = defineCollection(

@@ -10,10 +10,10 @@ import type { PoolDraw } from '@/domain/tournaments/planPools';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { saveCompetition } from '@/functions/events/saveCompetition';
-import { notifyUsers } from '@/functions/notifications/notifyUsers';
+import { notifyEachUser } from '@/functions/notifications/notifyUsers';
 import { changeRoster } from '@/functions/roster/changeRoster';
 import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
-import { stageMatchChanges } from '@/functions/schedule/saveMatchChanges';
+import { writeMatches } from '@/functions/schedule/writeMatches';
 import { setStandingsPools, setTotalMatchCount } from '@/functions/standings/updateStandings';
 
 import { prepareDraw } from './prepareDraw';
@@ -29,21 +29,20 @@ export const drawPools = defineAtomicHandler(tournamentCommands.drawPools, async
     const divisionMatches = matches.filter(({ divisionId }) => divisionId === draw.division.id);
     await stageDraw(unit, draw, divisionMatches, callerId);
   }
+  const changes = diffMatches([], matches);
+  await writeMatches(unit, tournament.id, changes);
 
   // Worded across all divisions, so that a player in two of them receives one notification.
-  const notices = listChangeNotices(diffMatches([], matches));
-  await Promise.all(
-    notices
-      .filter(({ playerId }) => playerId !== callerId)
-      .map(({ playerId, ...notice }) =>
-        notifyUsers(unit, {
-          ...notice,
-          title: `Pools are set · ${tournament.name}`,
-          userIds: [playerId],
-          kind: 'schedule_change',
-          deduplicationKey: `pools:${commandId}`,
-        }),
-      ),
+  const notices = listChangeNotices(changes).filter(({ playerId }) => playerId !== callerId);
+  await notifyEachUser(
+    unit,
+    notices.map(({ playerId, ...notice }) => ({
+      ...notice,
+      title: `Pools are set · ${tournament.name}`,
+      userIds: [playerId],
+      kind: 'schedule_change',
+      deduplicationKey: `pools:${commandId}`,
+    })),
   );
 });
 
@@ -56,7 +55,6 @@ async function stageDraw(unit: UnitOfWork, draw: PoolDraw, matches: Match[], act
     actorId,
     apply: (roster) => listUnpaidTeamIds(roster).reduce(withdrawTeam, roster),
   });
-  await stageMatchChanges(unit, scope, diffMatches([], matches));
   await setStandingsPools(unit, division.id, pools, advancePerPool);
   await setTotalMatchCount(unit, division.id, matches.length);
 }

@@ -7,6 +7,7 @@ import { bracketCollection } from '@/domain/tournaments/bracket';
 import { forfeitMissingSides } from '@/domain/tournaments/forfeits';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { loadTeamMatches } from '@/functions/schedule/loadMatches';
+import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
 
 import { loadStageMatches } from './loadTournament';
 import { saveDivisionMatches } from './saveDivisionMatches';
@@ -28,6 +29,7 @@ export async function forfeitWithdrawnTeams(unit: UnitOfWork, update: RosterUpda
     await updateBracket(unit, update, { bracket, matches, informedIds });
     return;
   }
+  await lockEventSchedule(unit, competition.eventId);
   const matchesByTeam = await Promise.all(
     withdrawnTeams.map((team) => loadTeamMatches(unit, team)),
   );

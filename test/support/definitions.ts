@@ -50,3 +50,7 @@ const documentKeys = [
 export const SCHEMAS_BY_COLLECTION: Record<string, ZodType> = Object.fromEntries(
   documentKeys.map(({ path, schema }) => [getCollectionName(path), schema]),
 );
+
+export const JOB_NAMES: string[] = exportedObjects
+  .filter((value) => 'applyBatch' in value)
+  .map(({ name }) => name);

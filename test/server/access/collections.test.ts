@@ -16,7 +16,7 @@ import isMatch from 'lodash/isMatch';
 import uniq from 'lodash/uniq';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { cancellationJobCollection } from '@/functions/results/cancelMatches';
+import { jobBatchCollection } from '@/functions/core/jobs';
 import { scheduleBatchCollection } from '@/functions/schedule/scheduleJobs';
 import { seedWorld, type World } from '@/test/fixtures/world/seedWorld';
 import { getCollectionName, SCHEMAS_BY_COLLECTION } from '@/test/support/definitions';
@@ -44,7 +44,7 @@ beforeAll(async () => {
   world = await seedWorld(server);
   // These exist only while a job on a large schedule is running.
   await server.firestore.doc(scheduleBatchCollection.getKey('batch').path).set({ operations: [] });
-  await server.firestore.doc(cancellationJobCollection.getKey('job').path).set({ resumesAt: 0 });
+  await server.firestore.doc(jobBatchCollection.getKey('batch').path).set({ resumesAt: 0 });
   // The JSON round trip removes the Admin SDK's classes, which the client SDK cannot write.
   documentsByPath = JSON.parse(JSON.stringify(await readAllDocuments(server.firestore)));
   table = buildCollectionTable(world);
