@@ -36,13 +36,13 @@ export function StandingsList({ standings, ranking, viewSwitch }: StandingsListP
 
   const listFooter = (
     <>
+      {liveMatches?.map((match) => (
+        <LiveMatchCard key={match.id} match={match} />
+      ))}
       <IconRow
         icon="information-outline"
         text="Ranked by wins, then head-to-head when two are level, then point difference, then points scored. Only final scores count."
       />
-      {liveMatches?.map((match) => (
-        <LiveMatchCard key={match.id} match={match} />
-      ))}
     </>
   );
 
