@@ -2,7 +2,7 @@ import { getEventPath } from '@/domain/core/routes';
 import type { Competition, Division } from '@/domain/events/competition';
 import type { SportEvent } from '@/domain/events/event';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
-import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
+import { lockEventSchedule } from '@/functions/schedule/scheduleLock';
 
 import { loadCurrentCompetitions } from './loadCompetitions';
 import { notifyParticipants } from './notifyParticipants';

@@ -15,7 +15,7 @@ import { matchCollection, type Match } from '@/domain/matches/match';
 import type { CommandCall } from '@/functions/core/commandHandler';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { loadRoster } from '@/functions/roster/loadRoster';
-import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
+import { lockEventSchedule } from '@/functions/schedule/scheduleLock';
 import { defineMatchJob, runMatchJob } from '@/functions/schedule/writeMatches';
 
 import { loadCompetition, loadEvent } from './loadEvent';

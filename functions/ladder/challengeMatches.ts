@@ -13,8 +13,8 @@ import { createSidePlanner } from '@/domain/schedule/plannedMatch';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import type { CompetitionScope } from '@/functions/events/loadEvent';
 import { assertSlotsFree, loadTeamMatches } from '@/functions/schedule/loadMatches';
-import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
 import { saveMatchChanges, stageMatchChanges } from '@/functions/schedule/saveMatchChanges';
+import { lockEventSchedule } from '@/functions/schedule/scheduleLock';
 
 import type { ChallengeContext } from './loadLadder';
 import { saveLadder } from './saveLadder';

@@ -18,14 +18,9 @@ import { isScheduledSeason } from '@/domain/schedule/schedule';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 
 import { loadSeasonMatches, loadTeamMatches } from './loadMatches';
-import {
-  loadAbsences,
-  loadSchedule,
-  lockEventSchedule,
-  updateByes,
-  updateSchedule,
-} from './loadSchedule';
+import { loadAbsences, loadSchedule, updateByes, updateSchedule } from './loadSchedule';
 import { saveMatchChanges } from './saveMatchChanges';
+import { lockEventSchedule } from './scheduleLock';
 
 /** Carries changed teams into their upcoming line-ups, and turns a drop-out's matches into byes. */
 export async function applyRosterToSchedule(unit: UnitOfWork, update: RosterUpdate): Promise<void> {

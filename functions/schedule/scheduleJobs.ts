@@ -16,7 +16,8 @@ import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { loadCompetition } from '@/functions/events/loadEvent';
 import { loadRoster } from '@/functions/roster/loadRoster';
 
-import { loadSchedule, lockEventSchedule, updateSchedule } from './loadSchedule';
+import { loadSchedule, updateSchedule } from './loadSchedule';
+import { lockEventSchedule } from './scheduleLock';
 import { applyOperations, operationSchema, type Operation } from './scheduleOperations';
 import { MATCHES_PER_COMMIT } from './writeMatches';
 

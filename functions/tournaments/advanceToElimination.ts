@@ -15,8 +15,8 @@ import { generateId } from '@/functions/core/ids';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { saveCompetition } from '@/functions/events/saveCompetition';
 import { loadRoster } from '@/functions/roster/loadRoster';
-import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
 import { saveMatchChanges } from '@/functions/schedule/saveMatchChanges';
+import { lockEventSchedule } from '@/functions/schedule/scheduleLock';
 import { setTotalMatchCount } from '@/functions/standings/updateStandings';
 
 import {

@@ -12,7 +12,7 @@ import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { saveCompetition } from '@/functions/events/saveCompetition';
 import { notifyEachUser } from '@/functions/notifications/notifyUsers';
 import { changeRoster } from '@/functions/roster/changeRoster';
-import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
+import { lockEventSchedule } from '@/functions/schedule/scheduleLock';
 import { writeMatches } from '@/functions/schedule/writeMatches';
 import { setStandingsPools, setTotalMatchCount } from '@/functions/standings/updateStandings';
 

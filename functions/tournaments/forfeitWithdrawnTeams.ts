@@ -7,7 +7,7 @@ import { bracketCollection } from '@/domain/tournaments/bracket';
 import { forfeitMissingSides } from '@/domain/tournaments/forfeits';
 import type { UnitOfWork } from '@/functions/core/UnitOfWork';
 import { loadTeamMatches } from '@/functions/schedule/loadMatches';
-import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
+import { lockEventSchedule } from '@/functions/schedule/scheduleLock';
 
 import { loadStageMatches } from './loadTournament';
 import { saveDivisionMatches } from './saveDivisionMatches';

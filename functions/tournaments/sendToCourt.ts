@@ -10,8 +10,8 @@ import { startMatchOnCourt } from '@/domain/tournaments/startMatchOnCourt';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 import { notifyUsers } from '@/functions/notifications/notifyUsers';
 import { loadMatch } from '@/functions/results/loadMatch';
-import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
 import { saveMatchChanges, stageMatchChanges } from '@/functions/schedule/saveMatchChanges';
+import { lockEventSchedule } from '@/functions/schedule/scheduleLock';
 
 import { loadOrganizedDivision, loadUnsettledMatches } from './loadTournament';
 

@@ -7,7 +7,7 @@ import { tournamentCommands } from '@/domain/tournaments/commands';
 import { assertErasureAgreed } from '@/domain/tournaments/erasedResults';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 import { saveCompetition } from '@/functions/events/saveCompetition';
-import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
+import { lockEventSchedule } from '@/functions/schedule/scheduleLock';
 import { updateStandings } from '@/functions/standings/updateStandings';
 
 import { loadOrganizedDivision, loadStageMatches } from './loadTournament';

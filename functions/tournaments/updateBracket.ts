@@ -13,7 +13,7 @@ import { loadDivision, loadDivisions } from '@/functions/events/loadCompetitions
 import type { CompetitionScope } from '@/functions/events/loadEvent';
 import { notifyUsers } from '@/functions/notifications/notifyUsers';
 import { loadRoster } from '@/functions/roster/loadRoster';
-import { lockEventSchedule } from '@/functions/schedule/loadSchedule';
+import { lockEventSchedule } from '@/functions/schedule/scheduleLock';
 
 import { saveDivisionMatches } from './saveDivisionMatches';
 
