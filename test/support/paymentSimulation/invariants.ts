@@ -7,7 +7,7 @@ import { paymentCollection } from '@/domain/payments/payment';
 
 type ViolationKind = 'records_differ' | 'overcharged' | 'confirmed_unpaid' | 'money_advanced';
 
-/** What a team's players are out of pocket according to the provider, not according to the app. */
+/** A team's charges less its refunds, from the provider's records rather than the app's. */
 function getNetChargeCents(records, payments, teamId: string) {
   const paymentIds = payments.filter((payment) => payment.teamId === teamId).map(({ id }) => id);
   const charges = records.payments.filter(
