@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createFirebaseClient } from '@/lib/firebase/firebaseClient';
@@ -20,6 +21,7 @@ const stack = getAppStack();
 const firebase = createFirebaseClient({ projectId: stack.projectId, apiKey: 'emulator' });
 connectAuthEmulator(firebase.auth, getServiceUrl(stack, 'auth'), { disableWarnings: true });
 connectFirestoreEmulator(firebase.firestore, stack.host, stack.ports.firestore);
+connectFirestoreLiteEmulator(firebase.firestoreLite, stack.host, stack.ports.firestore);
 connectFunctionsEmulator(firebase.functions, stack.host, stack.ports.functions);
 
 startApp({

@@ -1,20 +1,14 @@
 import { startTransition, useEffect, useState } from 'react';
 
 /**
- * Returns `value` in a low-priority render that starts after the next frame and the timers that are
- * then due. The render of `useDeferredValue` starts at once, and delays both.
+ * Returns `value` in a low-priority render that starts after the next frame. The render of
+ * `useDeferredValue` starts at once, and delays that frame.
  */
 export function useValueAfterFrame<Value extends object>(value: Value): Value {
   const [deferredValue, setDeferredValue] = useState(value);
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frameId = requestAnimationFrame(() => {
-      timer = setTimeout(() => startTransition(() => setDeferredValue(value)));
-    });
-    return () => {
-      cancelAnimationFrame(frameId);
-      clearTimeout(timer);
-    };
+    const frameId = requestAnimationFrame(() => startTransition(() => setDeferredValue(value)));
+    return () => cancelAnimationFrame(frameId);
   }, [value]);
   return deferredValue;
 }

@@ -1,34 +1,14 @@
 import { CommandError } from '@/domain/core/CommandError';
 import { SECOND_MS } from '@/domain/core/durations';
-import type { Sequence } from '@/domain/scoring/sequence';
 
-import {
-  getUnsentSequences,
-  markSequencesSent,
-  removeCommand,
-  type MatchQueue,
-  type QueuedCommand,
-} from './matchQueue';
 import type { Outbox } from './Outbox';
+import { createNextRequest, type SyncRequest, type SyncTransport } from './syncRequests';
 
-const WRITE_TIMEOUT_MS = 3 * SECOND_MS;
-/** Allows for a Cloud Function's cold start. */
-const COMMAND_TIMEOUT_MS = 15 * SECOND_MS;
 const FAST_RETRY_DELAY_MS = 1.5 * SECOND_MS;
 const SLOW_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MAX_FAST_RETRY_COUNT = 40;
 /** Rules also deny a write when their own document lookup fails, so one denial is not final. */
 const DENIED_WRITE_RETRY_COUNT = 2;
-
-/**
- * Both operations are idempotent. A refusal rejects with a `CommandError`; after any other
- * rejection the outcome is unknown.
- */
-export interface SyncTransport {
-  /** Writes all of `sequences` atomically. */
-  writeSequences(matchId: string, sequences: Sequence[]): Promise<void>;
-  sendCommand(command: QueuedCommand): Promise<void>;
-}
 
 export interface SyncWorkerOptions {
   outbox: Outbox;
@@ -40,14 +20,6 @@ export interface SyncWorkerOptions {
   onRefusal(message: string): void;
   /** Reports that a match's requests began, or ceased, to fail or time out. */
   onStallChange(matchId: string, isStalled: boolean): void;
-}
-
-interface SyncRequest {
-  /** Null for a write of sequences. */
-  commandId: string | null;
-  timeoutMs: number;
-  send(): Promise<void>;
-  acknowledge(queue: MatchQueue): MatchQueue;
 }
 
 /** A request in flight, or the delay before a retry. A match has at most one. */
@@ -86,7 +58,8 @@ export class SyncWorker {
   private syncMatch(matchId: string): void {
     if (this.isStopped || this.activitiesByMatchId.has(matchId)) return;
     const queue = this.options.outbox.getQueue(matchId);
-    const request = queue && createNextRequest(queue, this.options.transport);
+    const isRetry = this.failureCountsByMatchId.has(matchId);
+    const request = queue && createNextRequest(queue, this.options.transport, isRetry);
     if (request) void this.sendRequest(matchId, request);
     else this.clearFailures(matchId);
   }
@@ -160,25 +133,4 @@ export class SyncWorker {
     this.activitiesByMatchId.get(matchId)?.cancelTimer?.();
     this.activitiesByMatchId.delete(matchId);
   }
-}
-
-/** All waiting points are one request. Commands follow them, one at a time. */
-function createNextRequest(queue: MatchQueue, transport: SyncTransport): SyncRequest | null {
-  const sequences = getUnsentSequences(queue);
-  if (sequences.length > 0) {
-    return {
-      commandId: null,
-      timeoutMs: WRITE_TIMEOUT_MS,
-      send: () => transport.writeSequences(queue.matchId, sequences),
-      acknowledge: (latestQueue) => markSequencesSent(latestQueue, sequences),
-    };
-  }
-  const [command] = queue.commands;
-  if (!command) return null;
-  return {
-    commandId: command.commandId,
-    timeoutMs: COMMAND_TIMEOUT_MS,
-    send: () => transport.sendCommand(command),
-    acknowledge: (latestQueue) => removeCommand(latestQueue, command.commandId),
-  };
 }

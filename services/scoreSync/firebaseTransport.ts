@@ -1,4 +1,5 @@
 import { doc, runTransaction } from 'firebase/firestore';
+import { doc as liteDoc, updateDoc } from 'firebase/firestore/lite';
 import { z } from 'zod';
 
 import { CommandError } from '@/domain/core/CommandError';
@@ -7,13 +8,13 @@ import { isPermissionDenied } from '@/lib/errorMessages';
 import { callCommand } from '@/lib/firebase/callCommand';
 import type { FirebaseClient } from '@/lib/firebase/firebaseClient';
 
-import type { SyncTransport } from './SyncWorker';
+import type { SyncTransport } from './syncRequests';
 
 const SEQUENCE_REFUSAL =
   'You can’t score this match any more. It may have been removed, or its players changed.';
 
 export function createFirebaseTransport(firebase: FirebaseClient, userId: string): SyncTransport {
-  const { auth, firestore, functions } = firebase;
+  const { auth, firestore, firestoreLite, functions } = firebase;
 
   /** The saved session opens the outbox before Auth has restored, or replaced, the account. */
   async function assertSignedIn(): Promise<void> {
@@ -25,22 +26,23 @@ export function createFirebaseTransport(firebase: FirebaseClient, userId: string
     async writeSequences(matchId, sequences) {
       await assertSignedIn();
       const { path } = getSequenceCollection(matchId);
-      try {
-        // A write-only transaction is one request that fails when offline. `setDoc` would wait in
-        // the SDK's in-memory queue, behind other matches and a backoff of up to a minute.
-        await runTransaction(
-          firestore,
-          async (transaction) => {
-            for (const sequence of sequences) {
-              transaction.set(doc(firestore, path, sequence.id), sequence);
-            }
-          },
-          { maxAttempts: 1 },
-        );
-      } catch (error) {
-        if (!isPermissionDenied(error)) throw error;
-        throw new CommandError('permission-denied', SEQUENCE_REFUSAL);
-      }
+      // A write-only transaction is one request that fails when offline. `setDoc` would wait in
+      // the SDK's in-memory queue, behind other matches and a backoff of up to a minute.
+      await runTransaction(
+        firestore,
+        async (transaction) => {
+          for (const sequence of sequences) {
+            transaction.set(doc(firestore, path, sequence.id), sequence);
+          }
+        },
+        { maxAttempts: 1 },
+      ).catch(rethrowWriteError);
+    },
+
+    async updateEntries(matchId, { id, entries }) {
+      await assertSignedIn();
+      const reference = liteDoc(firestoreLite, getSequenceCollection(matchId).path, id);
+      await updateDoc(reference, { entries }).catch(rethrowWriteError);
     },
 
     async sendCommand({ area, name, commandId, input }) {
@@ -49,4 +51,8 @@ export function createFirebaseTransport(firebase: FirebaseClient, userId: string
       await callCommand(functions, command, input, commandId);
     },
   };
+}
+
+function rethrowWriteError(error: unknown): never {
+  throw isPermissionDenied(error) ? new CommandError('permission-denied', SEQUENCE_REFUSAL) : error;
 }

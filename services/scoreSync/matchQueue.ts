@@ -80,6 +80,13 @@ export function getUnsentSequences(queue: MatchQueue): Sequence[] {
     .map(({ sequence }) => sequence);
 }
 
+/** True once the server has acknowledged any version of the sequence. */
+export function isOnServer(queue: MatchQueue, sequenceId: string): boolean {
+  return queue.sequences.some(
+    ({ sequence, sentLength }) => sequence.id === sequenceId && sentLength !== null,
+  );
+}
+
 export function hasUnsentItems(queue: MatchQueue): boolean {
   return queue.commands.length > 0 || getUnsentSequences(queue).length > 0;
 }

@@ -68,6 +68,7 @@ export class SimulatedDevice {
       outbox,
       transport: {
         writeSequences: (_, sequences) => link.sendRequest(() => server.writeSequences(sequences)),
+        updateEntries: (_, sequence) => link.sendRequest(() => server.updateEntries(sequence)),
         sendCommand: (command) => link.sendRequest(() => server.submitResult(userId, command)),
       },
       isOnline: () => this.reportsOnline,

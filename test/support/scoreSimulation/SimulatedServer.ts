@@ -36,6 +36,13 @@ export class SimulatedServer {
     this.clock.startTimer(() => this.runTrigger(), this.random() * MAX_TRIGGER_DELAY_MS);
   }
 
+  updateEntries({ id, entries }: Sequence): void {
+    const storedSequence = this.sequencesById.get(id);
+    if (!storedSequence)
+      throw new CommandError('permission-denied', `Sequence ${id} is not stored.`);
+    this.writeSequences([{ ...storedSequence, entries }]);
+  }
+
   submitResult(actorId: string, { commandId, input }: QueuedCommand): void {
     if (this.answeredCommandIds.has(commandId)) return;
     const report = resultCommands.submitResult.input.parse(input);

@@ -35,10 +35,11 @@ async function launchApp({ userId = 'a1', hasSignal = true, serverSequences = []
     if (!network.hasSignal) throw new Error('No signal');
     received.push(description);
   };
+  const receiveSequence = (matchId, sequence) =>
+    refusedMatchIds.has(matchId) ? Promise.reject(REFUSAL) : receiveRequest(sequence.entries);
   const transport = {
-    writeSequences: vi.fn((matchId, [sequence]) =>
-      refusedMatchIds.has(matchId) ? Promise.reject(REFUSAL) : receiveRequest(sequence.entries),
-    ),
+    writeSequences: vi.fn((matchId, [sequence]) => receiveSequence(matchId, sequence)),
+    updateEntries: vi.fn(receiveSequence),
     sendCommand: vi.fn(({ name }) => receiveRequest(name)),
   };
   const listeners = {
@@ -250,6 +251,25 @@ describe('the sync worker', () => {
     app.network.hasSignal = true;
     await clock.advance(2 * SECOND_MS);
     expect(app.received).toEqual(['A']);
+  });
+
+  it('sends later points of an acknowledged sequence as an update', async () => {
+    const app = await launchApp();
+    app.tapEntries('A');
+    await clock.advance(SECOND_MS);
+    app.tapEntries('B');
+    await clock.advance(SECOND_MS);
+    expect(app.transport.updateEntries.mock.calls).toMatchObject([[MATCH.id, { entries: 'AB' }]]);
+  });
+
+  it('retries an unanswered update as a whole write', async () => {
+    const app = await launchApp();
+    app.transport.updateEntries.mockReturnValue(new Promise(vi.fn()));
+    app.tapEntries('A');
+    await clock.advance(SECOND_MS);
+    app.tapEntries('B');
+    await clock.advance(5 * SECOND_MS);
+    expect(app.received).toEqual(['A', 'AB']);
   });
 
   it('reports a stall while a request goes unanswered, and retries it', async () => {
