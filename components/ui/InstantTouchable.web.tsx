@@ -1,15 +1,9 @@
-import { useRef } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type NativeTouchEvent,
-} from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Pressable, StyleSheet, type View } from 'react-native';
+
+import { addTapListener } from '@/lib/addTapListener.web';
 
 import type { TouchableProps } from './Touchable';
-
-/** In CSS pixels. The browser decides whether a longer movement is a click or a scroll. */
-const MAX_TAP_DISTANCE = 10;
 
 /**
  * Calls `onPress` as soon as a tap ends. A browser sends `click` only after emulating mouse and
@@ -23,38 +17,34 @@ export function InstantTouchable({
   style,
   ...pressableProps
 }: TouchableProps) {
-  const startTouchRef = useRef<NativeTouchEvent>(undefined);
+  const elementRef = useRef<View & HTMLElement>(null);
+  const [isTouched, setIsTouched] = useState(false);
 
-  function handleTouchStart(event: GestureResponderEvent) {
-    startTouchRef.current = event.nativeEvent.changedTouches[0];
-  }
+  // A render during a touch must not replace the listener, which would lose that touch.
+  const onPressRef = useRef(onPress);
+  useLayoutEffect(() => {
+    onPressRef.current = onPress;
+  });
 
-  function handleTouchEnd(event: GestureResponderEvent) {
-    if (isDisabled || !isTap(startTouchRef.current, event.nativeEvent.changedTouches[0])) return;
-    // Only a cancelled `touchend` suppresses the `click`, which would press a second time.
-    if (!event.cancelable) return;
-    event.preventDefault();
-    onPress();
-  }
+  useEffect(() => {
+    if (isDisabled || !elementRef.current) return;
+    return addTapListener(elementRef.current, {
+      onTap: () => onPressRef.current(),
+      onPressedChange: setIsTouched,
+    });
+  }, [isDisabled]);
 
   return (
     <Pressable
+      ref={elementRef}
       aria-label={label}
       {...pressableProps}
       role={role}
       disabled={isDisabled}
       onPress={() => onPress()}
-      onTouchStart={handleTouchStart}
-      onTouchEnd={handleTouchEnd}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [style, (pressed || isTouched) && styles.pressed]}
     />
   );
-}
-
-function isTap(startTouch?: NativeTouchEvent, endTouch?: NativeTouchEvent): boolean {
-  if (!startTouch || !endTouch) return false;
-  const distance = Math.hypot(endTouch.pageX - startTouch.pageX, endTouch.pageY - startTouch.pageY);
-  return distance <= MAX_TAP_DISTANCE;
 }
 
 const styles = StyleSheet.create({
