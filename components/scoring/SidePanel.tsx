@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +26,7 @@ interface SidePanelProps {
 /** One side's name, score and point buttons. The serving side is lit. */
 export function SidePanel({ side, isEditable }: SidePanelProps) {
   const score = useDeferredScore();
-  const { colors, gradients, shadows } = useAppTheme();
+  const { colors, shadows } = useAppTheme();
   const { isLandscape, isCompact } = useScoreboardLayout();
   const { match, state } = score;
   const { name } = match.lineups[side];
@@ -47,14 +47,9 @@ export function SidePanel({ side, isEditable }: SidePanelProps) {
         { backgroundColor: colors.card, borderColor: colors.line, boxShadow: shadows.card },
       ]}
     >
-      {isServing && (
-        <LinearGradient
-          colors={gradients.blue}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={styles.gradient}
-        />
-      )}
+      <View style={[styles.gradientFrame, !isServing && styles.transparent]}>
+        <ServeGradient />
+      </View>
       <OnHeroContext value={isServing}>
         {isLandscape ? (
           <Column gap="xs" style={styles.stackedHeader}>
@@ -81,6 +76,19 @@ export function SidePanel({ side, isEditable }: SidePanelProps) {
     </Column>
   );
 }
+
+/** Stays mounted, so that a side-out creates and measures no view. */
+const ServeGradient = memo(function ServeGradient() {
+  const { gradients } = useAppTheme();
+  return (
+    <LinearGradient
+      colors={gradients.blue}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.gradient}
+    />
+  );
+});
 
 function SideDigits({ side }: { side: Side }) {
   const { match, state } = useScoreboardScore();
@@ -110,7 +118,9 @@ const styles = StyleSheet.create({
   equalWidth: { flexBasis: 0 },
   compact: { padding: spacing.md },
   // Covers the border too.
-  gradient: { position: 'absolute', inset: -1, borderRadius: radii.hero },
+  gradientFrame: { position: 'absolute', inset: -1 },
+  gradient: { flex: 1, borderRadius: radii.hero },
+  transparent: { opacity: 0 },
   header: { minHeight: 42 },
   stackedHeader: { minHeight: 52 },
   name: { lineHeight: 21 },
