@@ -58,8 +58,8 @@ export class SyncWorker {
   private syncMatch(matchId: string): void {
     if (this.isStopped || this.activitiesByMatchId.has(matchId)) return;
     const queue = this.options.outbox.getQueue(matchId);
-    const isRetry = this.failureCountsByMatchId.has(matchId);
-    const request = queue && createNextRequest(queue, this.options.transport, isRetry);
+    const isHealthy = this.options.isOnline() && !this.failureCountsByMatchId.has(matchId);
+    const request = queue && createNextRequest(queue, this.options.transport, isHealthy);
     if (request) void this.sendRequest(matchId, request);
     else this.clearFailures(matchId);
   }

@@ -37,16 +37,19 @@ export interface SyncRequest {
   acknowledge(queue: MatchQueue): MatchQueue;
 }
 
-/** All waiting points are one request. Commands follow them, one at a time. */
+/**
+ * All waiting points are one request. Commands follow them, one at a time. `isHealthy` is true while
+ * the device is online and the match's previous request did not fail.
+ */
 export function createNextRequest(
   queue: MatchQueue,
   transport: SyncTransport,
-  isRetry: boolean,
+  isHealthy: boolean,
 ): SyncRequest | null {
   const sequences = getUnsentSequences(queue);
   const [sequence] = sequences;
   if (sequence) {
-    const canUpdate = !isRetry && sequences.length === 1 && isOnServer(queue, sequence.id);
+    const canUpdate = isHealthy && sequences.length === 1 && isOnServer(queue, sequence.id);
     return {
       commandId: null,
       timeoutMs: WRITE_TIMEOUT_MS,

@@ -15,7 +15,8 @@ type OpenDevice = (
 ) => Promise<Page>;
 
 // Logged by Chromium and Firestore for refused commands and while a device is offline.
-const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore|net::ERR_/;
+const NETWORK_ERROR_PATTERN =
+  /Failed to load resource|Could not reach Cloud Firestore|HTTP error has no status|net::ERR_/;
 
 function collectErrors(page: Page, errorMessages: string[]) {
   page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
