@@ -42,6 +42,8 @@ export function addTapListener(element: HTMLElement, listener: TapListener): () 
   const { signal } = controller;
   element.addEventListener('touchstart', startPress, { signal, passive: true });
   element.addEventListener('touchcancel', cancelPress, { signal });
+  // A touch that becomes a scroll gets `pointercancel`, but no `touchcancel`.
+  element.addEventListener('pointercancel', cancelPress, { signal });
   element.addEventListener('touchend', endPress, { signal });
   return () => {
     controller.abort();

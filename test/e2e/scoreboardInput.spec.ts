@@ -14,6 +14,7 @@ const test = baseTest.extend<{ scoreboard: Page }>({
   },
 });
 
+/** Leaves the finger on the screen, and returns the function that lifts it. */
 async function dragFromButton(page: Page, name: string, distanceX: number) {
   const { x, y, width, height } = await getButton(page, name).boundingBox();
   const startPoint = { x: x + width / 2, y: y + height / 2 };
@@ -23,8 +24,9 @@ async function dragFromButton(page: Page, name: string, distanceX: number) {
     type: 'touchStart',
     touchPoints: [startPoint],
   });
+  await expect(getButton(page, name)).not.toHaveCSS('opacity', '1');
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [endPoint] });
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  return () => devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('each tap counts once', async ({ scoreboard }) => {
@@ -36,9 +38,15 @@ test('each tap counts once', async ({ scoreboard }) => {
 });
 
 test('a touch that leaves the button adds no point', async ({ scoreboard }) => {
-  await dragFromButton(scoreboard, 'Point for Lob City', -120);
+  const endTouch = await dragFromButton(scoreboard, 'Point for Lob City', -120);
+  await endTouch();
   await tapPoints(scoreboard, 'B');
   await expectScore(scoreboard, 0, 1);
+});
+
+test('a button stops looking pressed once its touch becomes a scroll', async ({ scoreboard }) => {
+  await dragFromButton(scoreboard, 'Point for Lob City', -120);
+  await expect(getButton(scoreboard, 'Point for Lob City')).toHaveCSS('opacity', '1');
 });
 
 test('Enter and Space each add one point', async ({ scoreboard }) => {
