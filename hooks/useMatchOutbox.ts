@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import type { Command, CommandInput } from '@/domain/core/commands';
 import type { Match } from '@/domain/matches/match';
@@ -69,6 +69,15 @@ export function useIsSyncInterrupted(matchId: string): boolean {
   const isOnline = useIsOnline();
   const isStalled = useOutboxSelector((state) => selectIsStalled(state, matchId));
   return !isOnline || isStalled;
+}
+
+/** Omits the queues that are being sent, so that a tap with signal does not render the caller. */
+export function useInterruptedQueues(): MatchQueue[] {
+  const isOnline = useIsOnline();
+  return useOutboxSelector((state) => {
+    const queues = selectQueues(state) ?? [];
+    return queues.filter(({ matchId }) => !isOnline || selectIsStalled(state, matchId));
+  }, shallowEqual);
 }
 
 /** The queues that hold something the server lacks, refused ones included. */

@@ -10,7 +10,9 @@ import { TabScreen } from '@/components/ui/screen/TabScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import type { Match } from '@/domain/matches/match';
+import { useInterruptedQueues } from '@/hooks/useMatchOutbox';
 import { useMyEventIds } from '@/hooks/useMyEventIds';
+import { applyUnsentScore } from '@/services/scoreSync/applyUnsentScore';
 import { useLiveMatchesOfEvents, useMyMatches } from '@/slices/matchesApi';
 import { useMyRecentResults } from '@/slices/myScheduleApi';
 
@@ -22,14 +24,20 @@ export function ScoresScreen() {
   const eventIds = useMyEventIds().data ?? null;
   // The tab stays mounted, and each point of each live match would cost it a read.
   const liveMatches = useLiveMatchesOfEvents(useIsFocused() ? eventIds : null).data ?? [];
+  const interruptedQueues = useInterruptedQueues();
+
+  const applyUnsentScores = (matches: Match[]) =>
+    matches.map((match) => applyUnsentScore(match, interruptedQueues));
 
   return (
     <TabScreen title="Scores">
       <QueryBoundary query={myMatchesQuery} skeleton={<SkeletonList rowHeight={128} />}>
         {(myMatches) => (
           <ScoreSections
-            liveMatches={liveMatches}
-            myMatches={limitScheduledMatches(differenceBy(myMatches, liveMatches, 'id'))}
+            liveMatches={applyUnsentScores(liveMatches)}
+            myMatches={limitScheduledMatches(
+              differenceBy(applyUnsentScores(myMatches), liveMatches, 'id'),
+            )}
             recentResults={recentResults}
           />
         )}

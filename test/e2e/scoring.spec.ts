@@ -89,6 +89,19 @@ test('points sync after an outage that the device never reported', async ({
   await expectLive(page);
 });
 
+test('the Scores tab includes unsent points', async ({ server, openDevice }) => {
+  const { player } = await createDoublesMatch(server);
+  const page = await openDevice(player, '/');
+  await getButton(page, 'Keep score').click();
+  await expectLive(page);
+  await page.context().setOffline(true);
+  await tapPoints(page, 'AAB');
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Scores' }).click();
+  await expect(getButton(page, /^Lob City vs Net Gains 2–1/)).toBeVisible();
+});
+
 test('a whole match is started, scored and submitted offline', async ({ server, openDevice }) => {
   const { match, path, player } = await createDoublesMatch(server, 3);
   const page = await openDevice(player, '/');
