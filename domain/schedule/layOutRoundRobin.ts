@@ -14,6 +14,7 @@ import { findMinCount } from './findMinCount';
 import { createSidePlanner } from './plannedMatch';
 import { getLastRound, listRemainingRounds } from './remainingRounds';
 import { CYCLE_COUNTS, type Layout, type LayoutRequest, type SeasonPlan } from './seasonPlan';
+import { selectPairings } from './selectPairings';
 import type { Session } from './sessions';
 
 type QueuedPairing = Pairing & { playerIds: string[]; isEndOfRound: boolean };
@@ -61,15 +62,23 @@ function layOutRounds(request: LayoutRequest, roundCount: number): Layout {
 
 /** Gives each session the pairings that fit. One that overruns a session is carried to the next. */
 function fillSessions(request: LayoutRequest, allPairings: QueuedPairing[]): FilledSession[] {
-  const queue = [...allPairings];
+  let queue = allPairings;
   return request.sessions.map((session, sessionIndex) => {
     const { slotTimes, bookings } = session;
-    const candidates = queue.splice(0, getSessionQuota(request, sessionIndex, queue));
+    const selection = selectPairings(queue, {
+      quota: getSessionQuota(request, sessionIndex, queue),
+      slotCount: slotTimes.length,
+      remainingSlotCount: sumBy(request.sessions.slice(sessionIndex), 'slotTimes.length'),
+    });
+    const [candidates, laterPairings] = partition(queue, (pairing) => selection.has(pairing));
     const [pairings, carriedPairings] = partition(
       packCourts(candidates, request.courtCount, slotTimes.length, { bookings }),
       ({ slot }) => slot < slotTimes.length,
     );
-    queue.unshift(...carriedPairings.map((pairing) => ({ ...pairing, isEndOfRound: false })));
+    queue = [
+      ...carriedPairings.map((pairing) => ({ ...pairing, isEndOfRound: false })),
+      ...laterPairings,
+    ];
     return { ...session, pairings };
   });
 }

@@ -92,6 +92,17 @@ describe('a round robin', () => {
 });
 
 describe('a schedule that does not fit', () => {
+  test('adds only the dates that a late joiner’s matches need', () => {
+    const settings = { courtCount: 8, endTime: '19:30', endDate: '2027-04-27' };
+    const now = getVenueInstant('2027-03-24', '09:00', CHICAGO);
+    const keptMatches = planMatches(buildSeasonScope(16, settings)).matches.filter(
+      ({ scheduledAt }) => scheduledAt < now,
+    );
+    const { shortfall } = planMatches(buildSeasonScope(17, settings), { keptMatches, now });
+    // The joiner's 16 matches take 6 dates of 3 slots, and 5 dates remain.
+    expect(shortfall.remedies.extension).toEqual({ endDate: '2027-05-04', addedDateCount: 1 });
+  });
+
   test('reports the overflow and the smallest remedy of each type', () => {
     const scope = buildSeasonScope(8, { courtCount: 2, endTime: '19:00', endDate: '2027-04-06' });
     expect(planMatches(scope).shortfall).toEqual({
