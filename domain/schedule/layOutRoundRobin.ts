@@ -56,7 +56,7 @@ function layOutRounds(request: LayoutRequest, roundCount: number): Layout {
     roundCount,
     matchCount: queue.length,
     overflowCount: excessCount > 0 ? excessCount : queue.length - fittedCount,
-    buildPlan: () => buildPlan(request, sessions),
+    buildPlan: () => buildPlan(request, sessions, roundCount),
   };
 }
 
@@ -106,7 +106,11 @@ function getSessionQuota(request: LayoutRequest, sessionIndex: number, queue: Qu
   return roundedShare > 0 && roundedShare <= capacity ? roundedShare : Math.min(share, capacity);
 }
 
-function buildPlan(request: LayoutRequest, sessions: FilledSession[]): SeasonPlan {
+function buildPlan(
+  request: LayoutRequest,
+  sessions: FilledSession[],
+  roundCount: number,
+): SeasonPlan {
   const timedPairings = sessions.flatMap((session) => timePairings(request, session));
   const orderedPairings = sortBy(timedPairings, ['scheduledAt', 'court']);
   const planSide = createSidePlanner(request);
@@ -117,7 +121,9 @@ function buildPlan(request: LayoutRequest, sessions: FilledSession[]): SeasonPla
     sideA: planSide(sideA, scheduledAt),
     sideB: planSide(sideB, scheduledAt),
   }));
-  return { matches, byes: listByes(request, orderedPairings) };
+  // A round after `roundCount` holds only catch-up pairings, so missing it is not a bye.
+  const regularPairings = orderedPairings.filter(({ round }) => round <= roundCount);
+  return { matches, byes: listByes(request, regularPairings) };
 }
 
 function listByes({ teams, keptMatches }: LayoutRequest, orderedPairings: TimedPairing[]): Bye[] {

@@ -7,6 +7,7 @@ import { getVenueInstant } from '@/domain/events/venueTime';
 import { formatDateTime } from '@/domain/format/instant';
 import { getMatchDate } from '@/domain/schedule/matchTimes';
 import { buildPreview } from '@/domain/schedule/preview';
+import { getLastRound } from '@/domain/schedule/remainingRounds';
 import { describePreview } from '@/utils/describePreview';
 
 import { buildSeasonScope, planMatches } from './planFixtures';
@@ -80,6 +81,14 @@ describe('a round robin', () => {
     const { matches } = planMatches(buildSeasonScope(8), { keptMatches, now });
     const joinerMatches = matches.filter(({ playerIds }) => playerIds.includes('t7p0'));
     expect(Object.values(countBy(joinerMatches, getMatchDate))).toEqual([2, 2, 2, 1]);
+  });
+
+  test('lists no byes for the catch-up rounds after a late join', () => {
+    const now = getVenueInstant('2027-03-31', '09:00', CHICAGO);
+    const keptMatches = planMatches(buildSeasonScope(10)).matches.filter(({ round }) => round <= 4);
+    const { matches, byes } = planMatches(buildSeasonScope(11), { keptMatches, now });
+    expect(getLastRound(matches)).toBeGreaterThan(11);
+    expect(getLastRound(byes)).toBe(11);
   });
 
   test.each([
