@@ -13,6 +13,7 @@ import {
   listRefunds,
   type Balance,
 } from '@/domain/payments/balance';
+import { getReturnableCashCents } from '@/domain/payments/refunds';
 import type { PaymentStatus } from '@/domain/roster/registration';
 
 import { formatVenueDateTime } from './formatVenueTime';
@@ -33,9 +34,6 @@ export function getBalanceBadge(balance: Balance): StatusBadge {
   const refundStatuses = listRefunds(balance).map(({ status }) => status);
   if (refundStatuses.includes('unfunded')) return { label: 'Refund owed', tone: 'danger' };
   if (refundStatuses.includes('pending')) return { label: 'Refunding', tone: 'info' };
-  if (balance.credits.some(({ isReturnable }) => isReturnable)) {
-    return { label: 'Return cash', tone: 'warning' };
-  }
 
   const status = getPaymentStatus(balance);
   if (status === 'refunded') return BADGES_BY_STATUS.refunded;
@@ -43,6 +41,13 @@ export function getBalanceBadge(balance: Balance): StatusBadge {
   const waivedCents = getCreditCents(balance, 'waiver');
   if (waivedCents > 0 && waivedCents >= balance.feeCents) return { label: 'Waived', tone: 'info' };
   return BADGES_BY_STATUS[status];
+}
+
+/** Adds the task of returning cash, which a team's own players must not be shown. */
+export function getOrganizerBadge(balance: Balance): StatusBadge {
+  return getReturnableCashCents(balance) > 0
+    ? { label: 'Return cash', tone: 'warning' }
+    : getBalanceBadge(balance);
 }
 
 /** "$20 of $40" */
@@ -62,7 +67,13 @@ export function describeBalance(balance: Balance, timeZone: string, now: number)
   const refundText = refundedCents > 0 && `${formatMoney(refundedCents, currency)} refunded`;
   if (closedAt !== null) {
     const paidText = `${formatMoney(collectedCents + cashCents, currency)} paid`;
-    return joinDetails(refundText || paidText, `closed ${formatDate(closedAt, timeZone)}`);
+    const returnableCents = getReturnableCashCents(balance);
+    const returnText =
+      returnableCents > 0 && `${formatMoney(returnableCents, currency)} cash to return`;
+    return joinDetails(
+      returnText || refundText || paidText,
+      `closed ${formatDate(closedAt, timeZone)}`,
+    );
   }
 
   const methods = [

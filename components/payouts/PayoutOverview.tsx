@@ -75,6 +75,13 @@ export function PayoutOverview({ event, summary, currency }: PayoutOverviewProps
           message="It was already paid out. We’ll refund it as soon as we can take it back from the payout account."
         />
       )}
+      {summary.returnableCashCents > 0 && (
+        <Notice
+          tone="warning"
+          title={`Return ${formatAmount(summary.returnableCashCents)} in cash`}
+          message="Tap an entry marked “Return cash” to see who gets it back."
+        />
+      )}
       <FactGrid
         facts={[
           { label: 'Collected', value: formatAmount(summary.collectedCents) },

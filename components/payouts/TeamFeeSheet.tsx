@@ -12,7 +12,7 @@ import { useNow } from '@/hooks/useNow';
 import { usePayerNames } from '@/hooks/usePayerNames';
 import { useCompetition, useEvent } from '@/slices/eventsApi';
 import { useBalance } from '@/slices/paymentsApi';
-import { describeBalance, getBalanceBadge } from '@/utils/describeBalance';
+import { describeBalance, getOrganizerBadge } from '@/utils/describeBalance';
 
 import { BalanceHistory } from './BalanceHistory';
 import { OwedFeeActions } from './OwedFeeActions';
@@ -52,7 +52,7 @@ function TeamFeeDetails({ team }: { team: Team }) {
         return (
           <>
             <Row isWrapping>
-              <Pill {...getBalanceBadge(balance)} />
+              <Pill {...getOrganizerBadge(balance)} />
               <Text variant="secondary">{describeBalance(balance, timeZone, now)}</Text>
             </Row>
             <BalanceHistory

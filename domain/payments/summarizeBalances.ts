@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { getCreditCents, getMoneyTotals, getOwedCents, listRefunds, type Balance } from './balance';
 import { sumCentsWithStatus } from './payment';
 import { getPayableCents } from './payout';
+import { getReturnableCashCents } from './refunds';
 
 export type BalanceSummary = ReturnType<typeof summarizeBalances>;
 
@@ -15,6 +16,7 @@ export function summarizeBalances(balances: Balance[]) {
     owedByTeamsCents: sumBy(balances, getOwedCents),
     owedByOrganizerCents: sumCentsWithStatus(balances.flatMap(listRefunds), 'unfunded'),
     cashCents: sumBy(balances, (balance) => getCreditCents(balance, 'cash')),
+    returnableCashCents: sumBy(balances, getReturnableCashCents),
     upcomingPayoutCents:
       sumBy(balances, getPayableCents) + sumCentsWithStatus(payoutShares, 'pending'),
     nextPayoutAt: min(balances.map(({ payoutAt }) => payoutAt)) ?? null,

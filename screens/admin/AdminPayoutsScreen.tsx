@@ -34,7 +34,7 @@ import { usePayerNames } from '@/hooks/usePayerNames';
 import { useUserId } from '@/hooks/useSession';
 import { shareCsv } from '@/services/shareCsv';
 import { useAllTeams, useBalances, usePayouts } from '@/slices/paymentsApi';
-import { describeBalance, getBalanceBadge } from '@/utils/describeBalance';
+import { describeBalance, getOrganizerBadge } from '@/utils/describeBalance';
 
 /** The money of a whole tournament, or of a league's selected season. */
 export function AdminPayoutsScreen() {
@@ -116,7 +116,7 @@ function PayoutsContent({ balances, teams, payouts }: PayoutsContentProps) {
                 describeBalance(balance, timeZone, now),
                 hasDivisions && competitionName,
               )}
-              right={<Pill {...getBalanceBadge(balance)} />}
+              right={<Pill {...getOrganizerBadge(balance)} />}
               onPress={() => setSelectedTeamId(balance.id)}
             />
           </CardSegment>

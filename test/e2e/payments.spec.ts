@@ -169,6 +169,7 @@ test('an organizer returns the cash of a player who left', async ({ server, open
   await settleWithCredit(server, organizer.id, team, 'cash');
   await server.run(dana.id, rosterCommands.leave, { competitionId: team.competitionId });
   const page = await openDevice(organizer, getAdminPath(event.id, 'payouts'));
+  await expect(page.getByText('Return $20.00 in cash')).toBeVisible();
   await page.getByRole('button', { name: 'Dink Twice' }).click();
   const history = page.getByLabel('Payment history');
   await expect(history).toContainText(/\$20\.00 cash to return.*Dana Reyes/);
