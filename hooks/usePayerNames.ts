@@ -8,9 +8,11 @@ import { usePayerProfiles } from '@/slices/paymentsApi';
 export function usePayerNames(balances: Balance[], teams: Team[]): (playerId: string) => string {
   const members = teams.flatMap((team) => team.members);
   const memberIds = new Set(members.map(({ id }) => id));
-  const payerIds = balances.flatMap(({ payments, credits }) => [
+  const payerIds = balances.flatMap(({ payments, credits, returnedCredits = [] }) => [
     ...payments.map(({ payerId }) => payerId),
-    ...credits.flatMap(({ coverage }) => coverage.map(({ playerId }) => playerId)),
+    ...[...credits, ...returnedCredits].flatMap(({ coverage }) =>
+      coverage.map(({ playerId }) => playerId),
+    ),
   ]);
   const formerMemberIds = uniq(payerIds.filter((payerId) => !memberIds.has(payerId))).sort();
   const formerMembers = usePayerProfiles(formerMemberIds).data ?? [];

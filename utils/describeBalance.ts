@@ -13,6 +13,7 @@ import {
   listRefunds,
   type Balance,
 } from '@/domain/payments/balance';
+import { sumCents } from '@/domain/payments/payment';
 import { getReturnableCashCents } from '@/domain/payments/refunds';
 import type { PaymentStatus } from '@/domain/roster/registration';
 
@@ -64,7 +65,8 @@ export function describeBalance(balance: Balance, timeZone: string, now: number)
   }
   const { collectedCents, refundedCents } = getMoneyTotals([balance]);
   const cashCents = getCreditCents(balance, 'cash');
-  const refundText = refundedCents > 0 && `${formatMoney(refundedCents, currency)} refunded`;
+  const repaidCents = refundedCents + sumCents(balance.returnedCredits ?? []);
+  const refundText = repaidCents > 0 && `${formatMoney(repaidCents, currency)} refunded`;
   if (closedAt !== null) {
     const paidText = `${formatMoney(collectedCents + cashCents, currency)} paid`;
     const returnableCents = getReturnableCashCents(balance);

@@ -61,7 +61,8 @@ export function listArchiveEffects(state: SeasonState): ArchiveEffect[] {
     unpaidCount > 0 && {
       kind: 'unpaid',
       title: `${formatCount(unpaidCount, 'unpaid fee is', 'unpaid fees are')} dropped`,
-      subtitle: 'Any part already paid is refunded. Your other payouts carry on.',
+      subtitle:
+        'Card payments are refunded, and you hand back any cash. Your other payouts carry on.',
     },
   ]);
 }

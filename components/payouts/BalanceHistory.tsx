@@ -23,11 +23,11 @@ interface BalanceHistoryProps extends BalanceSectionProps {
 /** A team's card payments, refunds, cash and waivers, with the organizer's action for each. */
 export function BalanceHistory(props: BalanceHistoryProps) {
   const { balance, timeZone, getPlayerName } = props;
-  const { currency } = balance;
+  const { currency, returnedCredits = [] } = balance;
   const [paymentToRefund, setPaymentToRefund] = useState<Payment | null>(null);
   const payments = balance.payments.filter(isCollected);
   const credits = balance.credits.filter(({ kind }) => kind !== 'discount');
-  if (payments.length + credits.length === 0) return null;
+  if (payments.length + credits.length + returnedCredits.length === 0) return null;
 
   return (
     <Card accessibilityLabel="Payment history">
@@ -60,6 +60,17 @@ export function BalanceHistory(props: BalanceHistoryProps) {
       {credits.map((credit) => (
         <CreditRow {...props} key={credit.id} credit={credit} />
       ))}
+      {returnedCredits.map((credit) => (
+        <ListRow
+          key={credit.id}
+          icon="cash-refund"
+          title={`${formatExactMoney(credit.amountCents, currency)} cash returned`}
+          subtitle={joinDetails(
+            formatPlayerNames(credit, getPlayerName),
+            formatDate(credit.returnedAt, timeZone),
+          )}
+        />
+      ))}
       <RefundSheet
         balance={balance}
         payment={paymentToRefund}
@@ -75,7 +86,7 @@ function CreditRow(props: BalanceHistoryProps & { credit: Credit }) {
   const { run, isRunning } = useCommand(paymentCommands.undoCredit);
   const confirm = useConfirm();
   const { title, actionLabel, confirmation } = describeCredit(credit, balance);
-  const playerNames = formatList(credit.coverage.map(({ playerId }) => getPlayerName(playerId)));
+  const playerNames = formatPlayerNames(credit, getPlayerName);
 
   async function undoCredit() {
     const isConfirmed = await confirm(confirmation);
@@ -103,12 +114,16 @@ function CreditRow(props: BalanceHistoryProps & { credit: Credit }) {
   );
 }
 
+function formatPlayerNames({ coverage }: Credit, getPlayerName: (playerId: string) => string) {
+  return formatList(coverage.map(({ playerId }) => getPlayerName(playerId)));
+}
+
 function describeCredit({ kind, amountCents, isReturnable }: Credit, balance: Balance) {
   const amount = formatExactMoney(amountCents, balance.currency);
   if (isReturnable) {
     const confirmation = {
       title: `Have you handed back ${amount}?`,
-      message: 'This removes the cash from your records.',
+      message: 'Your records will show it as returned today.',
       confirmLabel: 'I have',
     };
     return { title: `${amount} cash to return`, actionLabel: 'Returned', confirmation };

@@ -39,6 +39,12 @@ export function removeCredit(balance: Balance, creditId: string): Balance {
   return { ...balance, credits };
 }
 
+/** Moves `credit` to `returnedCredits`. */
+export function returnCredit(balance: Balance, credit: Credit, now: number): Balance {
+  const returnedCredits = [...(balance.returnedCredits ?? []), { ...credit, returnedAt: now }];
+  return { ...removeCredit(balance, credit.id), returnedCredits };
+}
+
 /** A team that was fully paid stays so after an organizer's refund. Any other owes it again. */
 export function grantRefund(balance: Balance, paymentId: string, adjustment: Adjustment): Balance {
   const payment = findPayment(balance, paymentId);

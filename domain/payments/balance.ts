@@ -71,6 +71,8 @@ export const balanceSchema = z.object({
   /** Collected payments are in the order of their collection. */
   payments: z.array(paymentSchema),
   credits: z.array(creditSchema),
+  /** Cash that the organizer has handed back. It is history, and counts in no total. */
+  returnedCredits: z.array(creditSchema.extend({ returnedAt: timestampSchema })).optional(),
   payoutShares: z.array(payoutShareSchema),
   reversals: z.array(reversalSchema),
   nextReminderAt: timestampSchema.nullable(),

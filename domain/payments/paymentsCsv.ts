@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 
 import { createCsv } from '@/domain/format/csv';
 
-import type { Balance } from './balance';
+import type { Balance, Credit } from './balance';
 import { getSignedCents, listLedgerEntries } from './ledger';
 
 const HEADER = [
@@ -25,6 +25,7 @@ const TYPE_LABELS = {
   payout: 'Payout',
   reversal: 'Payout taken back',
   cash: 'Cash payment',
+  cashReturn: 'Cash returned',
   waiver: 'Fee waived',
 };
 
@@ -34,7 +35,7 @@ interface NamedBalance {
   competitionName: string;
 }
 
-/** One row per ledger entry, cash payment and waiver. The Card column sums to the held amount. */
+/** One row per ledger entry, cash movement and waiver. The Card column sums to the held amount. */
 export function createPaymentsCsv(
   namedBalances: NamedBalance[],
   getPlayerName: (playerId: string) => string,
@@ -69,10 +70,23 @@ function listMovements(balance: Balance) {
     amountCents: getSignedCents(entry),
     playerIds: entry.payerId === null ? [] : [entry.payerId],
   }));
-  const credits = balance.credits.flatMap(({ kind, coverage, ...credit }) =>
+  const { credits, returnedCredits = [] } = balance;
+  const creditMovements = [...credits, ...returnedCredits].flatMap(({ kind, ...credit }) =>
     kind === 'discount'
       ? []
-      : [{ ...credit, kind, column: kind, playerIds: coverage.map(({ playerId }) => playerId) }],
+      : [{ ...credit, kind, column: kind, playerIds: listPlayerIds(credit) }],
   );
-  return [...cardMovements, ...credits];
+  const cashReturns = returnedCredits.map((credit) => ({
+    id: credit.id,
+    kind: 'cashReturn' as const,
+    column: 'cash',
+    amountCents: -credit.amountCents,
+    createdAt: credit.returnedAt,
+    playerIds: listPlayerIds(credit),
+  }));
+  return [...cardMovements, ...creditMovements, ...cashReturns];
+}
+
+function listPlayerIds({ coverage }: Pick<Credit, 'coverage'>): string[] {
+  return coverage.map(({ playerId }) => playerId);
 }

@@ -1,4 +1,4 @@
-import { removeCredit } from '@/domain/payments/adjustments';
+import { removeCredit, returnCredit } from '@/domain/payments/adjustments';
 import { paymentCommands } from '@/domain/payments/commands';
 import { defineAtomicHandler } from '@/functions/core/commandHandler';
 import { loadEventAs } from '@/functions/events/loadEvent';
@@ -11,10 +11,14 @@ export const undoCredit = defineAtomicHandler(
   paymentCommands.undoCredit,
   async (unit, { callerId, input: { teamId, creditId } }) => {
     const { eventId, credits } = await loadBalance(unit, teamId);
-    // Like a refund, cash can be returned after its competition has become read-only.
-    const isCashReturn = credits.some(({ id, isReturnable }) => id === creditId && isReturnable);
-    if (isCashReturn) await loadEventAs(unit, 'organizer', callerId, eventId);
-    else await loadTeamScopeAsOrganizer(unit, callerId, teamId);
-    await changeBalance(unit, teamId, (balance) => removeCredit(balance, creditId));
+    const credit = credits.find(({ id }) => id === creditId);
+    if (credit?.isReturnable) {
+      // Like a refund, cash can be returned after its competition has become read-only.
+      await loadEventAs(unit, 'organizer', callerId, eventId);
+      await changeBalance(unit, teamId, (balance) => returnCredit(balance, credit, unit.now));
+    } else {
+      await loadTeamScopeAsOrganizer(unit, callerId, teamId);
+      await changeBalance(unit, teamId, (balance) => removeCredit(balance, creditId));
+    }
   },
 );

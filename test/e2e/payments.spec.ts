@@ -176,7 +176,7 @@ test('an organizer returns the cash of a player who left', async ({ server, open
 
   await page.getByRole('button', { name: 'Returned' }).click();
   await page.getByRole('button', { name: 'I have' }).click();
-  await expect(history).not.toContainText('cash to return');
+  await expect(history).toContainText(/\$20\.00 cash returned.*Dana Reyes/);
 });
 
 test('an organizer reminds a team and extends its hold', async ({ server, openDevice }) => {

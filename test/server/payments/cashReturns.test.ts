@@ -72,7 +72,10 @@ describe('cancelling an event', () => {
     const entry = await setUpCashEntry();
     await cancelEvent(entry);
     await markCashReturned(entry, entry.organizer.id);
-    expect((await loadTeamBalance(entry.server, entry.team)).credits).toEqual([]);
+    expect(await loadTeamBalance(entry.server, entry.team)).toMatchObject({
+      credits: [],
+      returnedCredits: [{ amountCents: 4000, returnedAt: entry.server.getNow() }],
+    });
   });
 
   test('does not let a player mark the cash as returned', async () => {

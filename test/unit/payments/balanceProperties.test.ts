@@ -3,7 +3,12 @@ import sumBy from 'lodash/sumBy';
 import without from 'lodash/without';
 import { expect, test } from 'vitest';
 
-import { addCredit, getCreditCoverage, grantRefund } from '@/domain/payments/adjustments';
+import {
+  addCredit,
+  getCreditCoverage,
+  grantRefund,
+  returnCredit,
+} from '@/domain/payments/adjustments';
 import {
   balanceSchema,
   getAvailableCents,
@@ -178,6 +183,15 @@ test('cash counts toward the fee only for a player who is still in the team', ()
     const cashCredits = listSettlingCredits(balance).filter(({ kind }) => kind === 'cash');
     const coveredIds = cashCredits.flatMap(({ coverage }) => coverage.map((part) => part.playerId));
     expect(balance.memberIds).toEqual(expect.arrayContaining(coveredIds));
+  });
+});
+
+test('returning cash keeps its record', () => {
+  assertEveryState((balance) => {
+    for (const credit of balance.credits.filter(({ kind }) => kind === 'cash')) {
+      const { credits, returnedCredits } = returnCredit(balance, credit, NOW);
+      expect(sumCents(credits) + sumCents(returnedCredits)).toBe(sumCents(balance.credits));
+    }
   });
 });
 

@@ -2,12 +2,21 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 
 import { createCsv } from '@/domain/format/csv';
-import { addCredit } from '@/domain/payments/adjustments';
+import { addCredit, returnCredit } from '@/domain/payments/adjustments';
 import { createPaymentsCsv } from '@/domain/payments/paymentsCsv';
 import { buildBalance, collectShare, NOW, payOutBalance } from '@/test/fixtures/balanceDocuments';
 
 function roundTripCell(cell) {
   return Papa.parse(createCsv(['Cell'], [[cell]]), { delimiter: ',' }).data[1][0];
+}
+
+function listPaymentRows(balance) {
+  const csv = createPaymentsCsv(
+    [{ balance, teamName: 'Lob City', competitionName: 'Spring' }],
+    (id) => id,
+    'America/Chicago',
+  );
+  return Papa.parse(csv, { header: true }).data;
 }
 
 describe('createCsv', () => {
@@ -32,15 +41,21 @@ test('the payments CSV keeps cash apart from signed card amounts', () => {
   const balance = payOutBalance(
     addCredit(collectShare(buildBalance(4001), 'ann'), 'cash', 'bob', cash),
   );
-  const csv = createPaymentsCsv(
-    [{ balance, teamName: 'Lob City', competitionName: 'Spring' }],
-    (id) => id,
-    'America/Chicago',
-  );
 
-  expect(Papa.parse(csv, { header: true }).data).toMatchObject([
+  expect(listPaymentRows(balance)).toMatchObject([
     { Type: 'Card payment', Team: 'Lob City', Player: 'ann', Card: '20.01', Cash: '' },
     { Type: 'Payout', Player: '', Card: '-20.01' },
     { Type: 'Cash payment', Player: 'bob', Card: '', Cash: '20.00' },
+  ]);
+});
+
+test('the payments CSV lists returned cash as a payment and a return', () => {
+  const cash = { id: 'credit-1', amountCents: 2000, recordedBy: 'organizer', createdAt: NOW };
+  const paidBalance = addCredit(buildBalance(), 'cash', 'bob', cash);
+  const balance = returnCredit(paidBalance, paidBalance.credits[0], NOW + 1);
+
+  expect(listPaymentRows(balance)).toMatchObject([
+    { Type: 'Cash payment', Player: 'bob', Cash: '20.00' },
+    { Type: 'Cash returned', Player: 'bob', Cash: '-20.00' },
   ]);
 });
