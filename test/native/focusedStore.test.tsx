@@ -7,13 +7,13 @@ import { Provider as StoreProvider, useSelector } from 'react-redux';
 import { FocusedStoreProvider } from '@/components/navigation/FocusedStoreProvider';
 
 function Counter({ name }) {
-  return <Text>{`${name}: ${useSelector((count) => count)}`}</Text>;
+  return <Text>{`${name}: ${useSelector(({ count }) => count)}`}</Text>;
 }
 
 /** Opens a second screen over the first, and then increments the counter that both display. */
 beforeEach(() => {
   const store = configureStore({
-    reducer: (count = 0, { type }) => (type === 'increment' ? count + 1 : count),
+    reducer: { count: (count = 0, { type }) => (type === 'increment' ? count + 1 : count) },
   });
   renderRouter(
     {

@@ -19,7 +19,8 @@ test(
 
     await seedSampleData(server);
 
-    expect(await server.list(matchCollection, { stage: 'league', status: 'live' })).toHaveLength(2);
+    const liveMatches = await server.list(matchCollection, { status: 'live' });
+    expect(liveMatches.filter(({ stage }) => stage === 'league')).toHaveLength(2);
   },
   SEED_TIMEOUT_MS,
 );
