@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type Spacing } from '@/constants/layout';
 
 import { ActionBar } from './ActionBar';
+import { ListCell } from './ListCell';
 import { PaddedContentContext, useScrollContentPadding } from './screenLayout';
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
@@ -28,6 +29,7 @@ export function ScreenList<Item>({ footer, gap = 'md', ...listProps }: ScreenLis
         ref={listRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={padding}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Separator}
         ListHeaderComponentStyle={[styles.section, { paddingBottom: gapSize }]}
         ListFooterComponentStyle={[styles.section, { paddingTop: gapSize }]}
