@@ -8,8 +8,12 @@ export function getPlayerPaymentPath(competition: { id: string }, player: { id: 
   return getPaymentPath(getRegistrationId(competition.id, player.id));
 }
 
+/**
+ * The modal has the dialog role only after it has slid into position. Playwright does not detect that
+ * an iframe is moving, so an earlier click can miss its target.
+ */
 export function getHostedPage(page: Page, title = 'Secure checkout') {
-  return page.getByTitle(title).contentFrame();
+  return page.getByRole('dialog').getByTitle(title).contentFrame();
 }
 
 /** Opens checkout from the Payment screen and submits `cardNumber` on the provider's page. */
