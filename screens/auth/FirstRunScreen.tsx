@@ -21,6 +21,8 @@ export function FirstRunScreen() {
     resolver: zodResolver(accountCommands.createProfile.input),
     defaultValues: { displayName: '', username: '', home: null },
   });
+  // `formState` tracks only the properties that are read during render.
+  const { isSubmitted } = form.formState;
   const lastSuggestion = useRef('');
 
   useSignInAccount((providerName) => {
@@ -33,9 +35,7 @@ export function FirstRunScreen() {
   function updateSuggestion(displayName: string) {
     if (!['', lastSuggestion.current].includes(form.getValues('username'))) return;
     lastSuggestion.current = displayName.trim() ? suggestUsername(displayName) : '';
-    form.setValue('username', lastSuggestion.current, {
-      shouldValidate: form.formState.isSubmitted,
-    });
+    form.setValue('username', lastSuggestion.current, { shouldValidate: isSubmitted });
   }
 
   function handleFailure({ message, field }: CommandFailure) {

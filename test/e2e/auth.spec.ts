@@ -49,6 +49,17 @@ test('first run saves the suggested username, the rating and the home location',
   expect(await server.get(getUserSettingsKey(uid))).toMatchObject({ homePlaceName: 'Boise, ID' });
 });
 
+test('the suggested username clears the error of an empty one', async ({ openDevice }) => {
+  const page = await openDevice(null);
+  await signUp(page);
+  await page.getByRole('button', { name: 'Start playing' }).click();
+  await expect(page.getByText('Use at least 3 characters.')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Dana Reyes');
+
+  await expect(page.getByText('Use at least 3 characters.')).toBeHidden();
+});
+
 test('sign-up sends a verification mail', async ({ openDevice }) => {
   const email = await signUp(await openDevice(null));
   await expect.poll(() => listMailTypes(email)).toEqual(['VERIFY_EMAIL']);
