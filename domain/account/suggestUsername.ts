@@ -1,8 +1,7 @@
 import deburr from 'lodash/deburr';
 
-import { usernameSchema } from './username';
+import { MAX_USERNAME_LENGTH, usernameSchema } from './username';
 
-const MAX_STEM_LENGTH = 17;
 const FALLBACK_STEM = 'player';
 
 /**
@@ -15,9 +14,17 @@ export function suggestUsername(displayName: string, suffix?: number): string {
       .toLowerCase()
       .replace(/['’]/g, '')
       .match(/[a-z0-9]+/g) ?? [];
-  const stem = words.join('.').slice(0, MAX_STEM_LENGTH).replace(/\.$/, '');
+  const digits = String(suffix ?? '');
+  const stem = joinWords(words, MAX_USERNAME_LENGTH - digits.length);
   const validStem = usernameSchema.safeParse(stem).success
     ? stem
     : [...words, FALLBACK_STEM].join('.');
-  return `${validStem}${suffix ?? ''}`;
+  return `${validStem}${digits}`;
+}
+
+/** Fits `maxLength` by dropping trailing words. Only the first two words are ever cut short. */
+function joinWords(words: string[], maxLength: number): string {
+  const stem = words.join('.');
+  if (stem.length > maxLength && words.length > 2) return joinWords(words.slice(0, -1), maxLength);
+  return stem.slice(0, maxLength).replace(/\.$/, '');
 }

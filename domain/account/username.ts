@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/core/collections';
 import { idSchema } from '@/domain/core/fieldSchemas';
 
-const MAX_USERNAME_LENGTH = 20;
+export const MAX_USERNAME_LENGTH = 20;
 const LOOKUP_ERROR = 'That isn’t a username. Ask for the one under their name in their Profile.';
 
 /** Lower case without a leading "@", so comparison is case-insensitive. */

@@ -9,7 +9,10 @@ test.each([
   ['Zoë O’Keefe', 'zoe.okeefe'],
   ['Al', 'al.player'],
   ['李娜', 'player'],
+  ['Christopher Johnson', 'christopher.johnson'],
   ['Christopher John Smith', 'christopher.john'],
+  ['Margaret O’Brien-Núñez', 'margaret.obrien'],
+  ['Alexandria Konstantinopoulos', 'alexandria.konstanti'],
 ])('suggests a username for %s', (displayName, expected) => {
   expect(suggestUsername(displayName)).toBe(expected);
 });
