@@ -2,14 +2,14 @@ import { Row } from '@/components/ui/Flex';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { getFormatLabels, PHASE_LABELS } from '@/domain/events/labels';
-import { formatDuration } from '@/domain/format/duration';
+import { formatTimeUntil } from '@/domain/format/duration';
 import type { RosterContext } from '@/domain/roster/rosterUpdate';
 
 export function EventHero({ event, competition, now }: RosterContext) {
   const { phase } = event.summary;
   const isUpcoming = phase === 'open' && now < competition.startsAt;
   const timing = isUpcoming
-    ? `Starts in ${formatDuration(competition.startsAt - now)}`
+    ? `Starts in ${formatTimeUntil(competition.startsAt, event.timeZone, now)}`
     : PHASE_LABELS[phase];
 
   return (

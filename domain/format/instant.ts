@@ -40,10 +40,15 @@ export function formatRelativeDateTime(timestamp: number, timeZone: string, now:
   return `${dayName} ${formatTime(timestamp, timeZone)}`;
 }
 
-function getRelativeDayName(timestamp: number, timeZone: string, now: number): string | undefined {
+/** The number of calendar days from today to the date of `timestamp`. */
+export function getDayOffset(timestamp: number, timeZone: string, now: number): number {
   const day = toDateTime(timestamp, timeZone).startOf('day');
   const today = toDateTime(now, timeZone).startOf('day');
-  return NAMES_BY_DAY_OFFSET[Math.round(day.diff(today).as('days'))];
+  return Math.round(day.diff(today).as('days'));
+}
+
+function getRelativeDayName(timestamp: number, timeZone: string, now: number): string | undefined {
+  return NAMES_BY_DAY_OFFSET[getDayOffset(timestamp, timeZone, now)];
 }
 
 function toDateTime(timestamp: number, timeZone: string): DateTime {

@@ -3,7 +3,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/core/durations';
 import { formatDateRange, formatPlayingDays, formatTimeRange } from '@/domain/format/calendar';
-import { formatTimeAgo, formatTimeLeft } from '@/domain/format/duration';
+import { formatTimeAgo, formatTimeLeft, formatTimeUntil } from '@/domain/format/duration';
 import { formatRelativeDateTime } from '@/domain/format/instant';
 import { formatVenueTime, formatVenueTimeLabel } from '@/utils/formatVenueTime';
 
@@ -86,6 +86,14 @@ test.each([
   [23 * DAY_MS, '23 days left'],
 ])('formatTimeLeft of %i ms is %s', (deadline, expected) => {
   expect(formatTimeLeft(deadline, 0)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-09T05:00-06:00', '2027-01-16T18:00-06:00', '7 days'],
+  ['2027-01-09T23:00-06:00', '2027-01-16T09:00-06:00', '7 days'],
+  ['2027-01-09T23:00-06:00', '2027-01-10T09:00-06:00', '10 h'],
+])('formatTimeUntil from %s to %s is %s', (now, timestamp, expected) => {
+  expect(formatTimeUntil(Date.parse(timestamp), CHICAGO, Date.parse(now))).toBe(expected);
 });
 
 test.each([
