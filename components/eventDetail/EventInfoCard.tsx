@@ -11,8 +11,8 @@ export function EventInfoCard({ participations }: Pick<EventParticipations, 'par
   const [context] = participations;
   const { event, competition } = context;
   const distanceMiles = useDistanceMiles(event);
+  const address = event.address ? `${event.address}\n${event.placeName}` : event.placeName;
   const venueDetails = joinDetails(
-    event.placeName,
     distanceMiles !== null && formatMiles(distanceMiles),
     formatCount(event.courtCount, 'court'),
   );
@@ -26,7 +26,7 @@ export function EventInfoCard({ participations }: Pick<EventParticipations, 'par
       <ListRow
         icon="map-marker-outline"
         title={event.venueName}
-        subtitle={event.address ? `${event.address}\n${venueDetails}` : venueDetails}
+        subtitle={`${address}\n${venueDetails}`}
         action={<DirectionsButton event={event} />}
       />
       {event.type === 'league' && (
