@@ -1,5 +1,9 @@
+import sortBy from 'lodash/sortBy';
+
 import { DAY_MS } from '@/domain/core/durations';
+import { createTournament } from '@/test/fixtures/events';
 import { createPublishedMatch, publishMatch } from '@/test/fixtures/matches';
+import { enterSingles } from '@/test/fixtures/roster';
 import { writeSequence } from '@/test/fixtures/scoring';
 import { expect, test } from '@/test/support/e2e/fixtures';
 
@@ -12,6 +16,24 @@ test('acceptance 1: an empty account is prompted to join or create an event', as
   await expect(page.getByText('Join or create an event')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Discover' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Organize' })).toBeVisible();
+});
+
+test('a spot in one division takes precedence over the waitlist of another', async ({
+  server,
+  openDevice,
+}) => {
+  const [organizer, player, ...otherPlayers] = await server.createUsers(6);
+  const { divisions } = await createTournament(server, organizer.id, {
+    divisions: [{ capacity: 4 }, { capacity: 4 }],
+  });
+  // Registrations are returned in the order of their ids, so the waitlisted one comes first.
+  const [fullDivision, openDivision] = sortBy(divisions, 'id');
+  await enterSingles(server, fullDivision.id, [...otherPlayers, player]);
+  await enterSingles(server, openDivision.id, [player]);
+
+  const page = await openDevice(player);
+
+  await expect(page.getByRole('button', { name: 'Spring Open' })).toContainText('You’re in');
 });
 
 test('Home lists the next five matches, and My Schedule lists all', async ({
