@@ -88,7 +88,9 @@ export function PaymentForm({ registration, team, balance, event }: PaymentFormP
           onChange={setPreferredKind}
         />
       )}
-      {partners.length > 0 && <ShareList team={team} shares={shares} selectedOption={option} />}
+      {partners.length > 0 && (
+        <ShareList team={team} balance={balance} shares={shares} selectedOption={option} />
+      )}
       <PaymentTerms event={event} balance={balance} now={now} />
       <HostedPageModal
         page={checkout.page}
