@@ -38,7 +38,7 @@ export function OwnTeam({ participation, team, children }: PropsWithChildren<Own
     <ScreenBody
       footer={
         team.status === 'awaiting_payment' ? (
-          <Button label="Go to payment" onPress={() => router.push(paymentPath)} />
+          <Button label="Go to payment" onPress={() => router.replace(paymentPath)} />
         ) : (
           <Button
             label="Done"

@@ -81,6 +81,20 @@ test('a declined card shows an error, and the retry pays once', async ({ server,
   );
 });
 
+test('after paying a share, Done skips the Team Picker’s request to pay', async ({
+  server,
+  openDevice,
+}) => {
+  const { dana, event } = await createPaidEntry(server);
+  const page = await openDevice(dana, getEventPath(event.id));
+  await page.getByRole('button', { name: 'Manage team' }).click();
+  await page.getByRole('button', { name: 'Go to payment' }).click();
+  await payOnHostedPage(page, '$20.00');
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page).toHaveURL(getEventPath(event.id));
+});
+
 test('leaving the hosted page cancels its checkout', async ({ server, openDevice }) => {
   const { dana, competition } = await createPaidEntry(server);
   const page = await openDevice(dana, getPlayerPaymentPath(competition, dana));
