@@ -24,6 +24,7 @@ export function PlacePrompt({ locationStatus, onEnterPlace }: PlacePromptProps) 
     dispatch(chooseDeviceLocation(coordinates)),
   );
   const isDenied = locationStatus === 'denied';
+  const mustTypePlace = isDenied || failure !== null;
 
   return (
     <Column>
@@ -43,14 +44,14 @@ export function PlacePrompt({ locationStatus, onEnterPlace }: PlacePromptProps) 
           <Button
             label="Use my location"
             icon="crosshairs-gps"
-            variant={isDenied ? 'onHero' : 'ball'}
+            variant={mustTypePlace ? 'onHero' : 'ball'}
             isLoading={isLocating || locationStatus === 'locating'}
             onPress={requestLocation}
           />
           <Button
             label="Enter a town or ZIP"
             icon="magnify"
-            variant={isDenied ? 'ball' : 'onHero'}
+            variant={mustTypePlace ? 'ball' : 'onHero'}
             onPress={onEnterPlace}
           />
         </Column>

@@ -66,7 +66,7 @@ function PlaceSearch({ onSelect, shortcuts }: PlaceSearchProps) {
         <EmptyState
           icon="map-search-outline"
           title="No place found"
-          message="Try a larger town nearby, in the US or Canada, or a US ZIP code."
+          message="Check the spelling, or try a US ZIP code or a larger US or Canadian town nearby."
         />
       );
     }
