@@ -55,10 +55,11 @@ export function describeRefundTerms({ event, competition, team, now }: Participa
   // Divisions differ in fee, so an amount is quoted only for the one that the viewer has entered.
   const isSplittable =
     competition.teamFormat === 'doubles' && (event.type === 'league' || team !== null);
+  const isPair = (team?.members.length ?? 0) <= 2;
   return {
     title: `Full refund until ${refundDate}`,
     subtitle: isSplittable
-      ? `Pay it all, or ${describeHalves(feeCents, currency)}`
+      ? `Pay it all, or ${isPair ? describeHalves(feeCents, currency) : 'split it evenly'}`
       : 'You only pay once you have a spot',
   };
 }

@@ -11,3 +11,12 @@ test.each([
   const driver = new RosterDriver({ teamFormat: 'doubles', feeCents });
   expect(describeRefundTerms(driver.getParticipation('a')).subtitle).toBe(expectedSubtitle);
 });
+
+test('a rotating team of three is not quoted halves', () => {
+  const driver = new RosterDriver({ teamFormat: 'doubles', feeCents: 3000 });
+  driver.enterPlayer('a', 'rotating');
+  driver.addPartner('a', 'b');
+  driver.addPartner('a', 'c');
+  const { subtitle } = describeRefundTerms(driver.getParticipation('a'));
+  expect(subtitle).toBe('Pay it all, or split it evenly');
+});
