@@ -1,3 +1,7 @@
+import type { Page } from '@playwright/test';
+
+import { getRunningStack } from '@/dev/stack/stackEnvironment';
+import { getServiceUrl } from '@/dev/stackAddress';
 import { DAY_MS, HOUR_MS } from '@/domain/core/durations';
 import { createLeague } from '@/test/fixtures/events';
 import {
@@ -49,6 +53,15 @@ async function createBusyPlayer(server) {
   });
   await enterTeam(server, paidLeague.competition.id, league.players.A);
   return league.players.A[0];
+}
+
+/** Redirects each new query for matches to a collection that the security rules deny. */
+async function denyMatchQueries(page: Page) {
+  await page.route(`${getServiceUrl(getRunningStack(), 'firestore')}/**`, (route) =>
+    route.continue({
+      postData: route.request().postData()?.replaceAll('%22matches%22', '%22denied%22'),
+    }),
+  );
 }
 
 test('Home, My Schedule and Scores', async ({ server, openDevice }) => {
@@ -121,4 +134,15 @@ test('Home while loading, and offline with nothing saved', async ({ server, open
 
   await page.context().setOffline(true);
   await captureWithText(page, 'home/home-not-saved', 'Not saved on this phone yet');
+});
+
+test('Home, My Schedule and Scores after a failed query', async ({ server, openDevice }) => {
+  const page = await openDevice(await server.createUser(), '/profile');
+  await denyMatchQueries(page);
+
+  const pathsByScreenName = { home: '/', scores: '/scores', 'my-schedule': '/schedule' };
+  for (const [screenName, path] of Object.entries(pathsByScreenName)) {
+    await page.goto(path);
+    await captureWithText(page, `home/${screenName}-error`, 'We couldn’t load this');
+  }
 });
