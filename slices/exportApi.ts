@@ -1,10 +1,10 @@
-import { where } from 'firebase/firestore';
 import sortBy from 'lodash/sortBy';
 
 import { matchCollection, type Match } from '@/domain/matches/match';
 import { mapSource, observeQuery } from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery } from './defineLiveQuery';
+import { createCompetitionFilters } from './matchFilters';
 
 /** Every published match of a competition, by time and court. Too large to save for offline use. */
 export const useAllPublishedMatches = defineLiveQuery(
@@ -14,9 +14,7 @@ export const useAllPublishedMatches = defineLiveQuery(
       observeQuery(
         firestore,
         matchCollection,
-        where('eventId', '==', eventId),
-        where('competitionId', '==', competitionId),
-        where('published', '==', true),
+        ...createCompetitionFilters({ eventId, competitionId, published: true }),
       ),
       (matches) => sortBy(matches, ['scheduledAt', 'court']),
     ),

@@ -17,6 +17,7 @@ import {
 import { mapSource, observeQuery } from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery, type LiveQueryContext, type LiveQueryResult } from './defineLiveQuery';
+import { createCompetitionFilters } from './matchFilters';
 
 export const MATCH_PAGE_SIZE = 30;
 
@@ -62,9 +63,7 @@ export const useLastUnsettledMatch = defineLiveQuery(
       observeQuery(
         firestore,
         matchCollection,
-        where('eventId', '==', eventId),
-        where('competitionId', '==', competitionId),
-        where('published', '==', true),
+        ...createCompetitionFilters({ eventId, competitionId, published: true }),
         where('status', 'in', UNSETTLED_STATUSES),
         // The court is ordered too, so that the query shares the index of the settled list.
         orderBy('scheduledAt', 'desc'),
@@ -80,9 +79,7 @@ function observeMatchPage({ firestore, userId }: LiveQueryContext, page: MatchPa
   return observeQuery(
     firestore,
     matchCollection,
-    where('eventId', '==', page.eventId),
-    where('competitionId', '==', page.competitionId),
-    where('published', '==', page.filter !== 'draft'),
+    ...createCompetitionFilters({ ...page, published: page.filter !== 'draft' }),
     createFilter(page.filter, userId),
     orderBy('scheduledAt', page.filter === 'settled' ? 'desc' : 'asc'),
     orderBy('court'),

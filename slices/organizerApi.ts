@@ -13,12 +13,7 @@ import {
 } from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery, type LiveQueryContext } from './defineLiveQuery';
-
-interface MatchFilter {
-  eventId: string;
-  competitionId: string;
-  published: boolean;
-}
+import { createCompetitionFilters, type CompetitionMatchFilter } from './matchFilters';
 
 /** The events that the user owns or co-organizes, in no particular order. */
 export const useOrganizedEvents = defineLiveQuery(
@@ -49,13 +44,11 @@ export const useMatchCounts = defineLiveQuery(
 
 export const useHasMatches = defineLiveQuery(
   'hasMatches',
-  ({ firestore }, { eventId, competitionId, published }: MatchFilter) => {
+  ({ firestore }, filter: CompetitionMatchFilter) => {
     const matches = observeQuery(
       firestore,
       matchCollection,
-      where('eventId', '==', eventId),
-      where('competitionId', '==', competitionId),
-      where('published', '==', published),
+      ...createCompetitionFilters(filter),
       limit(1),
     );
     return mapSource(matches, ({ length }) => length > 0);

@@ -6,6 +6,7 @@ import { checkInListCollection } from '@/domain/tournaments/checkIn';
 import { mapSource, observeDocument, observeQuery } from '@/lib/firebase/liveSource';
 
 import { defineLiveQuery } from './defineLiveQuery';
+import { createCompetitionFilters } from './matchFilters';
 
 /** Covers several time slots on the largest number of courts. */
 const COURT_BOARD_MATCH_LIMIT = 300;
@@ -21,9 +22,7 @@ export const useBracketMatches = defineLiveQuery(
     observeQuery(
       firestore,
       matchCollection,
-      where('eventId', '==', eventId),
-      where('competitionId', '==', divisionId),
-      where('published', '==', true),
+      ...createCompetitionFilters({ eventId, competitionId: divisionId, published: true }),
       where('stage', '==', 'elimination'),
     ),
 );
