@@ -1,6 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import type { LocalServer } from '@/dev/LocalServer';
+import { MINUTE_MS, SECOND_MS } from '@/domain/core/durations';
+import { getVenueDate, getVenueDayEnd } from '@/domain/events/venueTime';
+import { VENUE_TIME_ZONE } from '@/test/fixtures/eventSettings';
 import { recordIndexUsage } from '@/test/support/indexUsage';
 
 import { createDevice, signIn } from './device';
@@ -27,6 +32,13 @@ function collectErrors(page: Page, errorMessages: string[]) {
   });
 }
 
+/** Waits out the last minute of the venue's day, so that today's date is constant during a test. */
+async function waitForStableDate() {
+  const now = Date.now();
+  const remainingMs = getVenueDayEnd(getVenueDate(now, VENUE_TIME_ZONE), VENUE_TIME_ZONE) - now;
+  if (remainingMs < MINUTE_MS) await setTimeout(remainingMs + SECOND_MS);
+}
+
 let previousTestFile: string | undefined;
 
 export const test = baseTest.extend<{ server: LocalServer; openDevice: OpenDevice }>({
@@ -34,6 +46,7 @@ export const test = baseTest.extend<{ server: LocalServer; openDevice: OpenDevic
   async server({}, provide, { file }) {
     if (file !== previousTestFile) await removeStaleListeners();
     previousTestFile = file;
+    await waitForStableDate();
 
     const server = createStackServer();
     await provide(server);
