@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import { DateTime } from 'luxon';
 
 import { formatTimeRange } from '@/domain/format/calendar';
-import { formatRelativeDateTime, formatTime } from '@/domain/format/instant';
+import { formatRelativeDateTime, formatTime, formatZoneName } from '@/domain/format/instant';
 
 // Each formats the venue's wall clock, and names the zone when the device's clock differs from it.
 
@@ -35,13 +35,5 @@ export function formatVenueTimeLabel(label: string, timestamp: number, timeZone:
 function getZoneSuffix(timestamp: number, timeZone: string): string {
   const deviceTime = DateTime.fromMillis(timestamp, { locale: 'en-US' });
   const venueTime = deviceTime.setZone(timeZone);
-  if (venueTime.offset === deviceTime.offset) return '';
-  // On iOS, Hermes's `formatToParts` truncates a name such as "GMT-3:30" to "GMT".
-  return ` ${getZoneFormat(timeZone).format(timestamp).split(/\s/).at(-1)}`;
+  return venueTime.offset === deviceTime.offset ? '' : ` ${formatZoneName(timestamp, timeZone)}`;
 }
-
-// Constructing an Intl.DateTimeFormat is slow on Hermes, and lists format one time per row.
-const getZoneFormat = memoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', timeZoneName: 'short' }),
-);

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { DateTime } from 'luxon';
 
 // Formats epoch milliseconds as the wall clock of an IANA time zone.
@@ -28,6 +29,18 @@ export function formatDateTime(timestamp: number, timeZone: string): string {
   return `${formatDay(timestamp, timeZone)}, ${formatTime(timestamp, timeZone)}`;
 }
 
+/** "Tue, Mar 9, 6:30 PM CST". For server text, which is written without the reader's time zone. */
+export function formatDeadline(timestamp: number, timeZone: string): string {
+  return `${formatDateTime(timestamp, timeZone)} ${formatZoneName(timestamp, timeZone)}`;
+}
+
+/** "CST", or "GMT-3:30". */
+export function formatZoneName(timestamp: number, timeZone: string): string {
+  // On iOS, Hermes's `formatToParts` truncates a name such as "GMT-3:30" to "GMT".
+  const hourWithZoneName = getZoneFormat(timeZone).format(timestamp);
+  return hourWithZoneName.replace(/^.*\s/, '');
+}
+
 /** "Yesterday", "Today", "Tomorrow", or "Tue, Mar 9". */
 export function formatRelativeDay(timestamp: number, timeZone: string, now: number): string {
   return getRelativeDayName(timestamp, timeZone, now) ?? formatDay(timestamp, timeZone);
@@ -54,3 +67,9 @@ function getRelativeDayName(timestamp: number, timeZone: string, now: number): s
 function toDateTime(timestamp: number, timeZone: string): DateTime {
   return DateTime.fromMillis(timestamp, { zone: timeZone, locale: 'en-US' });
 }
+
+// Constructing an Intl.DateTimeFormat is slow on Hermes, and lists format one time per row.
+const getZoneFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', timeZoneName: 'short' }),
+);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { CommandError } from '@/domain/core/CommandError';
 import { DAY_MS, HOUR_MS } from '@/domain/core/durations';
 import { idSchema, timestampSchema } from '@/domain/core/fieldSchemas';
-import { formatDateTime } from '@/domain/format/instant';
+import { formatDeadline } from '@/domain/format/instant';
 import { SIDES, sideSchema, type Side } from '@/domain/scoring/scoringRules';
 
 export const DAYS_TO_ACCEPT = 3;
@@ -67,7 +67,7 @@ export function setProposal(challenge: Challenge, proposal: Proposal, timeZone: 
     throw new CommandError('invalid-argument', 'That time has already passed.', 'time');
   }
   if (proposal.scheduledAt > challenge.deadline) {
-    const message = `Play by ${formatDateTime(challenge.deadline, timeZone)}.`;
+    const message = `Play by ${formatDeadline(challenge.deadline, timeZone)}.`;
     throw new CommandError('invalid-argument', message, 'date');
   }
   return { ...challenge, proposal };

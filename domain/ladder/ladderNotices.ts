@@ -1,4 +1,4 @@
-import { formatDateTime } from '@/domain/format/instant';
+import { formatDateTime, formatDeadline } from '@/domain/format/instant';
 import { getTeamOrRefuse } from '@/domain/roster/roster';
 import { getOppositeSide } from '@/domain/scoring/scoringRules';
 
@@ -30,7 +30,7 @@ export function createChallengeNotice(
   return {
     teamIds: [sideB],
     title: `${challenger.name} challenged you`,
-    body: `Accept by ${formatDateTime(deadline, event.timeZone)}, or you forfeit your rung in ${event.name}.`,
+    body: `Accept by ${formatDeadline(deadline, event.timeZone)}, or you forfeit your rung in ${event.name}.`,
     mentionedUserIds: challenger.memberIds,
   };
 }
@@ -43,7 +43,7 @@ export function createAcceptanceNotice(
   return {
     teamIds: [sideA],
     title: `${defender.name} accepted your challenge`,
-    body: `Agree a time, and play by ${formatDateTime(deadline, event.timeZone)}.`,
+    body: `Agree a time, and play by ${formatDeadline(deadline, event.timeZone)}.`,
     mentionedUserIds: defender.memberIds,
   };
 }
@@ -71,7 +71,7 @@ export function createTimeKeptNotice(
 }
 
 export function createReminderNotice({ event }: LadderContext, challenge: Challenge): LadderNotice {
-  const deadline = formatDateTime(challenge.deadline, event.timeZone);
+  const deadline = formatDeadline(challenge.deadline, event.timeZone);
   const awaitedTeamIds = listAwaitedTeamIds(challenge);
   const title = `Your challenge in ${event.name} is running out`;
   if (!challenge.hasMatch && awaitedTeamIds.length === 1) {

@@ -1,7 +1,7 @@
 import { getAdminPath, getEventPath, getPaymentPath, RECEIPTS_PATH } from '@/domain/core/routes';
 import type { Competition } from '@/domain/events/competition';
 import type { SportEvent } from '@/domain/events/event';
-import { formatDateTime } from '@/domain/format/instant';
+import { formatDeadline } from '@/domain/format/instant';
 import { formatMoney } from '@/domain/format/money';
 import type { NotificationPayload } from '@/domain/notifications/notification';
 import { getRegistrationId } from '@/domain/roster/registration';
@@ -42,7 +42,7 @@ export function listOwingNotices(
   recipientIds = balance.memberIds,
 ): PaymentNotice[] {
   const { holdExpiresAt, currency, competitionId } = balance;
-  const deadline = holdExpiresAt ? ` by ${formatDateTime(holdExpiresAt, event.timeZone)}` : '';
+  const deadline = holdExpiresAt ? ` by ${formatDeadline(holdExpiresAt, event.timeZone)}` : '';
   const teamAmount = formatMoney(getOwedCents(balance), currency);
   const shares = getUnreservedShares(balance).filter(({ playerId }) =>
     recipientIds.includes(playerId),
@@ -80,7 +80,7 @@ export function describeGuestHolds(
     const body = `No fee was recorded for them in ${event.name}. You can add them again.`;
     return { title: 'Unpaid guests were released', body, path };
   }
-  const deadline = formatDateTime(holdExpiresAt, event.timeZone);
+  const deadline = formatDeadline(holdExpiresAt, event.timeZone);
   const body = `Record their cash or waive the fee by ${deadline} to keep them in ${event.name}.`;
   return { title: 'Guests still owe their fee', body, path };
 }

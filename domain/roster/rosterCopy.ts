@@ -1,7 +1,7 @@
 import { CommandError } from '@/domain/core/CommandError';
 import { getEventPath, getPaymentPath } from '@/domain/core/routes';
 import type { Competition, TeamFormat } from '@/domain/events/competition';
-import { formatDateTime, formatDay } from '@/domain/format/instant';
+import { formatDay, formatDeadline } from '@/domain/format/instant';
 import { formatMoney } from '@/domain/format/money';
 import type { NotificationPayload } from '@/domain/notifications/notification';
 
@@ -48,7 +48,7 @@ export function createNewSeasonNotice(
   const title = `${event.name} has a new season`;
   if (team?.holdExpiresAt) {
     const fee = formatMoney(team.feeCents, team.currency);
-    const deadline = formatDateTime(team.holdExpiresAt, event.timeZone);
+    const deadline = formatDeadline(team.holdExpiresAt, event.timeZone);
     return {
       title,
       body: `Your spot in ${competition.name} is held. The ${fee} fee is due by ${deadline}.`,

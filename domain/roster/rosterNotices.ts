@@ -8,7 +8,7 @@ import {
   getPaymentPath,
   getTeamPickerPath,
 } from '@/domain/core/routes';
-import { formatDateTime } from '@/domain/format/instant';
+import { formatDeadline } from '@/domain/format/instant';
 import { formatList } from '@/domain/format/text';
 import type { NotificationKind, NotificationPayload } from '@/domain/notifications/notification';
 
@@ -154,12 +154,12 @@ function getNextStepPath(team: Team, userId: string): string {
 
 function getStatusSentence(update: RosterUpdate, team: Team): string {
   const entryName = getEntryName(update);
-  const formatDeadline = (deadline: number) => formatDateTime(deadline, update.event.timeZone);
+  const { timeZone } = update.event;
   if (team.partnerDueAt !== null) {
-    return `Find a partner by ${formatDeadline(team.partnerDueAt)} to stay in ${entryName}.`;
+    return `Find a partner by ${formatDeadline(team.partnerDueAt, timeZone)} to stay in ${entryName}.`;
   }
   if (team.holdExpiresAt !== null) {
-    return `Pay by ${formatDeadline(team.holdExpiresAt)} to keep your spot in ${entryName}.`;
+    return `Pay by ${formatDeadline(team.holdExpiresAt, timeZone)} to keep your spot in ${entryName}.`;
   }
   switch (team.status) {
     case 'forming':

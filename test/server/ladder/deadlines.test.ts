@@ -20,7 +20,7 @@ test('a silent defender is reminded once, a day before the deadline', async () =
   await runSweepsAfter(1);
 
   const [, ...reminders] = await loadNotices(teams[0]);
-  expect(reminders).toMatchObject([{ body: 'Answer by Thu, Mar 4, 9:00 AM, or you forfeit.' }]);
+  expect(reminders).toMatchObject([{ body: 'Answer by Thu, Mar 4, 9:00 AM CST, or you forfeit.' }]);
 });
 
 test('a silent defender forfeits after exactly three days', async () => {

@@ -126,7 +126,7 @@ describe('when a partner leaves', () => {
     const { server, dana } = await setUpDeparture();
     const notifications = await server.list(notificationCollection, { userId: dana.id });
     expect(notifications.map(({ payload }) => payload.body)).toContainEqual(
-      expect.stringMatching(/^Find a partner by Wed, Mar 3, 9:00\sAM/),
+      expect.stringMatching(/^Find a partner by Wed, Mar 3, 9:00\sAM CST/),
     );
   });
 

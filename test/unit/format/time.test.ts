@@ -4,7 +4,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/core/durations';
 import { formatDateRange, formatPlayingDays, formatTimeRange } from '@/domain/format/calendar';
 import { formatTimeAgo, formatTimeLeft, formatTimeUntil } from '@/domain/format/duration';
-import { formatRelativeDateTime } from '@/domain/format/instant';
+import { formatDeadline, formatRelativeDateTime } from '@/domain/format/instant';
 import { formatVenueTime, formatVenueTimeLabel } from '@/utils/formatVenueTime';
 
 const CHICAGO = 'America/Chicago';
@@ -46,6 +46,14 @@ describe('formatRelativeDateTime, late on the evening before clocks go forward',
   ])('formats %s as %s', (isoTime, expected) => {
     expect(formatRelativeDateTime(Date.parse(isoTime), CHICAGO, now)).toBe(expected);
   });
+});
+
+test.each([
+  ['2027-03-09T18:30-06:00', CHICAGO, 'Tue, Mar 9, 6:30 PM CST'],
+  ['2027-03-16T18:30-05:00', CHICAGO, 'Tue, Mar 16, 6:30 PM CDT'],
+  ['2027-03-09T18:30-03:30', 'America/St_Johns', 'Tue, Mar 9, 6:30 PM GMT-3:30'],
+])('formatDeadline(%s, %s) is %s', (isoTime, timeZone, expected) => {
+  expect(formatDeadline(Date.parse(isoTime), timeZone)).toBe(expected);
 });
 
 describe('formatVenueTime', () => {
