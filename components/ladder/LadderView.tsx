@@ -13,6 +13,7 @@ import { findChallengeRefusal, findSeasonRefusal } from '@/domain/ladder/eligibi
 import type { LadderContext } from '@/domain/ladder/ladder';
 import { findTeamOfPlayer } from '@/domain/roster/roster';
 import { useLadderContext } from '@/hooks/useLadderContext';
+import { useMatchesWithUnsentPoints } from '@/hooks/useMatchesWithUnsentPoints';
 import { useUserId } from '@/hooks/useSession';
 import { useLiveMatches } from '@/slices/matchesApi';
 import type { RungItem } from '@/utils/ladder/listRungItems';
@@ -36,7 +37,9 @@ export function LadderView({ viewSwitch }: { viewSwitch: ReactNode }) {
 
 function PlayerLadder({ context, viewSwitch }: { context: LadderContext; viewSwitch: ReactNode }) {
   const { event, competition, roster, ladder } = context;
-  const liveMatches = useLiveMatches({ eventId: event.id, competitionId: competition.id }).data;
+  const liveMatches = useMatchesWithUnsentPoints(
+    useLiveMatches({ eventId: event.id, competitionId: competition.id }).data,
+  );
   const challengeSender = useSendChallenge(competition.id);
   const ownTeam = findTeamOfPlayer(roster, useUserId());
 

@@ -4,6 +4,7 @@ import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } fr
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import type { Match } from '@/domain/matches/match';
+import { useMatchesWithUnsentPoints } from '@/hooks/useMatchesWithUnsentPoints';
 import {
   getMatchCursor,
   MATCH_PAGE_SIZE,
@@ -44,10 +45,11 @@ export function PagedMatchList({
   const lastMatches = lastPageQuery.data;
 
   // A rescheduled match can be in two pages until both are refreshed.
-  const matches = useMemo(
+  const loadedMatches = useMemo(
     () => uniqBy([...earlierPages.flatMap((page) => page.matches), ...(lastMatches ?? [])], 'id'),
     [earlierPages, lastMatches],
   );
+  const matches = useMatchesWithUnsentPoints(loadedMatches);
 
   const updatePage = useCallback((updated: LoadedPage) => {
     setEarlierPages((pages) => pages.map((each) => (each.page === updated.page ? updated : each)));

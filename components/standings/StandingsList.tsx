@@ -8,6 +8,7 @@ import { ScreenList } from '@/components/ui/screen/ScreenList';
 import { spacing } from '@/constants/layout';
 import { useCompetitionScope } from '@/context/CompetitionScopeContext';
 import type { Standings } from '@/domain/standings/standings';
+import { useMatchesWithUnsentPoints } from '@/hooks/useMatchesWithUnsentPoints';
 import { useUserId } from '@/hooks/useSession';
 import { useLiveMatches } from '@/slices/matchesApi';
 import { listPlayerItems, listTeamItems } from '@/utils/listStandingsItems';
@@ -23,7 +24,9 @@ interface StandingsListProps {
 export function StandingsList({ standings, ranking, viewSwitch }: StandingsListProps) {
   const { event, competition } = useCompetitionScope();
   const userId = useUserId();
-  const liveMatches = useLiveMatches({ eventId: event.id, competitionId: competition.id }).data;
+  const liveMatches = useMatchesWithUnsentPoints(
+    useLiveMatches({ eventId: event.id, competitionId: competition.id }).data,
+  );
   const isDoubles = competition.teamFormat === 'doubles';
   const items = useMemo(
     () =>

@@ -20,6 +20,7 @@ import type { Bracket } from '@/domain/tournaments/bracket';
 import { isBracketComplete } from '@/domain/tournaments/podium';
 import { combineQueries } from '@/hooks/combineQueries';
 import { useIsScreenReaderOn } from '@/hooks/useIsScreenReaderOn';
+import { useMatchesWithUnsentPoints } from '@/hooks/useMatchesWithUnsentPoints';
 import { useStandings } from '@/slices/standingsApi';
 import { useBracket, useBracketMatches } from '@/slices/tournamentsApi';
 import { describeAdvancing } from '@/utils/describeDraw';
@@ -38,6 +39,7 @@ export function BracketScreen() {
     bracket: useBracket(competition.id),
     matches: useBracketMatches({ eventId: event.id, divisionId: competition.id }),
   });
+  const matches = useMatchesWithUnsentPoints(query.data?.matches);
   if (competition.type !== 'division')
     return <Redirect href={getCompetitionPath(event.id, 'standings')} />;
 
@@ -47,7 +49,7 @@ export function BracketScreen() {
       skeleton={<SkeletonList rowHeight={98} />}
       missing={<NoBracket division={competition} />}
     >
-      {(data) => <BracketViews key={data.bracket.drawId} {...data} />}
+      {({ bracket }) => <BracketViews key={bracket.drawId} bracket={bracket} matches={matches} />}
     </QueryBoundary>
   );
 }

@@ -22,6 +22,7 @@ import { isMatchDay } from '@/domain/tournaments/checkIn';
 import { buildCourtBoard } from '@/domain/tournaments/courtBoard';
 import { combineQueries } from '@/hooks/combineQueries';
 import { useFormSheet } from '@/hooks/useFormSheet';
+import { useMatchesWithUnsentPoints } from '@/hooks/useMatchesWithUnsentPoints';
 import { useNow } from '@/hooks/useNow';
 import { useUserId } from '@/hooks/useSession';
 import { useCheckedInIds, useCourtBoardMatches } from '@/slices/tournamentsApi';
@@ -35,12 +36,15 @@ export function CourtsScreen() {
     matches: useCourtBoardMatches(event.id),
     checkedInIds: useCheckedInIds(event.id),
   });
+  const matches = useMatchesWithUnsentPoints(query.data?.matches);
   if (event.type !== 'tournament')
     return <Redirect href={getCompetitionPath(event.id, 'matches')} />;
 
   return (
     <QueryBoundary query={query} skeleton={<SkeletonList rowHeight={170} />}>
-      {(data) => <CourtBoard event={event} {...data} />}
+      {({ checkedInIds }) => (
+        <CourtBoard event={event} matches={matches} checkedInIds={checkedInIds} />
+      )}
     </QueryBoundary>
   );
 }

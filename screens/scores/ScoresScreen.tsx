@@ -10,9 +10,8 @@ import { TabScreen } from '@/components/ui/screen/TabScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import type { Match } from '@/domain/matches/match';
-import { useInterruptedQueues } from '@/hooks/useMatchOutbox';
+import { useMatchesWithUnsentPoints } from '@/hooks/useMatchesWithUnsentPoints';
 import { useMyEventIds } from '@/hooks/useMyEventIds';
-import { applyUnsentScore } from '@/services/scoreSync/applyUnsentScore';
 import { useLiveMatchesOfEvents, useMyMatches } from '@/slices/matchesApi';
 import { useMyRecentResults } from '@/slices/myScheduleApi';
 
@@ -23,21 +22,17 @@ export function ScoresScreen() {
   const recentResults = useMyRecentResults().data ?? [];
   const eventIds = useMyEventIds().data ?? null;
   // The tab stays mounted, and each point of each live match would cost it a read.
-  const liveMatches = useLiveMatchesOfEvents(useIsFocused() ? eventIds : null).data ?? [];
-  const interruptedQueues = useInterruptedQueues();
-
-  const applyUnsentScores = (matches: Match[]) =>
-    matches.map((match) => applyUnsentScore(match, interruptedQueues));
+  const liveMatchesQuery = useLiveMatchesOfEvents(useIsFocused() ? eventIds : null);
+  const liveMatches = useMatchesWithUnsentPoints(liveMatchesQuery.data);
+  const myMatches = useMatchesWithUnsentPoints(myMatchesQuery.data);
 
   return (
     <TabScreen title="Scores">
       <QueryBoundary query={myMatchesQuery} skeleton={<SkeletonList rowHeight={128} />}>
-        {(myMatches) => (
+        {() => (
           <ScoreSections
-            liveMatches={applyUnsentScores(liveMatches)}
-            myMatches={limitScheduledMatches(
-              differenceBy(applyUnsentScores(myMatches), liveMatches, 'id'),
-            )}
+            liveMatches={liveMatches}
+            myMatches={limitScheduledMatches(differenceBy(myMatches, liveMatches, 'id'))}
             recentResults={recentResults}
           />
         )}

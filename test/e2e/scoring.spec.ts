@@ -1,5 +1,5 @@
 import type { LocalServer } from '@/dev/LocalServer';
-import { getMatchPath, getScoreboardPath } from '@/domain/core/routes';
+import { getCompetitionPath, getMatchPath, getScoreboardPath } from '@/domain/core/routes';
 import { matchCollection, type Match } from '@/domain/matches/match';
 import { DEFAULT_SCORING_RULES } from '@/domain/scoring/scoringRules';
 import { buildGames } from '@/test/fixtures/matchDocuments';
@@ -99,6 +99,21 @@ test('the Scores tab includes unsent points', async ({ server, openDevice }) => 
 
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Scores' }).click();
+  await expect(getButton(page, /^Lob City vs Net Gains 2–1/)).toBeVisible();
+});
+
+test('an event’s Matches tab includes unsent points', async ({ server, openDevice }) => {
+  const { match, player } = await createDoublesMatch(server);
+  const page = await openDevice(player, getCompetitionPath(match.eventId, 'matches'));
+  await getButton(page, /^Lob City vs Net Gains/).click();
+  await getButton(page, 'Keep score').click();
+  await expectLive(page);
+  await page.context().setOffline(true);
+  await tapPoints(page, 'AAB');
+
+  await getButton(page, 'Back').click();
+  await expect(page).toHaveURL(getMatchPath(match.id));
+  await getButton(page, 'Back').click();
   await expect(getButton(page, /^Lob City vs Net Gains 2–1/)).toBeVisible();
 });
 
