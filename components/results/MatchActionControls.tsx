@@ -15,6 +15,7 @@ interface ActionAppearance {
 const APPEARANCE_BY_ACTION: Record<MatchAction, ActionAppearance> = {
   keep_score: { label: 'Keep score', icon: 'play' },
   submit: { label: 'Enter result', icon: 'pencil-outline' },
+  submit_live_score: { label: 'Submit score', icon: 'send-outline' },
   resubmit: { label: 'Change your score', icon: 'pencil-outline', isRevision: true },
   report_concession: { label: 'Report a forfeit or retirement', icon: 'flag-outline' },
   confirm: { label: 'Confirm', icon: 'check' },

@@ -19,6 +19,7 @@ export function MatchActionSheet({
 
   switch (action) {
     case 'submit':
+    case 'submit_live_score':
     case 'resubmit':
       return <EnterResultSheet {...sheetProps} liveGames={liveGames} />;
     case 'report_concession':

@@ -5,10 +5,12 @@ import {
   isSettled,
   type Match,
 } from '@/domain/matches/match';
+import { checkResult } from '@/domain/scoring/checkResult';
 
 import { findSubmissionToConfirm } from './playerActions';
 
-type PlayerMatchAction = 'submit' | 'resubmit' | 'report_concession' | 'confirm' | 'dispute';
+type PlayerMatchAction =
+  'submit' | 'submit_live_score' | 'resubmit' | 'report_concession' | 'confirm' | 'dispute';
 type OrganizerMatchAction = 'accept' | 'set_final' | 'record_concession' | 'correct' | 'void';
 export type MatchAction = 'keep_score' | PlayerMatchAction | OrganizerMatchAction;
 
@@ -54,7 +56,12 @@ function getPlayerActions(match: Match, { userId, hasQueuedResult }: MatchViewer
     return { primary: ['resubmit'], secondary: [] };
   }
   if (isAwaitingResponse(match, userId)) return { primary: ['dispute', 'confirm'], secondary: [] };
-  return { primary: ['submit', 'keep_score'], secondary: ['report_concession'] };
+
+  const isLiveScoreComplete = match.status === 'live' && checkResult(match.gameScores, match).ok;
+  return {
+    primary: isLiveScoreComplete ? ['keep_score', 'submit_live_score'] : ['submit', 'keep_score'],
+    secondary: ['report_concession'],
+  };
 }
 
 function getOrganizerActions(match: Match): MatchActions {

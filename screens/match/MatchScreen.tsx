@@ -20,9 +20,11 @@ import { isOrganizer } from '@/domain/events/event';
 import type { Match } from '@/domain/matches/match';
 import { getMatchActions, type MatchAction } from '@/domain/results/matchActions';
 import { getShownResult } from '@/domain/results/matchTransitions';
+import { useInterruptedQueues } from '@/hooks/useMatchOutbox';
 import { useOrganizerResults } from '@/hooks/useOrganizerResults';
 import { usePlayerResults } from '@/hooks/usePlayerResults';
 import { useUserId } from '@/hooks/useSession';
+import { applyUnsentScore } from '@/services/scoreSync/applyUnsentScore';
 import { useCompetition, useEvent } from '@/slices/eventsApi';
 import { useMatch } from '@/slices/matchesApi';
 
@@ -49,10 +51,11 @@ function MatchContent({ match }: { match: Match }) {
   const competition = useCompetition(isEventOrganizer ? match.competitionId : null).data ?? null;
   const { queuedResult, hasQueuedCommand, queueConfirmation } = usePlayerResults(match);
   const { saveFinal, confirmAndVoid, isSaving } = useOrganizerResults(match);
+  const interruptedQueues = useInterruptedQueues();
   const [sheet, setSheet] = useState<{ action: FormAction; isOpen: boolean } | null>(null);
 
   const canOrganize = competition !== null && !isCompetitionReadOnly(competition);
-  const actions = getMatchActions(match, {
+  const actions = getMatchActions(applyUnsentScore(match, interruptedQueues), {
     userId,
     canOrganize,
     hasQueuedResult: queuedResult !== null,

@@ -29,6 +29,18 @@ test.each<[string, Match, Partial<MatchViewer>, MatchAction[]]>([
     ['submit', 'keep_score', 'report_concession'],
   ],
   [
+    'a player after the winning point',
+    buildMatch({ status: 'live', bestOf: 1, gameScores: buildGames([11, 7]) }),
+    { userId: 'a1' },
+    ['keep_score', 'submit_live_score', 'report_concession'],
+  ],
+  [
+    'a player after game 1 of a best of three',
+    buildMatch({ status: 'live', bestOf: 3, gameScores: buildGames([11, 7]) }),
+    { userId: 'a1' },
+    ['submit', 'keep_score', 'report_concession'],
+  ],
+  [
     'a player with a queued result',
     scheduled,
     { userId: 'a1', hasQueuedResult: true },
