@@ -99,7 +99,7 @@ const GAME_LABEL_WIDTH = 72;
 
 const styles = StyleSheet.create({
   names: { gap: GAME_LABEL_WIDTH },
-  side: { flex: 1 },
+  side: { flex: 1, minWidth: 0 },
   gameLabel: { width: GAME_LABEL_WIDTH },
   input: {
     paddingVertical: spacing.sm,
