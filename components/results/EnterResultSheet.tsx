@@ -1,4 +1,5 @@
 import { findPlayerSide, findSubmission } from '@/domain/matches/match';
+import { findSubmissionToConfirm } from '@/domain/results/playerActions';
 import { createResultFormSchema } from '@/domain/results/resultForm';
 import type { Game } from '@/domain/scoring/scoringRules';
 import { usePlayerResults } from '@/hooks/usePlayerResults';
@@ -15,14 +16,19 @@ interface EnterResultSheetProps extends MatchSheetProps {
 export function EnterResultSheet({ liveGames, ...sheetProps }: EnterResultSheetProps) {
   const { match } = sheetProps;
   const { queuedResult, queueSubmission } = usePlayerResults(match);
-  const side = findPlayerSide(match, useUserId());
+  const userId = useUserId();
+  const side = findPlayerSide(match, userId);
   const sentResult = queuedResult ?? (side && findSubmission(match, side));
 
   return (
     <ResultSheet
       {...sheetProps}
       title={sentResult ? 'Change your score' : 'Enter result'}
-      subtitle="The other side will be asked to confirm it."
+      subtitle={
+        findSubmissionToConfirm(match, userId)
+          ? 'The other side has sent a score. If yours matches, it’s final.'
+          : 'The other side will be asked to confirm it.'
+      }
       submitLabel="Submit result"
       schema={createResultFormSchema(match)}
       initialResult={sentResult ?? { games: liveGames ?? match.gameScores, concession: null }}

@@ -7,6 +7,7 @@ import { describeOwnResult } from '@/domain/results/describeResult';
 import { isAwaitingResponse } from '@/domain/results/matchActions';
 import { getOppositeSide } from '@/domain/scoring/scoringRules';
 import { useNow } from '@/hooks/useNow';
+import { usePlayerResults } from '@/hooks/usePlayerResults';
 import { useUserId } from '@/hooks/useSession';
 import { describeAutoConfirm } from '@/utils/describeMatch';
 
@@ -16,6 +17,7 @@ import { SubmissionComparison } from './SubmissionComparison';
 export function ResultStatus({ match }: { match: Match }) {
   const userId = useUserId();
   const now = useNow();
+  const { hasQueuedCommand } = usePlayerResults(match);
   const [submission] = match.submissions;
 
   if (match.isCancelled) {
@@ -33,6 +35,7 @@ export function ResultStatus({ match }: { match: Match }) {
     const title = `Waiting for ${match.lineups[respondingSide].name} to confirm`;
     return <Notice icon="timer-sand" title={title} message={message} />;
   }
+  if (hasQueuedCommand) return null;
   return (
     <Notice
       tone="warning"

@@ -7,7 +7,7 @@ import { IconRow } from '@/components/ui/IconRow';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 import { findPlayerSide, findSubmission, type Match } from '@/domain/matches/match';
-import { formatGames } from '@/domain/results/describeResult';
+import { describeScoreOrder, formatGames } from '@/domain/results/describeResult';
 import { getResultWinner, type MatchResult } from '@/domain/results/matchResult';
 import { getOppositeSide, SIDES, type Side } from '@/domain/scoring/scoringRules';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -28,6 +28,7 @@ export function SubmissionComparison({ match, onSelect }: SubmissionComparisonPr
 
   const firstDifferenceIndex =
     second?.games.findIndex((game, index) => !isEqual(game, first.games[index])) ?? -1;
+  const hasGames = match.submissions.some(({ games }) => games.length > 0);
   return (
     <Column gap="sm">
       {match.bestOf > 1 && firstDifferenceIndex >= 0 && (
@@ -41,6 +42,7 @@ export function SubmissionComparison({ match, onSelect }: SubmissionComparisonPr
           <SideClaim key={side} match={match} side={side} onSelect={onSelect} />
         ))}
       </Row>
+      {hasGames && <Text variant="caption">{describeScoreOrder(match)}</Text>}
       {SIDES.map((side) => (
         <DisputeNote key={side} match={match} side={side} />
       ))}

@@ -6,7 +6,7 @@ import { IconRow } from '@/components/ui/IconRow';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/layout';
 import type { Match } from '@/domain/matches/match';
-import { formatGames } from '@/domain/results/describeResult';
+import { describeScoreOrder, formatGames } from '@/domain/results/describeResult';
 import { compareSequences, type SequenceBranch } from '@/domain/scoring/compareSequences';
 import { describeScorer } from '@/domain/scoring/describeScore';
 import type { Game } from '@/domain/scoring/scoringRules';
@@ -34,10 +34,7 @@ export function SequenceComparison({ match, onSelectGames }: SequenceComparisonP
       : 'The phones differ from the first point';
   return (
     <Column gap="sm">
-      <IconRow
-        icon="call-split"
-        text={`${agreement}. The first number is for ${match.lineups.A.name}.`}
-      />
+      <IconRow icon="call-split" text={`${agreement}. ${describeScoreOrder(match)}`} />
       <Row align="stretch" isWrapping>
         {branches.map((branch) => (
           <BranchColumn

@@ -11,6 +11,11 @@ export function formatGames(games: Game[], firstSide: Side = 'A'): string {
     .join(', ');
 }
 
+/** Explains the default order of `formatGames`, for a score shown without the sides' names. */
+export function describeScoreOrder({ lineups }: Pick<Match, 'lineups'>): string {
+  return `The first number is for ${lineups.A.name}.`;
+}
+
 export function formatMatchTitle({ lineups }: Pick<Match, 'lineups'>): string {
   return `${lineups.A.name} vs ${lineups.B.name}`;
 }

@@ -49,6 +49,7 @@ test('acceptance 4: the organizer settles a dispute and the standings update', a
   const organizerPage = await openDevice(organizer, getAdminPath(event.id, 'disputes'));
   await expect(organizerPage.getByRole('group', { name: 'From Lob City' })).toContainText('11–2');
   await expect(organizerPage.getByRole('group', { name: 'From Net Gains' })).toContainText('11–9');
+  await expect(organizerPage.getByText('The first number is for Lob City.')).toBeVisible();
   await expect(organizerPage.getByText('It was much closer.')).toBeVisible();
   await pressButton(organizerPage, 'Set final score');
   await fillScore(organizerPage, 11, 7);
@@ -92,6 +93,37 @@ test('an opponent confirms a score from Home', async ({ server, openDevice }) =>
   await pressButton(page, 'Review the score from Lob City');
   await pressButton(page, 'Confirm');
   await expect.poll(async () => (await reloadMatch(server, match)).status).toBe('final');
+});
+
+test('a confirmation queued offline hides the prompt to confirm', async ({
+  server,
+  openDevice,
+}) => {
+  const { match, players } = await createPublishedMatch(server, DOUBLES);
+  await submitScore(server, match);
+  const page = await openDevice(players.B[0], getMatchPath(match.id));
+  await page.getByText('You lost 7–11?').waitFor();
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('Your confirmation is saved on this phone')).toBeVisible();
+  await expect(page.getByText('You lost 7–11?')).toBeHidden();
+});
+
+test('a player settles differing scores by matching the other side’s', async ({
+  server,
+  openDevice,
+}) => {
+  const { match, players } = await createPublishedMatch(server, DOUBLES);
+  await submitScore(server, match, buildGames([11, 7]), 'A');
+  await submitScore(server, match, buildGames([11, 9]), 'B');
+  const page = await openDevice(players.B[0], getMatchPath(match.id));
+
+  await pressButton(page, 'Change your score');
+  await expect(page.getByText('If yours matches, it’s final.')).toBeVisible();
+  await fillScore(page, 11, 7);
+  await pressButton(page, 'Submit result');
+  await expect(page.getByText(`Confirmed by ${players.B[0].displayName}`)).toBeVisible();
 });
 
 test('the organizer confirms the submitted scores, then corrects one', async ({
