@@ -5,6 +5,7 @@ import type { EventOverview } from '@/domain/events/eventOverview';
 import type { LiveQueryResult } from '@/slices/defineLiveQuery';
 import { useDisputedMatches, useSubmittedMatches } from '@/slices/matchesApi';
 import { useHasMatches, useMatchCounts } from '@/slices/organizerApi';
+import { useReturnableCashBalances } from '@/slices/paymentsApi';
 import { useRosters } from '@/slices/rosterApi';
 import { useSchedule, useUncoveredAbsences } from '@/slices/scheduleApi';
 
@@ -23,12 +24,14 @@ export function useEventOverview(): LiveQueryResult<EventOverview | null> {
     matchCounts: useMatchCounts(competitionIds),
     disputedMatches: useDisputedMatches(event.id),
     submittedMatches: useSubmittedMatches(event.id),
+    cashBalances: useReturnableCashBalances(event.id),
     hasDraftMatches: useHasMatches({ ...matchFilter, published: false }),
     hasPublishedMatches: useHasMatches({ ...matchFilter, published: true }),
   });
   if (!query.data) return { ...query, data: query.data };
 
-  const { matchCounts, disputedMatches, submittedMatches, ...loadedFields } = query.data;
+  const { matchCounts, disputedMatches, submittedMatches, cashBalances, ...loadedFields } =
+    query.data;
   const overview = {
     ...loadedFields,
     event,
@@ -36,6 +39,10 @@ export function useEventOverview(): LiveQueryResult<EventOverview | null> {
     disputedCount: disputedMatches.length,
     submittedCount: submittedMatches.length,
     uncoveredAbsenceCount: uncoveredAbsences.length,
+    cashReturnCount: cashBalances.length,
+    cashReturnCompetitions: allCompetitions.filter(({ id }) =>
+      cashBalances.some(({ competitionId }) => competitionId === id),
+    ),
     playedMatchCount: sumBy(matchCounts, 'playedCount'),
     totalMatchCount: sumBy(matchCounts, 'totalCount'),
     fullyPlayedIds: matchCounts

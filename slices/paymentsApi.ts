@@ -66,6 +66,18 @@ export const useBalances = defineLiveQuery('getBalances', ({ firestore }, scope:
   observeQuery(firestore, balanceCollection, ...getScopeFilters(scope)),
 );
 
+/** Covers the whole event, archived seasons and removed divisions included. */
+export const useReturnableCashBalances = defineLiveQuery(
+  'getReturnableCashBalances',
+  ({ firestore }, eventId: string) =>
+    observeQuery(
+      firestore,
+      balanceCollection,
+      where('eventId', '==', eventId),
+      where('hasReturnableCash', '==', true),
+    ),
+);
+
 /** Includes withdrawn teams, which are absent from their roster but may have a balance. */
 export const useAllTeams = defineLiveQuery('getAllTeams', ({ firestore }, scope: MoneyScope) =>
   observeQuery(firestore, teamCollection, ...getScopeFilters(scope)),

@@ -83,6 +83,13 @@ const PRESENTATIONS: Record<AttentionKind, Presentation> = {
     hint: 'Remind them, or record cash',
     getTitle: (count) => formatCount(count, 'unpaid entry fee'),
   },
+  cash_returns: {
+    icon: 'cash-refund',
+    tone: 'warning',
+    tab: 'payouts',
+    hint: 'Hand it back, then mark it returned',
+    getTitle: (count) => `${formatCount(count, 'cash fee')} to return`,
+  },
   unpublished_schedule: {
     icon: 'calendar-edit',
     tone: 'warning',

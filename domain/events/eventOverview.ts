@@ -27,6 +27,10 @@ export interface EventOverview {
   hasDraftMatches: boolean;
   hasPublishedMatches: boolean;
   uncoveredAbsenceCount: number;
+  /** The number of teams that the organizer owes cash, in any competition of the event. */
+  cashReturnCount: number;
+  /** The competitions of those teams. */
+  cashReturnCompetitions: Competition[];
   /** Of the selected competition. It is empty unless that is a scheduled season. */
   schedule: Schedule;
 }
@@ -41,6 +45,7 @@ export type AttentionKind =
   | 'late_joiners'
   | 'partners'
   | 'unpaid'
+  | 'cash_returns'
   | 'unpublished_schedule'
   | 'missing_schedule'
   | 'undrawn_pools';
@@ -54,6 +59,16 @@ export interface AttentionItem {
 
 /** Lists what awaits an organizer, most urgent first. */
 export function listAttentionItems(overview: EventOverview): AttentionItem[] {
+  const cashItem: AttentionItem = {
+    kind: 'cash_returns',
+    count: overview.cashReturnCount,
+    competitions: overview.cashReturnCompetitions,
+  };
+  return [...listCompetitionItems(overview), cashItem].filter(({ count }) => count > 0);
+}
+
+/** Lists the items that lapse when a competition is archived or cancelled. A count may be 0. */
+function listCompetitionItems(overview: EventOverview): AttentionItem[] {
   const { event, rosters, schedule, hasDraftMatches, hasPublishedMatches } = overview;
   const writableCompetitions = overview.competitions.filter(
     (competition) => !isCompetitionReadOnly(competition),
@@ -96,8 +111,7 @@ export function listAttentionItems(overview: EventOverview): AttentionItem[] {
       Number(type === 'division' && status === 'open'),
     ),
   ];
-  const items = isActivePhase(event.summary.phase) ? [...resultItems, ...setupItems] : resultItems;
-  return items.filter(({ count }) => count > 0);
+  return isActivePhase(event.summary.phase) ? [...resultItems, ...setupItems] : resultItems;
 }
 
 export function getRosterTotals({

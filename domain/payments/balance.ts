@@ -82,6 +82,7 @@ export const balanceSchema = z.object({
 
   // Derived by `reconcileBalance`, for queries.
   isOwing: z.boolean(),
+  hasReturnableCash: z.boolean().optional(),
   /** The next payment check, refund or reversal attempt, reminder or release. */
   dueAt: timestampSchema.nullable(),
   payoutAt: timestampSchema.nullable(),

@@ -3,7 +3,7 @@ import min from 'lodash/min';
 import { getOwedCents, listTransfers, type Balance } from './balance';
 import { expireReservations } from './checkout';
 import { getPayoutAt } from './payout';
-import { refundOverpayment } from './refunds';
+import { getReturnableCashCents, refundOverpayment } from './refunds';
 import { fundRefunds } from './transfers';
 
 /** Restores the invariants and derived fields of a balance. It runs after every change. */
@@ -29,6 +29,7 @@ export function reconcileBalance(changedBalance: Balance, now: number): Balance 
   return {
     ...balance,
     isOwing,
+    hasReturnableCash: getReturnableCashCents(balance) > 0,
     holdExpiresAt,
     nextReminderAt,
     dueAt: dueAt ?? null,

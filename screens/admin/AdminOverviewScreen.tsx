@@ -42,6 +42,7 @@ function OverviewSections({ overview }: { overview: EventOverview }) {
   const isReadOnly = isCompetitionReadOnly(competition);
   const canStartSeason = event.type === 'league' && !isReadOnly;
   const hasPlayers = getRosterTotals(overview).playerCount > 0;
+  const attentionItems = listAttentionItems(overview);
   const inviteSection = !isReadOnly && (
     <Fragment key="invite">
       <SectionHeader title="Invite players" />
@@ -50,7 +51,9 @@ function OverviewSections({ overview }: { overview: EventOverview }) {
   );
   const statusSection = (
     <Fragment key="status">
-      {!isReadOnly && <AttentionList eventId={event.id} items={listAttentionItems(overview)} />}
+      {(!isReadOnly || attentionItems.length > 0) && (
+        <AttentionList eventId={event.id} items={attentionItems} />
+      )}
       {!isReadOnly && event.type === 'tournament' && <MatchDayLinks eventId={event.id} />}
       <OverviewFacts overview={overview} />
     </Fragment>

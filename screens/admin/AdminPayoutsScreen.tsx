@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
@@ -21,7 +22,6 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/layout';
 import { useAdminScope } from '@/context/AdminScopeContext';
-import { joinDetails } from '@/domain/format/text';
 import type { Balance } from '@/domain/payments/balance';
 import { createPaymentsCsv } from '@/domain/payments/paymentsCsv';
 import type { Payout } from '@/domain/payments/payout';
@@ -77,6 +77,7 @@ function PayoutsContent({ balances, teams, payouts }: PayoutsContentProps) {
       competitionName: competitionsById[balance.competitionId]?.name ?? '',
     })),
     [
+      ({ balance }) => !balance.hasReturnableCash,
       ({ balance }) => balance.holdExpiresAt,
       ({ balance }) => balance.closedAt !== null,
       'teamName',
@@ -112,10 +113,10 @@ function PayoutsContent({ balances, teams, payouts }: PayoutsContentProps) {
             <ListRow
               left={<Avatar name={teamName} />}
               title={teamName}
-              subtitle={joinDetails(
+              subtitle={compact([
                 describeBalance(balance, timeZone, now),
                 hasDivisions && competitionName,
-              )}
+              ]).join('\n')}
               right={<Pill {...getOrganizerBadge(balance)} />}
               onPress={() => setSelectedTeamId(balance.id)}
             />

@@ -81,6 +81,32 @@ test('payments: the Payouts tab', async ({ server, openDevice }) => {
   await captureWithText(page, 'payments/refund-sheet', 'Amount to refund');
 });
 
+test('payments: cash to return', async ({ server, openDevice }) => {
+  const organizer = await createPaidOrganizer(server);
+  const { event, competition } = await createTournament(server, organizer.id, {
+    divisions: [{ name: 'Doubles 3.5–4.0', teamFormat: 'doubles', feeCents: 4000 }, {}],
+  });
+  const players = await server.createUsers(4);
+  const teams = await enterDoubles(server, competition.id, players, ['Dink Twice', 'Soft Hands']);
+  for (const team of teams) await settleWithCredit(server, organizer.id, team, 'cash');
+  await server.run(organizer.id, rosterCommands.removeTeam, {
+    competitionId: competition.id,
+    teamId: teams[1].id,
+  });
+
+  const page = await openDevice(organizer, getAdminPath(event.id, 'overview'));
+  await captureWithText(page, 'payments/cash-return-overview', '1 cash fee to return');
+  await page.getByRole('button', { name: '1 cash fee to return' }).click();
+  await captureWithText(page, 'payments/cash-return-total', 'Return $40.00 in cash');
+  await page.getByRole('button', { name: 'Dink Twice' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'payments/cash-return-rows');
+  await page.getByRole('button', { name: 'Soft Hands' }).click();
+  await captureWithText(page, 'payments/cash-return-sheet', '$40.00 cash to return');
+  await page.getByRole('button', { name: /^Returned/ }).click();
+  await page.getByRole('button', { name: 'I have' }).click();
+  await captureWithText(page, 'payments/cash-returned-sheet', '$40.00 cash returned');
+});
+
 test('payments: a refund that the organizer owes', async ({ server, openDevice }) => {
   const { organizer, dana, team: upcomingTeam } = await createPaidEntry(server);
   await payShare(server, upcomingTeam, dana.id);

@@ -27,6 +27,8 @@ function buildOverview(
     hasDraftMatches: false,
     hasPublishedMatches: true,
     uncoveredAbsenceCount: 0,
+    cashReturnCount: 0,
+    cashReturnCompetitions: [],
     schedule: createEmptySchedule(competition),
   };
 }
@@ -74,6 +76,16 @@ test('an archived season needs no attention', () => {
   const competitions = [{ ...scope.competition, status: 'archived' }];
   expect(listCounts({ ...buildOverview(scope, ['a']), competitions })).toEqual([]);
 });
+
+test.each(['open', 'archived', 'cancelled'])(
+  'a season that is %s lists cash to return',
+  (status) => {
+    const scope = buildLeagueScope();
+    const competitions = [{ ...scope.competition, status }];
+    const overview = { ...buildOverview(scope), competitions, cashReturnCount: 2 };
+    expect(listCounts(overview)).toEqual([['cash_returns', 2]]);
+  },
+);
 
 test('a tournament adds up its divisions', () => {
   const scope = buildTournamentScope({ requiresApproval: true, divisions: [{}, {}] });

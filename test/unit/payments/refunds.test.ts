@@ -153,6 +153,11 @@ describe('cash to return', () => {
     );
   });
 
+  test('sets hasReturnableCash', () => {
+    expect(reconcileBalance(cashBalance, NOW).hasReturnableCash).toBe(false);
+    expect(reconcileBalance(halfReturnableBalance, NOW).hasReturnableCash).toBe(true);
+  });
+
   test('is recorded apart from the remaining partner’s cash', () => {
     expect(halfReturnableBalance.credits).toMatchObject([
       { amountCents: 2000, coverage: [{ playerId: 'bob' }] },
