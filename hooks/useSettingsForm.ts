@@ -10,8 +10,8 @@ import {
 import type { z } from 'zod';
 
 /**
- * Creates a form whose schema has cross-field rules. Any change revalidates every invalid field,
- * because an error on one field can be resolved by editing another.
+ * Creates a form with cross-field rules, in its schema or on the server. Any change revalidates
+ * every invalid field, because an error on one field can be resolved by editing another.
  */
 export function useSettingsForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,

@@ -7,7 +7,7 @@ import type { CountRange, Preview } from '@/domain/schedule/preview';
 const EVENING_START_TIME = '17:00';
 
 export interface PreviewLine {
-  topic: 'matches' | 'wait' | 'byes' | 'partners' | 'sit_outs';
+  topic: 'unscheduled' | 'matches' | 'wait' | 'byes' | 'partners' | 'sit_outs';
   text: string;
 }
 
@@ -20,14 +20,24 @@ export function getSessionNoun({ startTime }: Season): 'night' | 'day' {
 }
 
 /** Words the fairness of a draft for its organizer. */
-export function describePreview(preview: Preview, season: Season): PreviewLine[] {
+export function describePreview(
+  preview: Preview,
+  season: Season,
+  confirmedCount: number,
+): PreviewLine[] {
   const { matchesPerEntrant, matchesPerDate, byesPerEntrant, rotation } = preview;
-  const subject = `Each ${getEntrantNoun(season.teamFormat)}`;
+  const noun = getEntrantNoun(season.teamFormat);
+  const unscheduledCount = confirmedCount - (preview.entrantCount ?? confirmedCount);
+  const subject = unscheduledCount > 0 ? `Each scheduled ${noun}` : `Each ${noun}`;
   const total = formatCountRange(matchesPerEntrant, 'match', 'matches');
   const frequency = `${formatRange(matchesPerDate)} a ${getSessionNoun(season)}`;
   const lines: PreviewLine[] = [
     { topic: 'matches', text: `${subject} plays ${total}, ${frequency}.` },
   ];
+  if (unscheduledCount > 0) {
+    const entrants = formatCount(unscheduledCount, `${noun} has`, `${noun}s have`);
+    lines.push({ topic: 'unscheduled', text: `${entrants} no match in this draft.` });
+  }
   if (matchesPerDate.max > 1) {
     lines.push({ topic: 'wait', text: describeWait(preview.longestWaitMs) });
   }

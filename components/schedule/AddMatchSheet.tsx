@@ -1,19 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import sortBy from 'lodash/sortBy';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { FormNumberField, FormSelectField } from '@/components/ui/form/boundFields';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import type { TeamFormat } from '@/domain/events/competition';
-import { listPlayingDates } from '@/domain/events/playingDates';
-import { getVenueDate } from '@/domain/events/venueTime';
 import { getConfirmedTeams } from '@/domain/roster/roster';
 import { scheduleCommands, type SlotInput } from '@/domain/schedule/commands';
 import type { RosterScope } from '@/domain/schedule/plannedMatch';
+import { suggestSlot, suggestSlotAfter } from '@/domain/schedule/suggestSlot';
 import { useCommand } from '@/hooks/useCommand';
 import type { SheetState } from '@/hooks/useFormSheet';
 import { useNow } from '@/hooks/useNow';
+import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 import { showSuccessToast } from '@/lib/toast';
 
@@ -27,26 +26,28 @@ const SIDE_LABELS: Record<TeamFormat, { sideA: string[]; sideB: string[] }> = {
   shuffle: { sideA: ['Player', 'Partner'], sideB: ['Opponent', 'Opponent’s partner'] },
 };
 
+interface AddMatchSheetProps extends RosterScope, SheetState {
+  /** When the last match of the draft ends. The suggested slot follows it. */
+  draftEndsAt?: number;
+}
+
 export function AddMatchSheet({
   event,
   competition: season,
   roster,
+  draftEndsAt = 0,
   ...sheetProps
-}: RosterScope & SheetState) {
-  const today = getVenueDate(useNow(), event.timeZone);
+}: AddMatchSheetProps) {
+  const scope = { event, competition: season };
+  const earliestStart = Math.max(useNow(), draftEndsAt);
   const labels = SIDE_LABELS[season.teamFormat];
   const emptySides = { sideA: labels.sideA.map(() => ''), sideB: labels.sideB.map(() => '') };
   const { run, isRunning } = useCommand(scheduleCommands.addMatch);
-  const form = useForm({
-    resolver: zodResolver(scheduleCommands.addMatch.input),
-    defaultValues: {
-      ...emptySides,
-      seasonId: season.id,
-      date: listPlayingDates(season).find((date) => date >= today) ?? today,
-      time: season.startTime,
-      court: 1,
-      round: 1,
-    },
+  const form = useSettingsForm(scheduleCommands.addMatch.input, {
+    ...emptySides,
+    ...suggestSlot(scope, earliestStart),
+    seasonId: season.id,
+    round: 1,
   });
   const teamOptions = sortBy(getConfirmedTeams(roster), 'name').map(({ id, name }) => ({
     value: id,
@@ -60,8 +61,8 @@ export function AddMatchSheet({
       onAdded(input);
     });
 
-  function prepareNextMatch({ court }: SlotInput) {
-    form.reset({ ...form.getValues(), ...emptySides, court: (court % event.courtCount) + 1 });
+  function prepareNextMatch(slot: SlotInput) {
+    form.reset({ ...form.getValues(), ...emptySides, ...suggestSlotAfter(scope, slot) });
   }
 
   return (

@@ -10,7 +10,9 @@ import { getVenueDate } from '@/domain/events/venueTime';
 import { formatDateRange } from '@/domain/format/calendar';
 import { formatDay } from '@/domain/format/instant';
 import { formatCount, joinDetails } from '@/domain/format/text';
-import { hasBeenPublished, type Schedule, type SeasonScope } from '@/domain/schedule/schedule';
+import { getConfirmedTeams } from '@/domain/roster/roster';
+import type { RosterScope } from '@/domain/schedule/plannedMatch';
+import { hasBeenPublished, type Schedule } from '@/domain/schedule/schedule';
 import {
   describePreview,
   formatMatchCount,
@@ -22,6 +24,7 @@ import { getEventHue } from '@/utils/getEventHue';
 
 const ICONS_BY_TOPIC: Record<PreviewLine['topic'], IconName> = {
   matches: 'scale-balance',
+  unscheduled: 'account-alert-outline',
   wait: 'timer-sand',
   byes: 'coffee-outline',
   partners: 'account-switch-outline',
@@ -31,14 +34,19 @@ const ICONS_BY_TOPIC: Record<PreviewLine['topic'], IconName> = {
 export function DraftPreview({
   event,
   competition,
+  roster,
   schedule,
-}: SeasonScope & { schedule: Schedule }) {
+}: RosterScope & { schedule: Schedule }) {
   const { preview, generation } = schedule;
   if (!preview) return null;
 
   const { timeZone } = event;
   const { startsAt, endsAt } = preview;
   const isAddition = !generation && hasBeenPublished(schedule);
+  // Only a generated draft records its byes.
+  const lines = describePreview(preview, competition, getConfirmedTeams(roster).length).filter(
+    ({ topic }) => generation !== null || topic !== 'byes',
+  );
   return (
     <>
       <Hero hue={getEventHue(event)}>
@@ -62,7 +70,7 @@ export function DraftPreview({
             color="text"
             text={`Play ends ${formatDay(endsAt, timeZone)} at ${formatVenueTime(endsAt, timeZone)}.`}
           />
-          {describePreview(preview, competition).map(({ topic, text }) => (
+          {lines.map(({ topic, text }) => (
             <IconRow key={topic} icon={ICONS_BY_TOPIC[topic]} color="text" text={text} />
           ))}
         </Card>

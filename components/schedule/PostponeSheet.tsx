@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { FormDateField, FormTimeField } from '@/components/ui/form/boundFields';
@@ -15,6 +13,7 @@ import { getMatchDate } from '@/domain/schedule/matchTimes';
 import { suggestMakeUpDate } from '@/domain/schedule/seasonDates';
 import { useCommand } from '@/hooks/useCommand';
 import type { SheetState } from '@/hooks/useFormSheet';
+import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 import { showSuccessToast } from '@/lib/toast';
 import { formatMatchCount } from '@/utils/describePreview';
@@ -39,17 +38,14 @@ export function PostponeSheet(props: PostponeSheetProps) {
     return suggestMakeUpDate(competition, lastMatchDate, today);
   });
   const { run, isRunning } = useCommand(scheduleCommands.postponeDay);
-  const form = useForm({
-    resolver: zodResolver(scheduleCommands.postponeDay.input),
-    defaultValues: {
-      competitionId: competition.id,
-      date,
-      fromTime: getVenueTime(
-        isSeason ? firstMatch.scheduledAt : competition.startsAt,
-        firstMatch.timeZone,
-      ),
-      newDate: makeUpDate ?? addDays(date, 1),
-    },
+  const form = useSettingsForm(scheduleCommands.postponeDay.input, {
+    competitionId: competition.id,
+    date,
+    fromTime: getVenueTime(
+      isSeason ? firstMatch.scheduledAt : competition.startsAt,
+      firstMatch.timeZone,
+    ),
+    newDate: makeUpDate ?? addDays(date, 1),
   });
 
   const postpone = form.handleSubmit(async (input) => {

@@ -1,5 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { IconRow } from '@/components/ui/IconRow';
@@ -9,6 +8,7 @@ import { formatMatchTitle } from '@/domain/results/describeResult';
 import { scheduleCommands } from '@/domain/schedule/commands';
 import { getSlotInput } from '@/domain/schedule/matchTimes';
 import { useCommand } from '@/hooks/useCommand';
+import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 import { showSuccessToast } from '@/lib/toast';
 
@@ -21,10 +21,7 @@ export function RescheduleSheet({
   ...sheetProps
 }: MatchSheetProps & { event: SportEvent }) {
   const { run, isRunning } = useCommand(scheduleCommands.rescheduleMatch);
-  const form = useForm({
-    resolver: zodResolver(scheduleCommands.rescheduleMatch.input),
-    defaultValues: getSlotInput(match),
-  });
+  const form = useSettingsForm(scheduleCommands.rescheduleMatch.input, getSlotInput(match));
 
   const save = form.handleSubmit(async (input) => {
     if (!(await run(input, routeFailureToForm(form))).ok) return;

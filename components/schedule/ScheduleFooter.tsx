@@ -25,14 +25,18 @@ export function ScheduleFooter({ scope, schedule, openSheet }: ScheduleFooterPro
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { confirmPublish, confirmDiscard, isPublishing } = useScheduleCommands(season.id);
   const hasDraft = schedule.preview !== null;
+  const hasManualDraft = hasDraft && schedule.generation === null;
 
   const addAction: SheetAction = {
     label: 'Add a match',
     icon: 'plus',
-    onPress: () => openSheet((state) => <AddMatchSheet {...state} {...scope} />),
+    onPress: () =>
+      openSheet((state) => (
+        <AddMatchSheet {...state} {...scope} draftEndsAt={schedule.preview?.endsAt} />
+      )),
   };
   const menuActions = compact<SheetAction>([
-    hasDraft && addAction,
+    hasDraft && !hasManualDraft && addAction,
     {
       label: 'Generate a new draft',
       icon: 'autorenew',
@@ -64,6 +68,7 @@ export function ScheduleFooter({ scope, schedule, openSheet }: ScheduleFooterPro
       ) : (
         <Button {...addAction} variant="outline" isFlexible />
       )}
+      {hasManualDraft && <IconButton {...addAction} variant="outline" />}
       <IconButton
         icon="dots-horizontal"
         label="More schedule actions"

@@ -24,6 +24,8 @@ export const previewSchema = z.object({
   matchCount: z.int(),
   roundCount: z.int(),
   dateCount: z.int(),
+  /** The number of entrants that have a match. */
+  entrantCount: z.int().optional(),
   startsAt: timestampSchema,
   endsAt: timestampSchema,
   matchesPerEntrant: countRangeSchema,
@@ -58,6 +60,7 @@ export function buildPreview(matches: Match[], byes: Bye[]): Preview | null {
     matchCount: matches.length,
     roundCount: uniq(matches.map(({ round }) => round)).length,
     dateCount: uniq(matches.map(getDate)).length,
+    entrantCount: entrantIds.length,
     startsAt: getItem(orderedMatches, 0).scheduledAt,
     endsAt: Math.max(...matches.map(getEndTime)),
     matchesPerEntrant: getLengthRange(entrantSchedules),

@@ -74,6 +74,20 @@ test('a move onto a taken court is refused by name, and a free court is accepted
   await expect(getMatchRows(page).filter({ hasText: 'Court 4' })).toContainText('New court');
 });
 
+test('a new time clears the refusal of a taken court', async ({ server, openDevice }) => {
+  const { organizer, event } = await createScheduledLeague(server, 4);
+  const page = await openDevice(organizer, getAdminPath(event.id, 'schedule'));
+  await getMatchRows(page).first().click();
+  await pressButton(page, 'Change time or court');
+  await page.getByRole('combobox', { name: 'Court' }).selectOption({ label: 'Court 2' });
+  await pressButton(page, 'Save');
+  await expectText(page, 'is taken by');
+
+  await page.getByRole('textbox', { name: 'Start time' }).fill('19:30');
+
+  await expect(page.getByText('is taken by')).toBeHidden();
+});
+
 test('an organizer builds a night by hand, publishes it and postpones it', async ({
   server,
   openDevice,

@@ -16,7 +16,12 @@ const CHICAGO = 'America/Chicago';
 
 function describePlan(scope, overrides?) {
   const { matches, byes } = planMatches(scope, overrides);
-  return describePreview(buildPreview(matches, byes), scope.competition).map(({ text }) => text);
+  const lines = describePreview(
+    buildPreview(matches, byes),
+    scope.competition,
+    scope.roster.teams.length,
+  );
+  return lines.map(({ text }) => text);
 }
 
 describe('a round robin', () => {
@@ -175,4 +180,13 @@ test('a 12-week shuffle of 40 on 4 courts has even nights and no repeated partne
     matchesPerDate: { min: 2, max: 3 },
     rotation: { repeatedPartnerships: 0 },
   });
+});
+
+test('a preview counts the confirmed teams that have no match', () => {
+  const scope = buildSeasonScope(5, { teamSize: 2 });
+  const preview = buildPreview(planMatches(scope).matches.slice(0, 1), []);
+  expect(describePreview(preview, scope.competition, 5).slice(0, 2)).toMatchObject([
+    { text: 'Each scheduled team plays 1 match, 1 a night.' },
+    { text: '3 teams have no match in this draft.' },
+  ]);
 });
