@@ -11,8 +11,8 @@ import { ScoringFields } from './ScoringFields';
 import { SkippedDatesField } from './SkippedDatesField';
 import { SuggestedNameField } from './SuggestedNameField';
 
-/** A season's name, calendar, deadlines and scoring rules. */
-export function SeasonSections() {
+/** A season's name, calendar, deadlines and scoring rules. It suggests none of `usedNames`. */
+export function SeasonSections({ usedNames }: { usedNames?: string[] }) {
   const { control } = useFormContext<SeasonSettings>();
   const [format, startDate, feeCents] = useWatch({
     control,
@@ -28,7 +28,7 @@ export function SeasonSections() {
         <SuggestedNameField
           name="seasonName"
           label="Season name"
-          suggestion={startDate ? suggestSeasonName(startDate) : null}
+          suggestion={startDate ? suggestSeasonName(startDate, usedNames) : null}
         />
         <FieldRow>
           <FormDateField control={control} name="startDate" label="First day" />

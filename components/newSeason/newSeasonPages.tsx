@@ -3,6 +3,7 @@ import { FeeFields } from '@/components/eventForm/FeeFields';
 import { FormSection } from '@/components/eventForm/FormLayout';
 import { FORMAT_AND_ENTRY_FIELDS, SEASON_PAGE } from '@/components/eventForm/formPages';
 import { LeagueFormatFields } from '@/components/eventForm/LeagueFormatFields';
+import { SeasonSections } from '@/components/eventForm/SeasonSections';
 import type { FormPage } from '@/components/eventForm/usePagedForm';
 import type { Season } from '@/domain/events/competition';
 import type { NewSeasonSettings } from '@/domain/events/newSeason';
@@ -15,9 +16,10 @@ export function getNewSeasonPages(
   ownerId: string,
   season: Season,
   teamCount: number,
+  usedNames: string[],
 ): FormPage<keyof NewSeasonSettings>[] {
   return [
-    SEASON_PAGE,
+    { ...SEASON_PAGE, content: <SeasonSections usedNames={usedNames} /> },
     {
       label: 'Setup',
       fieldNames: FORMAT_AND_ENTRY_FIELDS,

@@ -65,10 +65,16 @@ export const DEFAULT_DIVISION_SETTINGS: DivisionSettings = {
   hasBronzeMatch: true,
 };
 
-/** Names the northern meteorological season that contains `startDate`, such as "Spring 2027". */
-export function suggestSeasonName(startDate: string): string {
+/**
+ * Names the northern meteorological season that contains `startDate`, such as "Spring 2027". A name
+ * in `usedNames` gets a numeric suffix.
+ */
+export function suggestSeasonName(startDate: string, usedNames: string[] = []): string {
   const [year, month] = startDate.split('-');
-  return `${SEASON_NAMES[Math.floor((Number(month) % 12) / 3)]} ${year}`;
+  const baseName = `${SEASON_NAMES[Math.floor((Number(month) % 12) / 3)]} ${year}`;
+  let name = baseName;
+  for (let suffix = 2; usedNames.includes(name); suffix += 1) name = `${baseName} (${suffix})`;
+  return name;
 }
 
 /** Returns a name such as "Open Doubles" or "Singles 3.0–3.5". */

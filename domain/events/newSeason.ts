@@ -25,17 +25,11 @@ export function suggestNextSeason(
   const offsetDays = countDaysBetween(season.startDate, startDate);
   return {
     ...settings,
-    seasonName: makeNameUnique(suggestSeasonName(startDate), usedNames),
+    seasonName: suggestSeasonName(startDate, usedNames),
     startDate,
     endDate: addDays(settings.endDate, offsetDays),
     closingDate: settings.closingDate && addDays(settings.closingDate, offsetDays),
     refundDate: settings.refundDate && addDays(settings.refundDate, offsetDays),
     skippedDates: [],
   };
-}
-
-function makeNameUnique(baseName: string, usedNames: string[]): string {
-  let name = baseName;
-  for (let suffix = 2; usedNames.includes(name); suffix += 1) name = `${baseName} (${suffix})`;
-  return name;
 }

@@ -101,7 +101,7 @@ function NewSeasonForm({ league, currentSeason, usedNames }: NewSeasonFormProps)
         />
       }
       form={form}
-      pages={getNewSeasonPages(league.organizerId, season, teamCount)}
+      pages={getNewSeasonPages(league.organizerId, season, teamCount, usedNames)}
       saveValues={confirmAndStart}
       onSaved={openNewSeason}
     />

@@ -1,5 +1,6 @@
-import { getAdminPath } from '@/domain/core/routes';
+import { getAdminPath, getNewSeasonPath } from '@/domain/core/routes';
 import { seasonCollection } from '@/domain/events/competition';
+import { createLeague } from '@/test/fixtures/events';
 import { playMatch } from '@/test/fixtures/matches';
 import { createScheduledLeague } from '@/test/fixtures/schedule';
 import { expect, test } from '@/test/support/e2e/fixtures';
@@ -36,4 +37,19 @@ test('acceptance 12: New Season archives the old one and lists the same teams at
   await expect(page.getByRole('group', { name: `${lineups.A.name}, 1 win` })).toBeVisible();
   const previousSeason = await server.get(seasonCollection.getKey(league.competition.id));
   expect(previousSeason.status).toBe('archived');
+});
+
+test('the suggested name follows the first day and repeats no season’s name', async ({
+  server,
+  openDevice,
+}) => {
+  const year = new Date().getFullYear() + 1;
+  const organizer = await server.createUser();
+  const { event } = await createLeague(server, organizer.id, { seasonName: `Spring ${year}` });
+  const page = await openDevice(organizer, getNewSeasonPath(event.id));
+
+  await page.getByLabel('First day').fill(`${year}-04-06`);
+  await expect(page.getByLabel('Season name')).toHaveValue(`Spring ${year} (2)`);
+  await page.getByLabel('First day').fill(`${year}-07-06`);
+  await expect(page.getByLabel('Season name')).toHaveValue(`Summer ${year}`);
 });
