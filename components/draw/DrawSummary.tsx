@@ -5,9 +5,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { formatDay, formatTime } from '@/domain/format/instant';
 import { formatCount } from '@/domain/format/text';
-import { getTeamOrRefuse, type Roster } from '@/domain/roster/roster';
+import type { Roster } from '@/domain/roster/roster';
 import type { DrawPreview } from '@/domain/tournaments/drawPreview';
 import { createPools } from '@/domain/tournaments/pools';
+import { listPoolSeedRows } from '@/utils/describeDraw';
 import { describeWait, formatCountRange, formatMatchCount } from '@/utils/describePreview';
 import { formatVenueTime } from '@/utils/formatVenueTime';
 
@@ -56,13 +57,18 @@ export function DrawSummary({ preview, timeZone }: { preview: DrawPreview; timeZ
 }
 
 export function PoolLists({ roster, poolSize }: { roster: Roster; poolSize: number }) {
+  const pools = createPools(roster, poolSize);
+  const seedRows = listPoolSeedRows(roster, pools);
   return (
     <Card>
-      {createPools(roster, poolSize).map(({ label, teamIds }) => (
+      {pools.map(({ label, teamIds }) => (
         <ListRow
           key={label}
           title={`Pool ${label}`}
-          subtitle={teamIds.map((teamId) => getTeamOrRefuse(roster, teamId).name).join('\n')}
+          subtitle={seedRows
+            .filter(({ teamId }) => teamIds.includes(teamId))
+            .map(({ seed, name }) => `${seed}. ${name}`)
+            .join('\n')}
         />
       ))}
     </Card>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import without from 'lodash/without';
 
+import { UnpaidEntriesNotice } from '@/components/payouts/UnpaidEntriesNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenBody } from '@/components/ui/screen/ScreenBody';
@@ -46,9 +47,20 @@ export function SeedingStage({ event, division, roster }: DivisionProps) {
     if (isConfirmed) await setSeeds.run({ divisionId: division.id, teamIds: [] });
   }
 
+  const unpaidNotice = (
+    <UnpaidEntriesNotice
+      roster={roster}
+      action={{
+        label: 'Open Payouts',
+        onPress: () => router.replace(getAdminPath(event.id, 'payouts', division.id)),
+      }}
+    />
+  );
+
   if (rows.length < MIN_DRAW_SIZE) {
     return (
       <ScreenBody>
+        {unpaidNotice}
         <EmptyState
           icon="tournament"
           title={`Waiting for ${noun}s`}
@@ -69,6 +81,7 @@ export function SeedingStage({ event, division, roster }: DivisionProps) {
         headline={`${formatCount(rows.length, noun)}, ${formatCount(pools.length, 'pool')}`}
         detail={describeAdvancing(resolveAdvancePerPool(pools, division.advancePerPool))}
       />
+      {unpaidNotice}
       {pools.length > 1 && pools.some(({ teamIds }) => teamIds.length < MIN_POOL_SIZE) && (
         <Notice
           tone="warning"

@@ -1,15 +1,14 @@
 import { useEffect, useState } from 'react';
 
+import { UnpaidEntriesNotice } from '@/components/payouts/UnpaidEntriesNotice';
 import { Button } from '@/components/ui/Button';
 import { OptionCardsField } from '@/components/ui/form/OptionCardsField';
 import { SwitchField } from '@/components/ui/form/SwitchField';
 import { IconRow } from '@/components/ui/IconRow';
-import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { countRoundRobinRounds } from '@/domain/engine/roundRobin';
 import { getEntrantNoun } from '@/domain/events/labels';
 import { formatCount, joinDetails } from '@/domain/format/text';
-import { listUnpaidTeamIds } from '@/domain/roster/holds';
 import { getConfirmedTeams } from '@/domain/roster/roster';
 import { scheduleCommands } from '@/domain/schedule/commands';
 import type { RosterScope } from '@/domain/schedule/plannedMatch';
@@ -50,7 +49,6 @@ export function GenerateSheet({
   const { id: seasonId, teamFormat } = competition;
   const isShuffle = teamFormat === 'shuffle';
   const teamCount = getConfirmedTeams(roster).length;
-  const unpaidCount = listUnpaidTeamIds(roster).length;
   const schedule = useSchedule({ id: seasonId, eventId: event.id }).data;
   const { run, isRunning } = useCommand(scheduleCommands.generateSchedule);
   const [length, setLength] = useState<ScheduleLength>(isShuffle ? 'fill' : 'once');
@@ -97,12 +95,7 @@ export function GenerateSheet({
         />
       ) : (
         <>
-          {unpaidCount > 0 && (
-            <Notice
-              tone="warning"
-              message={`${formatCount(unpaidCount, 'unpaid entry is', 'unpaid entries are')} left out. To include one, record its payment under Payouts first.`}
-            />
-          )}
+          <UnpaidEntriesNotice roster={roster} />
           <OptionCardsField<ScheduleLength>
             label="Length"
             isLabelHidden

@@ -107,9 +107,10 @@ function listCompetitionItems(overview: EventOverview): AttentionItem[] {
     createItem('missing_schedule', () =>
       Number(isScheduled && !hasDraftMatches && !hasPublishedMatches),
     ),
-    createItem('undrawn_pools', ({ type, status }) =>
-      Number(type === 'division' && status === 'open'),
-    ),
+    createItem('undrawn_pools', ({ id, type, status }) => {
+      const hasEntries = rosters.some((roster) => roster.id === id && roster.teams.length > 0);
+      return Number(type === 'division' && status === 'open' && hasEntries);
+    }),
   ];
   return isActivePhase(event.summary.phase) ? [...resultItems, ...setupItems] : resultItems;
 }

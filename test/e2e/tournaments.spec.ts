@@ -10,6 +10,8 @@ import { getVenueDate } from '@/domain/events/venueTime';
 import { createTournament } from '@/test/fixtures/events';
 import { VENUE_TIME_ZONE } from '@/test/fixtures/eventSettings';
 import { submitScore } from '@/test/fixtures/matches';
+import { createPaidOrganizer } from '@/test/fixtures/payments';
+import { enterSingles } from '@/test/fixtures/roster';
 import {
   createFilledTournament,
   drawPools,
@@ -73,6 +75,23 @@ test('the organizer moves a seed up', async ({ server, openDevice }) => {
   await pressButton(page, 'Move');
 
   await expect(page.getByRole('button', { name: /^Seed\s2/ })).toContainText(teams[2].name);
+});
+
+test('the Bracket tab explains that unpaid entries are not seeded', async ({
+  server,
+  openDevice,
+}) => {
+  const organizer = await createPaidOrganizer(server);
+  const { event, competition } = await createTournament(server, organizer.id, {
+    divisions: [{ feeCents: 2000 }],
+  });
+  await enterSingles(server, competition.id, await server.createUsers(2));
+  const page = await openDevice(organizer, getAdminPath(event.id, 'bracket'));
+
+  await expect(page.getByText('2 unpaid entries are left out')).toBeVisible();
+  await pressButton(page, 'Open Payouts');
+
+  await expect(page).toHaveURL(getAdminPath(event.id, 'payouts', competition.id));
 });
 
 test('the organizer calls a late match and enters its score on the court board', async ({

@@ -95,6 +95,10 @@ test('a tournament adds up its divisions', () => {
   ]);
 });
 
+test('a division without entries needs no pools', () => {
+  expect(listCounts(buildOverview(buildTournamentScope()))).toEqual([]);
+});
+
 test('totals count a player in two divisions once', () => {
   const scope = buildTournamentScope({ divisions: [{ capacity: 2 }, { capacity: 8 }] });
   expect(getRosterTotals(buildOverview(scope, ['a', 'b', 'c']))).toEqual({
