@@ -59,8 +59,8 @@ const PRESENTATIONS: Record<AttentionKind, Presentation> = {
     icon: 'account-plus-outline',
     tone: 'info',
     tab: 'schedule',
-    hint: 'They have no matches yet',
-    getTitle: (count) => formatCount(count, 'late joiner'),
+    hint: 'Add them to the schedule',
+    getTitle: (count) => `${formatCount(count, 'entry has', 'entries have')} no matches`,
   },
   approvals: {
     icon: 'account-clock-outline',

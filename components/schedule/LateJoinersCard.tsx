@@ -10,7 +10,22 @@ import type { OpenSheet } from '@/hooks/useFormSheet';
 import { useNow } from '@/hooks/useNow';
 import { useByeLists } from '@/slices/scheduleApi';
 
+import { AddMatchSheet } from './AddMatchSheet';
 import { GenerateSheet } from './GenerateSheet';
+
+/** By scheduling mode. Generating would replace the matches of a manual schedule. */
+const REMEDIES = {
+  auto_rr: {
+    hint: 'They joined after the schedule was made.',
+    label: 'Generate again',
+    Sheet: GenerateSheet,
+  },
+  manual: {
+    hint: 'They’re confirmed and ready to play.',
+    label: 'Add their match',
+    Sheet: AddMatchSheet,
+  },
+};
 
 interface LateJoinersCardProps {
   scope: RosterScope;
@@ -29,24 +44,21 @@ export function LateJoinersCard({ scope, schedule, openSheet }: LateJoinersCardP
   const canFillByes =
     otherTeams.length === 0 && (byeList?.byes ?? []).some(({ scheduledAt }) => scheduledAt > now);
   const names = otherTeams.length > 0 ? `${team.name} and ${otherTeams.length} more` : team.name;
+  const remedy = REMEDIES[scope.event.schedulingMode];
   return (
     <Card railTone="info">
       <ListRow
         icon="account-plus-outline"
         title={`No matches yet for ${names}`}
-        subtitle={
-          canFillByes
-            ? 'They can play whoever has a bye.'
-            : 'They joined after the schedule was made.'
-        }
+        subtitle={canFillByes ? 'They can play whoever has a bye.' : remedy.hint}
       />
       <ButtonRow>
         <Button
-          label="Generate again"
+          label={remedy.label}
           variant={canFillByes ? 'outline' : 'primary'}
           size="small"
           isFlexible
-          onPress={() => openSheet((state) => <GenerateSheet {...state} {...scope} />)}
+          onPress={() => openSheet((state) => <remedy.Sheet {...state} {...scope} />)}
         />
         {canFillByes && (
           <Button

@@ -112,6 +112,26 @@ test('an organizer builds a night by hand, publishes it and postpones it', async
   await expect(getMatchRows(page)).toContainText([/Court\s1.*New time/, /Court\s2.*New time/]);
 });
 
+test('a manual league offers to add a match for a player who has none', async ({
+  server,
+  openDevice,
+}) => {
+  const { organizer, event, teams } = await createFilledLeague(server, 3, {
+    schedulingMode: 'manual',
+  });
+  const page = await openDevice(organizer, getAdminPath(event.id, 'schedule'));
+  await pressButton(page, 'Add a match by hand');
+  await page.getByRole('combobox', { name: 'Player' }).selectOption(teams[0].id);
+  await page.getByRole('combobox', { name: 'Opponent' }).selectOption(teams[1].id);
+  await pressButton(page, 'Add match');
+  await expectText(page, '1 player has no match in this draft.');
+  await publishSchedule(page);
+
+  await pressButton(page, 'Add their match');
+
+  await expect(page.getByRole('dialog', { name: 'Add a match' })).toBeVisible();
+});
+
 test('“Can’t make it” reaches the organizer, who brings in a guest', async ({
   server,
   openDevice,

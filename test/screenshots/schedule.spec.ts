@@ -47,6 +47,19 @@ test('building a schedule', async ({ server, openDevice }) => {
   await captureWithText(page, 'schedule/progress', 'Publishing the schedule');
 });
 
+test('a draft built by hand', async ({ server, openDevice }) => {
+  const { organizer, event, teams } = await createFilledLeague(server, 3, {
+    schedulingMode: 'manual',
+  });
+  const page = await openDevice(organizer, getAdminPath(event.id, 'schedule'));
+  await pressButton(page, 'Add a match by hand');
+  await page.getByRole('combobox', { name: 'Player' }).selectOption(teams[0].id);
+  await page.getByRole('combobox', { name: 'Opponent' }).selectOption(teams[1].id);
+  await pressButton(page, 'Add match');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await captureWithText(page, 'schedule/manual-draft', 'no match in this draft');
+});
+
 test('running a season', async ({ server, openDevice }) => {
   const league = await createScheduledLeague(server, 6, { teamFormat: 'doubles' });
   const { organizer, event, competition, players, matches } = league;
