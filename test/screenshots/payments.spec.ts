@@ -98,9 +98,11 @@ test('payments: cash to return', async ({ server, openDevice }) => {
   await captureWithText(page, 'payments/cash-return-overview', '1 cash fee to return');
   await page.getByRole('button', { name: '1 cash fee to return' }).click();
   await captureWithText(page, 'payments/cash-return-total', 'Return $40.00 in cash');
-  await page.getByRole('button', { name: 'Dink Twice' }).scrollIntoViewIfNeeded();
+  const cashRow = page.getByRole('button', { name: 'Soft Hands' });
+  // The row is below the fold at 320 px and with 200% text, both of which resize it.
+  await cashRow.evaluate((row) => new ResizeObserver(() => row.scrollIntoView()).observe(row));
   await captureScreen(page, 'payments/cash-return-rows');
-  await page.getByRole('button', { name: 'Soft Hands' }).click();
+  await cashRow.click();
   await captureWithText(page, 'payments/cash-return-sheet', '$40.00 cash to return');
   await page.getByRole('button', { name: /^Returned/ }).click();
   await page.getByRole('button', { name: 'I have' }).click();
