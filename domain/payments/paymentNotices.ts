@@ -157,7 +157,7 @@ function listPayerNotices(
     .map(({ amountCents, reason }) => ({
       userIds,
       title: `${formatMoney(amountCents, after.currency)} refunded`,
-      body: `${event.name}: ${REFUND_REASON_LABELS[reason]}. It can take a few days to show.`,
+      body: `${event.name}: ${REFUND_REASON_LABELS[reason]}. The money can take a few days to reach your card.`,
       path: RECEIPTS_PATH,
     }));
 }

@@ -105,7 +105,11 @@ function describeTeamChange(update: RosterUpdate, { before, after }: TeamChange)
     ];
   }
   if (after.members.length > before.members.length) {
-    return describeStatus(update, after, `${formatNames(after.members)} are a team`, after.members);
+    return after.memberIds.map((userId) => {
+      const teammates = after.members.filter(({ id }) => id !== userId);
+      const title = `You’re on a team with ${formatNames(teammates)}`;
+      return { ...describeNextStep(update, after, userId), title, mentionedPlayers: teammates };
+    });
   }
   if (cause === 'declined' && before.applicantIds.length > after.applicantIds.length) {
     const userIds = union(after.memberIds, before.applicantIds);
@@ -134,16 +138,16 @@ function describeStatus(
   title: string,
   mentionedPlayers: Player[] = [],
 ): NoticeDraft[] {
+  return team.memberIds.map((userId) => ({
+    ...describeNextStep(update, team, userId),
+    title,
+    mentionedPlayers,
+  }));
+}
+
+function describeNextStep(update: RosterUpdate, team: Team, userId: string) {
   const body = getStatusSentence(update, team);
-  return team.memberIds.map((userId) => {
-    return {
-      userIds: [userId],
-      title,
-      body,
-      path: getNextStepPath(team, userId),
-      mentionedPlayers,
-    };
-  });
+  return { userIds: [userId], body, path: getNextStepPath(team, userId) };
 }
 
 function getNextStepPath(team: Team, userId: string): string {

@@ -47,6 +47,12 @@ describe('an invite', () => {
     }
   });
 
+  it('notifies the inviter when accepted', async () => {
+    const { server, competitionId, teamId, dana, sam } = await setUpInvite();
+    await server.run(sam.id, rosterCommands.acceptInvite, { competitionId, teamId });
+    expect(await listNoticeTitles(server, dana.id)).toEqual(['You’re on a team with Sam Okafor']);
+  });
+
   it('notifies the inviter when declined', async () => {
     const { server, competitionId, teamId, dana, sam } = await setUpInvite();
     await server.run(sam.id, rosterCommands.declineInvite, { competitionId, teamId });
