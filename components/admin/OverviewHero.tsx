@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { getRosterTotals, type EventOverview } from '@/domain/events/eventOverview';
 import { getEntrantNoun, getFormatLabels, PHASE_LABELS } from '@/domain/events/labels';
 import { formatDateRange } from '@/domain/format/calendar';
-import { formatDuration } from '@/domain/format/duration';
+import { formatTimeUntil } from '@/domain/format/duration';
 import { useNow } from '@/hooks/useNow';
 import { describeEventSchedule } from '@/utils/describeEventSchedule';
 import { getEventHue } from '@/utils/getEventHue';
@@ -44,6 +44,6 @@ function describePhase({ event, competitions: [competition] }: EventOverview, no
   const { phase } = event.summary;
   const isUpcoming = phase === 'open' && competition && competition.startsAt > now;
   return isUpcoming
-    ? `Starts in ${formatDuration(competition.startsAt - now)}`
+    ? `Starts in ${formatTimeUntil(competition.startsAt, event.timeZone, now)}`
     : PHASE_LABELS[phase];
 }
