@@ -11,6 +11,7 @@ import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import type { Match } from '@/domain/matches/match';
 import type { ScheduleEntry } from '@/domain/schedule/playerSchedule';
+import { useMatchesWithUnsentPoints } from '@/hooks/useMatchesWithUnsentPoints';
 import { useScheduleEntries } from '@/hooks/useScheduleEntries';
 import { useMyMatches } from '@/slices/matchesApi';
 import { useMySchedule } from '@/slices/myScheduleApi';
@@ -36,9 +37,10 @@ export function MyScheduleScreen() {
 }
 
 function ScheduleEntries({ matches, isComplete }: { matches: Match[]; isComplete: boolean }) {
+  const entries = useScheduleEntries(useMatchesWithUnsentPoints(matches));
   return (
     <DatedList
-      entries={useScheduleEntries(matches)}
+      entries={entries}
       renderEntry={renderEntry}
       footer={isComplete && matches.length > 0 && <CalendarButton matches={matches} />}
       ListEmptyComponent={

@@ -9,6 +9,7 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { TabScreen } from '@/components/ui/screen/TabScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import { MY_SCHEDULE_PATH } from '@/domain/core/routes';
 import type { Match } from '@/domain/matches/match';
 import { useMatchesWithUnsentPoints } from '@/hooks/useMatchesWithUnsentPoints';
 import { useMyEventIds } from '@/hooks/useMyEventIds';
@@ -68,7 +69,7 @@ function ScoreSections({ liveMatches, myMatches, recentResults }: ScoreSectionsP
       {myMatches.length > 0 && (
         <SectionHeader
           title="My matches"
-          action={{ label: 'My schedule', onPress: () => router.push('/schedule') }}
+          action={{ label: 'My schedule', onPress: () => router.push(MY_SCHEDULE_PATH) }}
         />
       )}
       {myMatches.map(renderMatchRow)}

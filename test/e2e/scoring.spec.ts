@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import type { LocalServer } from '@/dev/LocalServer';
 import { getCompetitionPath, getMatchPath, getScoreboardPath } from '@/domain/core/routes';
 import { matchCollection, type Match } from '@/domain/matches/match';
@@ -89,16 +91,30 @@ test('points sync after an outage that the device never reported', async ({
   await expectLive(page);
 });
 
+async function scoreOfflineAndGoBack(page: Page, points: string) {
+  await expectLive(page);
+  await page.context().setOffline(true);
+  await tapPoints(page, points);
+  await getButton(page, 'Back').click();
+}
+
 test('the Scores tab includes unsent points', async ({ server, openDevice }) => {
   const { player } = await createDoublesMatch(server);
   const page = await openDevice(player, '/');
   await getButton(page, 'Keep score').click();
-  await expectLive(page);
-  await page.context().setOffline(true);
-  await tapPoints(page, 'AAB');
+  await scoreOfflineAndGoBack(page, 'AAB');
 
-  await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Scores' }).click();
+  await expect(getButton(page, /^Lob City vs Net Gains 2–1/)).toBeVisible();
+});
+
+test('My schedule includes unsent points', async ({ server, openDevice }) => {
+  const { player } = await createDoublesMatch(server);
+  const page = await openDevice(player, '/');
+  await getButton(page, 'Keep score').click();
+  await scoreOfflineAndGoBack(page, 'AAB');
+
+  await getButton(page, 'My schedule').click();
   await expect(getButton(page, /^Lob City vs Net Gains 2–1/)).toBeVisible();
 });
 
@@ -107,11 +123,8 @@ test('an event’s Matches tab includes unsent points', async ({ server, openDev
   const page = await openDevice(player, getCompetitionPath(match.eventId, 'matches'));
   await getButton(page, /^Lob City vs Net Gains/).click();
   await getButton(page, 'Keep score').click();
-  await expectLive(page);
-  await page.context().setOffline(true);
-  await tapPoints(page, 'AAB');
+  await scoreOfflineAndGoBack(page, 'AAB');
 
-  await getButton(page, 'Back').click();
   await expect(page).toHaveURL(getMatchPath(match.id));
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^Lob City vs Net Gains 2–1/)).toBeVisible();
