@@ -1,7 +1,11 @@
 import { getAdminPath, getNewSeasonPath } from '@/domain/core/routes';
 import { seasonCollection } from '@/domain/events/competition';
+import { rosterCommands } from '@/domain/roster/commands';
 import { createLeague } from '@/test/fixtures/events';
 import { playMatch } from '@/test/fixtures/matches';
+import { startNewSeason } from '@/test/fixtures/newSeason';
+import { createPaidEntry } from '@/test/fixtures/paidEntry';
+import { settleWithCredit } from '@/test/fixtures/payments';
 import { createScheduledLeague } from '@/test/fixtures/schedule';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
@@ -52,4 +56,20 @@ test('the suggested name follows the first day and repeats no season’s name', 
   await expect(page.getByLabel('Season name')).toHaveValue(`Spring ${year} (2)`);
   await page.getByLabel('First day').fill(`${year}-07-06`);
   await expect(page.getByLabel('Season name')).toHaveValue(`Summer ${year}`);
+});
+
+test('the Overview leads to the cash to return in an archived season', async ({
+  server,
+  openDevice,
+}) => {
+  const { organizer, dana, event, competition, team } = await createPaidEntry(server);
+  await settleWithCredit(server, organizer.id, team, 'cash');
+  await server.run(dana.id, rosterCommands.leave, { competitionId: competition.id });
+  await startNewSeason(server, { event, competition }, { copiesRoster: false });
+  const page = await openDevice(organizer, getAdminPath(event.id, 'overview'));
+
+  await pressButton(page, /^1\scash fee to return/);
+
+  // Archiving also returns Sam's half, because the team is no longer paid in full.
+  await expect(page.getByText('Return $40.00 in cash')).toBeVisible();
 });
