@@ -35,6 +35,11 @@ const NOTICES = {
     title: 'Paying needs a connection',
     message: 'Your spot is held until the time above.',
   },
+  outcomeUnknown: {
+    tone: 'warning',
+    title: 'We can’t check your payment yet',
+    message: 'If you paid, there’s no need to pay again. It shows here once you’re connected.',
+  },
   reserved: {
     tone: 'info',
     title: 'A teammate is paying now',
@@ -63,9 +68,10 @@ export function describeCheckout(
   { userId, now, isOnline, needsPartner, errorMessage }: CheckoutViewer,
 ): CheckoutNotice | null {
   if (!balance.isOwing) return needsPartner ? null : NOTICES.confirmed;
-  if (findPendingPayment(balance, userId)?.isProcessing) return NOTICES.processing;
+  const pendingPayment = findPendingPayment(balance, userId);
+  if (pendingPayment?.isProcessing) return NOTICES.processing;
   // A saved balance may have been paid or extended since, so offline it proves no expiry.
-  if (!isOnline) return NOTICES.offline;
+  if (!isOnline) return pendingPayment ? NOTICES.outcomeUnknown : NOTICES.offline;
   if (isHoldExpired(balance, now)) return NOTICES.holdExpired;
   if (getPaymentOptions(balance, userId, now).length === 0) return NOTICES.reserved;
   if (errorMessage) return { tone: 'warning', message: errorMessage };

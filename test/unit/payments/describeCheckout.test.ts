@@ -53,6 +53,12 @@ test('an unpaid fee asks for a connection while offline', () => {
   expect(getNoticeTitle(buildBalance(), { isOnline: false })).toBe('Paying needs a connection');
 });
 
+test('an open checkout is not called unpaid while offline', () => {
+  expect(getNoticeTitle(reserveShare(buildBalance(), 'ann'), { isOnline: false })).toBe(
+    'We can’t check your payment yet',
+  );
+});
+
 test('a paid fee stays confirmed while offline', () => {
   expect(getNoticeTitle(collectShare(buildBalance(), 'bob', 'rest'), { isOnline: false })).toBe(
     'You’re in',
