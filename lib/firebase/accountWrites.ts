@@ -6,9 +6,11 @@ import {
   getDocs,
   getDocsFromServer,
   query,
+  runTransaction,
   updateDoc,
   where,
   writeBatch,
+  type DocumentData,
   type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore';
@@ -30,11 +32,11 @@ export interface OwnerContext {
 }
 
 export function saveProfile({ firestore, userId }: OwnerContext, profile: ProfileEdit) {
-  return updateDoc(doc(firestore, userCollection.getKey(userId).path), profile);
+  return updateOnServer(firestore, userCollection.getKey(userId).path, profile);
 }
 
 export function saveHomePlace({ firestore, userId }: OwnerContext, place: Place | null) {
-  return updateDoc(doc(firestore, getUserSettingsKey(userId).path), {
+  return updateOnServer(firestore, getUserSettingsKey(userId).path, {
     homeLat: place?.lat ?? null,
     homeLng: place?.lng ?? null,
     homePlaceName: place?.name ?? null,
@@ -45,7 +47,7 @@ export function saveKindMuted(
   { firestore, userId }: OwnerContext,
   { kind, isMuted }: { kind: NotificationKind; isMuted: boolean },
 ) {
-  return updateDoc(doc(firestore, getUserSettingsKey(userId).path), {
+  return updateOnServer(firestore, getUserSettingsKey(userId).path, {
     mutedKinds: isMuted ? arrayUnion(kind) : arrayRemove(kind),
   });
 }
@@ -65,6 +67,20 @@ export async function markPushRead(context: OwnerContext, { kind, payload }: Pus
   const { docs } = await getDocs(query(createUnreadQuery(context), where('kind', '==', kind)));
   const matchingDocuments = docs.filter((document) => isEqual(document.get('payload'), payload));
   await markDocumentsRead(context.firestore, matchingDocuments);
+}
+
+/**
+ * Sends one request, and rejects if Firestore is unreachable. `updateDoc` would show the change as
+ * saved while it waits in the SDK's write queue, which does not survive a restart.
+ */
+function updateOnServer(firestore: Firestore, path: string, fields: DocumentData): Promise<void> {
+  return runTransaction(
+    firestore,
+    async (transaction) => {
+      transaction.update(doc(firestore, path), fields);
+    },
+    { maxAttempts: 1 },
+  );
 }
 
 function createUnreadQuery({ firestore, userId }: OwnerContext) {

@@ -1,16 +1,13 @@
 import { Fragment } from 'react';
 
-import { NOTIFICATION_KINDS } from '@/components/notifications/notificationKinds';
+import { NotificationKindSwitch } from '@/components/notifications/NotificationKindSwitch';
 import { PushStatusCard } from '@/components/notifications/PushStatusCard';
 import { Card } from '@/components/ui/Card';
-import { SwitchField } from '@/components/ui/form/SwitchField';
 import { IconRow } from '@/components/ui/IconRow';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { StackScreen } from '@/components/ui/screen/StackScreen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { NotificationKind } from '@/domain/notifications/notification';
-import { useAccountWrite } from '@/hooks/useAccountWrite';
-import { saveKindMuted } from '@/lib/firebase/accountWrites';
 import { useMySettings } from '@/slices/accountApi';
 
 const SECTIONS: { title: string; kinds: NotificationKind[] }[] = [
@@ -20,7 +17,6 @@ const SECTIONS: { title: string; kinds: NotificationKind[] }[] = [
 
 export function NotificationSettingsScreen() {
   const settingsQuery = useMySettings();
-  const saveMuted = useAccountWrite(saveKindMuted);
 
   return (
     <StackScreen title="Notification settings">
@@ -32,12 +28,10 @@ export function NotificationSettingsScreen() {
               <SectionHeader title={title} />
               <Card>
                 {kinds.map((kind) => (
-                  <SwitchField
+                  <NotificationKindSwitch
                     key={kind}
-                    label={NOTIFICATION_KINDS[kind].label}
-                    hint={NOTIFICATION_KINDS[kind].description}
-                    value={!mutedKinds.includes(kind)}
-                    onChange={(isEnabled) => saveMuted({ kind, isMuted: !isEnabled })}
+                    kind={kind}
+                    isMuted={mutedKinds.includes(kind)}
                   />
                 ))}
               </Card>

@@ -3,7 +3,14 @@ import type { Page } from '@playwright/test';
 import type { LocalServer } from '@/dev/LocalServer';
 import { getRunningStack } from '@/dev/stack/stackEnvironment';
 import { getServiceUrl } from '@/dev/stackAddress';
-import { getAdminPath, getMatchPath, getScoreboardPath, RECEIPTS_PATH } from '@/domain/core/routes';
+import { userCollection } from '@/domain/account/user';
+import {
+  getAdminPath,
+  getMatchPath,
+  getScoreboardPath,
+  NOTIFICATION_SETTINGS_PATH,
+  RECEIPTS_PATH,
+} from '@/domain/core/routes';
 import { announcementCollection } from '@/domain/events/announcement';
 import { leagueCollection } from '@/domain/events/event';
 import type { Match } from '@/domain/matches/match';
@@ -20,6 +27,8 @@ const LEAGUE_SETTINGS = {
   teamFormat: 'doubles',
 } as const;
 
+const FIRESTORE_WRITE_PATTERN = /documents:commit|Firestore\/Write/;
+
 function getServicePattern(service: 'functions' | 'firestore'): string {
   return `${getServiceUrl(getRunningStack(), service)}/**`;
 }
@@ -33,7 +42,7 @@ async function failRequests(page: Page, urlPattern: string | RegExp) {
 /** From Home, scores 2–0 while Firestore takes no writes, and leaves the points in the outbox. */
 async function queuePoints(page: Page) {
   await pressButton(page, 'Keep score');
-  const restoreWrites = await failRequests(page, /documents:commit/);
+  const restoreWrites = await failRequests(page, FIRESTORE_WRITE_PATTERN);
   await tapPoints(page, 'AA');
   await expect(page.getByText('2 saved here')).toBeVisible();
   return restoreWrites;
@@ -134,6 +143,40 @@ test('with Firestore down, a screen without saved data says so and loads later',
 
   await restoreFirestore();
   await expect(page.getByText('No receipts yet')).toBeVisible();
+});
+
+test('with Firestore down, a profile edit says so and keeps its text for the retry', async ({
+  server,
+  openDevice,
+}) => {
+  const user = await server.createUser();
+  const page = await openDevice(user, '/profile');
+  await pressButton(page, 'Edit profile');
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Zelda Quartermaine');
+
+  const restoreWrites = await failRequests(page, FIRESTORE_WRITE_PATTERN);
+  await pressButton(page, 'Save');
+  await expect(page.getByText('We can’t reach Dinkwell right now.')).toBeVisible();
+
+  await restoreWrites();
+  await pressButton(page, 'Save');
+  await expect
+    .poll(() => server.get(userCollection.getKey(user.id)))
+    .toMatchObject({ displayName: 'Zelda Quartermaine' });
+});
+
+test('with Firestore down, a notification toggle says so and reverts', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await openDevice(await server.createUser(), NOTIFICATION_SETTINGS_PATH);
+  const toggle = page.getByRole('switch', { name: 'Results' });
+
+  await failRequests(page, FIRESTORE_WRITE_PATTERN);
+  await toggle.click();
+
+  await expect(page.getByText('We can’t reach Dinkwell right now.')).toBeVisible();
+  await expect(toggle).toBeChecked();
 });
 
 test('an expired session is explained, and its points are sent after sign-in', async ({
