@@ -4,7 +4,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { OverlayProvider } from '@/components/ui/overlay/OverlayProvider';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { WatchSync } from '@/components/watch/WatchSync';
 import { fontAssets } from '@/constants/fontAssets';
@@ -30,11 +29,9 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView>
       <ThemeProvider>
-        <OverlayProvider>
-          <Stack
-            screenOptions={{ headerShown: false, animation: 'fade', orientation: 'portrait_up' }}
-          />
-        </OverlayProvider>
+        <Stack
+          screenOptions={{ headerShown: false, animation: 'fade', orientation: 'portrait_up' }}
+        />
       </ThemeProvider>
       <WatchSync />
     </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import { Redirect, Stack, useGlobalSearchParams, usePathname, useSegments } from
 import { useState } from 'react';
 
 import { FocusedStoreProvider } from '@/components/navigation/FocusedStoreProvider';
+import { OverlayProvider } from '@/components/ui/overlay/OverlayProvider';
 import { usePushMessages } from '@/hooks/usePushMessages';
 import { useUserId } from '@/hooks/useSession';
 import { useMyProfile } from '@/slices/accountApi';
@@ -17,10 +18,20 @@ import { ProfileLoadingScreen } from './ProfileLoadingScreen';
 export function SignedInLayout() {
   const isSignedIn = useUserId() !== '';
   const [wasSignedIn] = useState(isSignedIn);
-  const profileQuery = useMyProfile();
 
   // After a sign-out, the next user starts at Home rather than on the previous user's page.
   if (!isSignedIn) return wasSignedIn ? <Redirect href="/sign-in" /> : <SignInAndReturn />;
+
+  // Overlays unmount with the session, so that no confirmation or toast reaches the next user.
+  return (
+    <OverlayProvider>
+      <ProfileGate />
+    </OverlayProvider>
+  );
+}
+
+function ProfileGate() {
+  const profileQuery = useMyProfile();
   if (profileQuery.data === undefined) return <ProfileLoadingScreen query={profileQuery} />;
   if (profileQuery.data === null) return <FirstRunScreen />;
   return <SignedInStack />;
