@@ -1,6 +1,7 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, type View } from 'react-native';
 
+import { useLatestRef } from '@/hooks/useLatestRef';
 import { addTapListener } from '@/lib/addTapListener.web';
 
 import type { TouchableProps } from './Touchable';
@@ -21,10 +22,7 @@ export function InstantTouchable({
   const [isTouched, setIsTouched] = useState(false);
 
   // A render during a touch must not replace the listener, which would lose that touch.
-  const onPressRef = useRef(onPress);
-  useLayoutEffect(() => {
-    onPressRef.current = onPress;
-  });
+  const onPressRef = useLatestRef(onPress);
 
   useEffect(() => {
     if (isDisabled || !elementRef.current) return;
@@ -32,7 +30,7 @@ export function InstantTouchable({
       onTap: () => onPressRef.current(),
       onPressedChange: setIsTouched,
     });
-  }, [isDisabled]);
+  }, [isDisabled, onPressRef]);
 
   return (
     <Pressable
