@@ -11,7 +11,7 @@ import { cachePersistConfig } from '@/slices/cachePersistence';
 import { connectionSlice, selectIsOnline, setOnline } from '@/slices/connectionSlice';
 import { retryFailedQueries } from '@/slices/defineLiveQuery';
 import { discoverSlice } from '@/slices/discoverSlice';
-import { outboxSlice, setQueues, setStalled } from '@/slices/outboxSlice';
+import { markLoadError, outboxSlice, setQueues, setStalled } from '@/slices/outboxSlice';
 import { retryQueues } from '@/slices/outboxThunks';
 import { preferencesReducer } from '@/slices/preferencesSlice';
 import { clearSavedQueries, savedQueriesSlice } from '@/slices/savedQueriesSlice';
@@ -97,6 +97,7 @@ function startBackgroundSync(store: AppStore, { firebase, scoreSync }: StoreServ
     scoreSync.setUserId(userId, {
       isOnline: () => selectIsOnline(getState()),
       onQueuesChange: (queues) => dispatch(setQueues(queues)),
+      onLoadError: () => dispatch(markLoadError()),
       onStallChange(matchId, isStalled) {
         dispatch(setStalled({ matchId, isStalled }));
         // Whatever stalled the writes may have broken the listeners' stream without an error.

@@ -7,9 +7,11 @@ export interface OutboxState {
   queues: MatchQueue[] | null;
   /** Matches whose requests are failing or timing out. */
   stalledMatchIds: string[];
+  /** True if a stored queue could not be read. */
+  hasLoadError: boolean;
 }
 
-const initialState: OutboxState = { queues: null, stalledMatchIds: [] };
+const initialState: OutboxState = { queues: null, stalledMatchIds: [], hasLoadError: false };
 
 /** Mirrors the outbox for rendering. The outbox saves itself, so redux-persist skips this slice. */
 export const outboxSlice = createSlice({
@@ -22,6 +24,9 @@ export const outboxSlice = createSlice({
       state.stalledMatchIds = state.stalledMatchIds.filter((id) => id !== payload.matchId);
       if (payload.isStalled) state.stalledMatchIds.push(payload.matchId);
     },
+    markLoadError(state) {
+      state.hasLoadError = true;
+    },
   },
   selectors: {
     selectQueues: (state) => state.queues,
@@ -29,9 +34,15 @@ export const outboxSlice = createSlice({
     selectQueue: (state, matchId: string) =>
       state.queues?.find((queue) => queue.matchId === matchId),
     selectIsStalled: (state, matchId: string) => state.stalledMatchIds.includes(matchId),
+    selectHasLoadError: (state) => state.hasLoadError,
   },
 });
 
-export const { setQueues, setStalled } = outboxSlice.actions;
-export const { selectQueues, selectIsOutboxRestored, selectQueue, selectIsStalled } =
-  outboxSlice.selectors;
+export const { setQueues, setStalled, markLoadError } = outboxSlice.actions;
+export const {
+  selectQueues,
+  selectIsOutboxRestored,
+  selectQueue,
+  selectIsStalled,
+  selectHasLoadError,
+} = outboxSlice.selectors;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { FocusedStoreProvider } from '@/components/navigation/FocusedStoreProvider';
 import { OverlayProvider } from '@/components/ui/overlay/OverlayProvider';
+import { useOutboxLoadErrorToast } from '@/hooks/useOutboxLoadErrorToast';
 import { usePushMessages } from '@/hooks/usePushMessages';
 import { useUserId } from '@/hooks/useSession';
 import { useMyProfile } from '@/slices/accountApi';
@@ -39,6 +40,7 @@ function ProfileGate() {
 
 function SignedInStack() {
   usePushMessages();
+  useOutboxLoadErrorToast();
   return (
     <Stack
       screenOptions={{ headerShown: false, orientation: 'portrait_up' }}

@@ -9,8 +9,6 @@ import type { MatchQueue } from './matchQueue';
 import { Outbox } from './Outbox';
 import { SyncWorker, type SyncWorkerOptions } from './SyncWorker';
 
-const LOAD_ERROR_TOAST_DELAY_MS = 3000;
-
 export interface ScoreSyncSession {
   userId: string;
   outbox: Outbox;
@@ -20,6 +18,7 @@ export interface ScoreSyncSession {
 interface ScoreSyncOptions extends Pick<SyncWorkerOptions, 'isOnline' | 'onStallChange'> {
   /** `queues` is null while no account's outbox is open. */
   onQueuesChange(queues: MatchQueue[] | null): void;
+  onLoadError(): void;
 }
 
 /** Runs the signed-in account's outbox and sync worker on AsyncStorage and Firebase. */
@@ -46,7 +45,10 @@ export class ScoreSync {
     const outbox = await Outbox.open({
       userId,
       storage: AsyncStorage,
-      onLoadError: reportLoadError,
+      onLoadError(error) {
+        logError('Restoring the outbox', error);
+        options.onLoadError();
+      },
       onSaveError: reportSaveError,
     });
     const publishQueues = () => options.onQueuesChange(outbox.listQueues());
@@ -68,15 +70,6 @@ export class ScoreSync {
 function startTimer(callback: () => void, delayMs: number): () => void {
   const timer = setTimeout(callback, delayMs);
   return () => clearTimeout(timer);
-}
-
-function reportLoadError(error: unknown): void {
-  logError('Restoring the outbox', error);
-  // The outbox is restored at launch, before the toast host is mounted.
-  startTimer(
-    () => showErrorToast('This phone couldn’t read a saved score. Check your latest match.'),
-    LOAD_ERROR_TOAST_DELAY_MS,
-  );
 }
 
 function reportSaveError(error: unknown): void {
