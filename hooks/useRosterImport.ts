@@ -14,6 +14,7 @@ import { logError } from '@/lib/logError';
 import { pickRosterFile } from '@/services/pickRosterFile';
 
 import { useCommand } from './useCommand';
+import { useDraftRecovery } from './useDraftRecovery';
 
 export type RosterImport = ReturnType<typeof useRosterImport>;
 
@@ -23,6 +24,7 @@ export function useRosterImport(scope: Omit<RosterContext, 'now'>, roster: Roste
   const [plan, setPlan] = useState<ImportPlan | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const findUnknownUsernames = useCommand(guestCommands.findUnknownUsernames);
+  useDraftRecovery(`rosterImport/${roster.id}`, () => text, setText);
 
   async function checkUsernames(draftPlan: ImportPlan): Promise<ImportPlan | null> {
     const usernames = listUsernames(draftPlan);

@@ -13,8 +13,9 @@ export const sessionStateSchema = z.object({
   /** Why the last session ended. Auth ends one itself when it is revoked or its account is gone. */
   endReason: z.enum(['signed_out', 'expired']).nullable().catch(null),
 });
+export type SessionState = z.infer<typeof sessionStateSchema>;
 
-const initialState: z.infer<typeof sessionStateSchema> = { user: null, endReason: null };
+const initialState: SessionState = { user: null, endReason: null };
 
 /** Mirrors Firebase Auth. It is persisted, so launch does not wait for Auth's network request. */
 export const sessionSlice = createSlice({

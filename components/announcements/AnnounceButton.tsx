@@ -8,25 +8,33 @@ import { Sheet } from '@/components/ui/overlay/Sheet';
 import { eventCommands } from '@/domain/events/commands';
 import type { SportEvent } from '@/domain/events/event';
 import { useCommand } from '@/hooks/useCommand';
+import { useDraftRecovery } from '@/hooks/useDraftRecovery';
 import { routeFailureToForm } from '@/lib/routeFailureToForm';
 import { showSuccessToast } from '@/lib/toast';
 
 export function AnnounceButton({ event }: { event: SportEvent }) {
   const [isOpen, setIsOpen] = useState(false);
+  const [recoveredMessage, setRecoveredMessage] = useState('');
   const { run, isRunning } = useCommand(eventCommands.postAnnouncement);
   const form = useForm({
     resolver: zodResolver(eventCommands.postAnnouncement.input),
     defaultValues: { eventId: event.id, message: '' },
   });
+  useDraftRecovery(
+    `announcement/${event.id}`,
+    () => (isOpen ? form.getValues('message') : recoveredMessage),
+    setRecoveredMessage,
+  );
 
   function openSheet() {
-    form.reset();
+    form.reset({ eventId: event.id, message: recoveredMessage });
     setIsOpen(true);
   }
 
   const sendAnnouncement = form.handleSubmit(async (input) => {
     if (!(await run(input, routeFailureToForm(form))).ok) return;
     setIsOpen(false);
+    setRecoveredMessage('');
     showSuccessToast('Announcement sent.');
   });
 

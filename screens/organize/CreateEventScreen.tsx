@@ -21,6 +21,7 @@ import { eventDetailsSchema } from '@/domain/events/eventSettings';
 import { leagueSettingsSchema } from '@/domain/events/leagueSettings';
 import { newTournamentSchema } from '@/domain/events/tournamentSettings';
 import { useCommand } from '@/hooks/useCommand';
+import { useDraftRecovery } from '@/hooks/useDraftRecovery';
 import { useUserId } from '@/hooks/useSession';
 import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { useOrganizedEvents } from '@/slices/organizerApi';
@@ -35,6 +36,8 @@ const VENUE_FIELDS = [
   'courtCount',
 ] as const;
 const SHARED_FIELDS = eventDetailsSchema.keyof().options;
+/** Keeps the form dirty, so that leaving it still asks first. */
+const RESET_OPTIONS = { keepDefaultValues: true };
 
 export function CreateEventScreen() {
   const userId = useUserId();
@@ -45,14 +48,22 @@ export function CreateEventScreen() {
   const leagueForm = useSettingsForm(leagueSettingsSchema, defaults.league);
   const tournamentForm = useSettingsForm(newTournamentSchema, defaults.tournament);
   const divisions = useWatch({ control: tournamentForm.control, name: 'divisions' });
+  useDraftRecovery(
+    'createEvent',
+    () => ({ eventType, league: leagueForm.getValues(), tournament: tournamentForm.getValues() }),
+    (draft) => {
+      leagueForm.reset(draft.league, RESET_OPTIONS);
+      tournamentForm.reset(draft.tournament, RESET_OPTIONS);
+      setEventType(draft.eventType);
+    },
+  );
 
   /** Each type has its own form. The fields that they share carry over. */
   function changeEventType(newType: SportEvent['type']) {
     const values = eventType === 'league' ? leagueForm.getValues() : tournamentForm.getValues();
     const details = pick(values, SHARED_FIELDS);
-    const resetOptions = { keepDefaultValues: true };
-    leagueForm.reset({ ...leagueForm.getValues(), ...details }, resetOptions);
-    tournamentForm.reset({ ...tournamentForm.getValues(), ...details }, resetOptions);
+    leagueForm.reset({ ...leagueForm.getValues(), ...details }, RESET_OPTIONS);
+    tournamentForm.reset({ ...tournamentForm.getValues(), ...details }, RESET_OPTIONS);
     setEventType(newType);
   }
 

@@ -26,6 +26,11 @@ export async function createDevice(browser: Browser, options: BrowserContextOpti
 /** Opens `path` and signs in through the sign-in screen, which then returns to `path`. */
 export async function signIn(page: Page, user: { email: string }, path = '/') {
   await page.goto(path);
+  await submitSignIn(page, user);
+}
+
+/** Signs in from the sign-in screen, without reloading the app. */
+export async function submitSignIn(page: Page, user: { email: string }) {
   await page.getByLabel('E-mail', { exact: true }).fill(user.email);
   await page.getByLabel('Password', { exact: true }).fill(LOCAL_PASSWORD);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
