@@ -25,6 +25,7 @@ import { useAdminScope } from '@/context/AdminScopeContext';
 import type { Balance } from '@/domain/payments/balance';
 import { createPaymentsCsv } from '@/domain/payments/paymentsCsv';
 import type { Payout } from '@/domain/payments/payout';
+import { getReturnableCashCents } from '@/domain/payments/refunds';
 import { getRemindablePlayerIds } from '@/domain/payments/reminders';
 import { summarizeBalances } from '@/domain/payments/summarizeBalances';
 import type { Team } from '@/domain/roster/team';
@@ -77,7 +78,7 @@ function PayoutsContent({ balances, teams, payouts }: PayoutsContentProps) {
       competitionName: competitionsById[balance.competitionId]?.name ?? '',
     })),
     [
-      ({ balance }) => !balance.hasReturnableCash,
+      ({ balance }) => getReturnableCashCents(balance) === 0,
       ({ balance }) => balance.holdExpiresAt,
       ({ balance }) => balance.closedAt !== null,
       'teamName',
