@@ -43,7 +43,8 @@ function OverviewSections({ overview }: { overview: EventOverview }) {
   const canStartSeason = event.type === 'league' && !isReadOnly;
   const hasPlayers = getRosterTotals(overview).playerCount > 0;
   const attentionItems = listAttentionItems(overview);
-  const inviteSection = !isReadOnly && (
+  const isTournamentFinished = event.type === 'tournament' && event.status === 'finished';
+  const inviteSection = !isReadOnly && !isTournamentFinished && (
     <Fragment key="invite">
       <SectionHeader title="Invite players" />
       <InviteShareCard event={event} />

@@ -13,6 +13,7 @@ import { submitScore } from '@/test/fixtures/matches';
 import { createPaidOrganizer } from '@/test/fixtures/payments';
 import { enterSingles } from '@/test/fixtures/roster';
 import {
+  advanceDivision,
   createFilledTournament,
   drawPools,
   favorEarlierTeams,
@@ -65,6 +66,25 @@ test('acceptance 8: three pools of four send six teams on, with byes for the top
     page.getByRole('group', { name: 'Bracket chart' }).getByRole('button', { name });
   await expect(getCards(/^Quarterfinal/)).toHaveText([/^4\D+5/, /^3\D+6/]);
   await expect(getCards(/^Semifinal/)).toHaveText([/^1\D+Winner of 4 v 5/, /^2\D+Winner of 3 v 6/]);
+});
+
+test('the Overview stops inviting players when the tournament finishes', async ({
+  server,
+  openDevice,
+}) => {
+  const tournament = await createFilledTournament(server, 2);
+  const buildGames = favorEarlierTeams(tournament.teams);
+  await drawPools(server, tournament);
+  await playStage(server, tournament, buildGames);
+  await advanceDivision(server, tournament);
+  const overviewPath = getAdminPath(tournament.event.id, 'overview');
+  const page = await openDevice(tournament.organizer, overviewPath);
+  const inviteHeading = page.getByRole('heading', { name: 'Invite players' });
+  await expect(inviteHeading).toBeVisible();
+
+  await playStage(server, tournament, buildGames);
+
+  await expect(inviteHeading).toBeHidden();
 });
 
 test('the organizer moves a seed up', async ({ server, openDevice }) => {
