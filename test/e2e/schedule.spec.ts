@@ -7,7 +7,12 @@ import type { Team } from '@/domain/roster/team';
 import { createFilledLeague, createScheduledLeague, listMatches } from '@/test/fixtures/schedule';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
-import { generateSchedule, getMatchRows, publishSchedule } from '@/test/support/e2e/scheduleTab';
+import {
+  addFirstMatch,
+  generateSchedule,
+  getMatchRows,
+  publishSchedule,
+} from '@/test/support/e2e/scheduleTab';
 
 /** Tall enough that the virtualized list renders ten matches at once. */
 const TALL_VIEWPORT = { width: 390, height: 2600 };
@@ -120,10 +125,7 @@ test('a manual league offers to add a match for a player who has none', async ({
     schedulingMode: 'manual',
   });
   const page = await openDevice(organizer, getAdminPath(event.id, 'schedule'));
-  await pressButton(page, 'Add a match by hand');
-  await page.getByRole('combobox', { name: 'Player' }).selectOption(teams[0].id);
-  await page.getByRole('combobox', { name: 'Opponent' }).selectOption(teams[1].id);
-  await pressButton(page, 'Add match');
+  await addFirstMatch(page, teams[0].id, teams[1].id);
   await expectText(page, '1 player has no match in this draft.');
   await publishSchedule(page);
 

@@ -17,7 +17,7 @@ import {
 import { captureWithText } from '@/test/support/e2e/captureScreen';
 import { test } from '@/test/support/e2e/fixtures';
 import { pressButton } from '@/test/support/e2e/pressButton';
-import { getMatchRows } from '@/test/support/e2e/scheduleTab';
+import { addFirstMatch, getMatchRows } from '@/test/support/e2e/scheduleTab';
 
 async function captureSheet(page: Page, name: string, expectedText: string) {
   await captureWithText(page, `schedule/${name}`, expectedText);
@@ -52,10 +52,7 @@ test('a draft built by hand', async ({ server, openDevice }) => {
     schedulingMode: 'manual',
   });
   const page = await openDevice(organizer, getAdminPath(event.id, 'schedule'));
-  await pressButton(page, 'Add a match by hand');
-  await page.getByRole('combobox', { name: 'Player' }).selectOption(teams[0].id);
-  await page.getByRole('combobox', { name: 'Opponent' }).selectOption(teams[1].id);
-  await pressButton(page, 'Add match');
+  await addFirstMatch(page, teams[0].id, teams[1].id);
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await captureWithText(page, 'schedule/manual-draft', 'no match in this draft');
 });
